@@ -1,0 +1,88 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { formatDay, MAX_DATE, MIN_DATE, parseDay, type EpochDay } from '../dates/days';
+import { convertFromWallMs, convertToWallMs, formatInstant } from '../dates/zones';
+import type { EventException, EventTiming, HouseholdEvent, IsoDate } from '../records';
+import { getOccurrenceEnd, getOccurrenceStart, getSeries, listStartDays, type Series } from './series';
+
+// The dates of one instant in two zones differ by at most this many days.
+const ZONE_MARGIN_DAYS = 2;
+
+export interface EventSource {
+  events: Iterable<HouseholdEvent>;
+  exceptions: Iterable<Pick<EventException, 'eventId' | 'date'>>;
+  /** The household's zone. */
+  timeZone: string;
+}
+
+export interface Occurrence {
+  event: HouseholdEvent;
+  /** The start day in the series' zone, which identifies the occurrence for exceptions and splits. */
+  seriesDay: EpochDay;
+  /** For an all-day occurrence, startMs and endMs are the household's midnights around it. */
+  startMs: number;
+  endMs: number;
+  /** The first and last day that the occurrence touches in the household's zone. */
+  firstDay: EpochDay;
+  lastDay: EpochDay;
+}
+
+function createOccurrence(event: HouseholdEvent, series: Series, seriesDay: EpochDay, timeZone: string): Occurrence {
+  if (series.allDay) {
+    const lastDay = seriesDay + series.extraDayCount;
+    const startMs = convertFromWallMs(seriesDay * millisecondsInDay, timeZone);
+    const endMs = convertFromWallMs((lastDay + 1) * millisecondsInDay, timeZone);
+    return { event, seriesDay, startMs, endMs, firstDay: seriesDay, lastDay };
+  }
+  const startMs = getOccurrenceStart(series, seriesDay);
+  const endMs = getOccurrenceEnd(series, seriesDay, startMs);
+  const firstDay = Math.floor(convertToWallMs(startMs, timeZone) / millisecondsInDay);
+  // The end is exclusive, so an occurrence that ends at midnight does not touch the next day.
+  const lastDay = Math.max(firstDay, Math.floor(convertToWallMs(endMs - 1, timeZone) / millisecondsInDay));
+  return { event, seriesDay, startMs, endMs, firstDay, lastDay };
+}
+
+/** The occurrence that starts on seriesDate, or the event's own timing when seriesDate is omitted. */
+export function getOccurrence(event: HouseholdEvent, timeZone: string, seriesDate?: IsoDate): Occurrence {
+  const series = getSeries(event, timeZone);
+  const seriesDay = series.pattern && seriesDate ? parseDay(seriesDate) : series.startDay;
+  return createOccurrence(event, series, seriesDay, timeZone);
+}
+
+function indexSkippedDays(exceptions: EventSource['exceptions']): Map<string, Set<EpochDay>> {
+  const daysByEventId = new Map<string, Set<EpochDay>>();
+  for (const { eventId, date } of exceptions) {
+    daysByEventId.set(eventId, (daysByEventId.get(eventId) ?? new Set<EpochDay>()).add(parseDay(date)));
+  }
+  return daysByEventId;
+}
+
+/** Lists, grouped by event, the occurrences that touch the dates from `from` to `to` inclusive. */
+export function listOccurrences(source: EventSource, from: IsoDate, to: IsoDate): Occurrence[] {
+  const { timeZone } = source;
+  const fromDay = parseDay(from);
+  const toDay = parseDay(to);
+  const earliestEnd = formatDay(Math.max(fromDay - ZONE_MARGIN_DAYS, parseDay(MIN_DATE)));
+  const latestStart = formatDay(Math.min(toDay + ZONE_MARGIN_DAYS, parseDay(MAX_DATE)));
+  const skippedDaysByEventId = indexSkippedDays(source.exceptions);
+  const occurrences: Occurrence[] = [];
+  for (const event of source.events) {
+    // Comparing strings excludes most of a long history before any zone arithmetic.
+    if (event.start > latestStart || (event.rrule === null && event.end < earliestEnd)) continue;
+    const series = getSeries(event, timeZone);
+    const margin = series.timeZone === timeZone ? 0 : ZONE_MARGIN_DAYS;
+    const skippedDays = skippedDaysByEventId.get(event.id);
+    for (const day of listStartDays(series, fromDay - series.extraDayCount - margin, toDay + margin)) {
+      if (skippedDays?.has(day)) continue;
+      const occurrence = createOccurrence(event, series, day, timeZone);
+      if (occurrence.firstDay <= toDay && occurrence.lastDay >= fromDay) occurrences.push(occurrence);
+    }
+  }
+  return occurrences;
+}
+
+/** An occurrence's start and end, in the format of an event's. */
+export function formatOccurrenceRange(occurrence: Occurrence): Pick<EventTiming, 'start' | 'end'> {
+  return occurrence.event.allDay
+    ? { start: formatDay(occurrence.firstDay), end: formatDay(occurrence.lastDay) }
+    : { start: formatInstant(occurrence.startMs), end: formatInstant(occurrence.endMs) };
+}

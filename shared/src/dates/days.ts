@@ -1,0 +1,72 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import type { IsoDate } from '../records';
+
+/** Days since 1970-01-01. Integer arithmetic on these is independent of the process's time zone. */
+export type EpochDay = number;
+
+export interface DateParts {
+  year: number;
+  /** 1 to 12. */
+  month: number;
+  day: number;
+}
+
+// Four-digit years keep ISO strings in chronological order when they are compared as text.
+export const MIN_DATE: IsoDate = '1000-01-01';
+export const MAX_DATE: IsoDate = '9999-12-31';
+
+const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+
+export function padTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : `${value}`;
+}
+
+/** Out-of-range month and day values carry over, as in Date.UTC. */
+export function getEpochDay(year: number, month: number, day: number): EpochDay {
+  return Date.UTC(year, month - 1, day) / millisecondsInDay;
+}
+
+export function getDateParts(epochDay: EpochDay): DateParts {
+  const date = new Date(epochDay * millisecondsInDay);
+  return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() };
+}
+
+export function parseDay(date: IsoDate): EpochDay {
+  return Date.parse(date) / millisecondsInDay;
+}
+
+export function formatDay(epochDay: EpochDay): IsoDate {
+  const { year, month, day } = getDateParts(epochDay);
+  return `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}`;
+}
+
+export function isValidDate(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && formatDay(parseDay(text)) === text;
+}
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  return formatDay(parseDay(date) + dayCount);
+}
+
+export function countDaysBetween(from: IsoDate, to: IsoDate): number {
+  return parseDay(to) - parseDay(from);
+}
+
+export function listDates(from: IsoDate, dayCount: number): IsoDate[] {
+  return Array.from({ length: dayCount }, (_, index) => addDays(from, index));
+}
+
+export function getMonthLength(year: number, month: number): number {
+  const isLeapYear = year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+  return month === 2 && isLeapYear ? 29 : (MONTH_LENGTHS[month - 1] ?? 0);
+}
+
+/** 0 (Sunday) to 6. */
+export function getWeekday(epochDay: EpochDay): number {
+  // Epoch day 0 is a Thursday.
+  return (((epochDay + 4) % 7) + 7) % 7;
+}
+
+export function getWeekStart(epochDay: EpochDay, firstWeekday: number): EpochDay {
+  return epochDay - ((getWeekday(epochDay) - firstWeekday + 7) % 7);
+}
