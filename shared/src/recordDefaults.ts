@@ -1,4 +1,11 @@
-import type { ChoreContent, ContactContent, EventTiming, GroceryContent, HouseholdEvent, Member } from './records';
+import type {
+  ChoreContent,
+  ContactContent,
+  EventTiming,
+  GroceryContent,
+  HouseholdEvent,
+  Member,
+} from './records';
 
 /** Values of the fields that a create request may omit. */
 export const RECORD_DEFAULTS = {

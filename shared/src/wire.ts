@@ -49,5 +49,8 @@ export interface ErrorDetail {
   field?: string;
 }
 
+/** On every response, so that a device can tell the API from a captive portal or a proxy's error page. */
+export const API_MARKER_HEADER = 'x-fridgeside-api';
+
 /** The error code that tells a device that it is no longer in the household. */
 export const HOUSEHOLD_NOT_FOUND_CODE = 'household_not_found';

@@ -35,10 +35,11 @@ function listBirthdays({ id, name, birthday }: Contact, firstYear: number, lastY
 
 /** Lists the holidays and birthdays from `from` to `to` inclusive. */
 export function listObservances(source: ObservanceSource, from: IsoDate, to: IsoDate): Observance[] {
-  const holidays = Array.from(
-    source.holidays,
-    ({ date, localName }): Observance => ({ kind: 'holiday', date, name: localName }),
-  );
+  const holidays = Array.from(source.holidays, ({ date, localName }): Observance => ({
+    kind: 'holiday',
+    date,
+    name: localName,
+  }));
   const birthdays = Array.from(source.contacts)
     .filter((contact) => contact.kind === 'person')
     .flatMap((person) => listBirthdays(person, Number(from.slice(0, 4)), Number(to.slice(0, 4))));

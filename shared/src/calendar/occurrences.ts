@@ -26,7 +26,12 @@ export interface Occurrence {
   lastDay: EpochDay;
 }
 
-function createOccurrence(event: HouseholdEvent, series: Series, seriesDay: EpochDay, timeZone: string): Occurrence {
+function createOccurrence(
+  event: HouseholdEvent,
+  series: Series,
+  seriesDay: EpochDay,
+  timeZone: string,
+): Occurrence {
   if (series.allDay) {
     const lastDay = seriesDay + series.extraDayCount;
     const startMs = convertFromWallMs(seriesDay * millisecondsInDay, timeZone);

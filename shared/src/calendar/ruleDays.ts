@@ -1,4 +1,11 @@
-import { getDateParts, getEpochDay, getMonthLength, getWeekday, getWeekStart, type EpochDay } from '../dates/days';
+import {
+  getDateParts,
+  getEpochDay,
+  getMonthLength,
+  getWeekday,
+  getWeekStart,
+  type EpochDay,
+} from '../dates/days';
 import type { RecurrenceRule, RuleWeekday } from './rule';
 
 // COUNT forces a scan from the series' start. A counted series ends after 100 years to bound that scan.
@@ -39,11 +46,23 @@ export function createDayPattern(parsedRule: RecurrenceRule, startDay: EpochDay)
     case 'DAILY':
       return { rule, startDay, origin: startDay, periodLength: 1, countsMonths: false };
     case 'WEEKLY':
-      return { rule, startDay, origin: getWeekStart(startDay, rule.weekStart), periodLength: 7, countsMonths: false };
+      return {
+        rule,
+        startDay,
+        origin: getWeekStart(startDay, rule.weekStart),
+        periodLength: 7,
+        countsMonths: false,
+      };
     case 'MONTHLY':
       return { rule, startDay, origin: getMonthIndex(startDay), periodLength: 1, countsMonths: true };
     case 'YEARLY':
-      return { rule, startDay, origin: getDateParts(startDay).year * 12, periodLength: 12, countsMonths: true };
+      return {
+        rule,
+        startDay,
+        origin: getDateParts(startDay).year * 12,
+        periodLength: 12,
+        countsMonths: true,
+      };
   }
 }
 
@@ -54,7 +73,12 @@ function getPeriodIndex(pattern: DayPattern, day: EpochDay): number {
 }
 
 /** Ordinals count within the days from scopeStart up to, but excluding, scopeEnd. */
-function matchesWeekday(byDay: RuleWeekday[], day: EpochDay, scopeStart: EpochDay, scopeEnd: EpochDay): boolean {
+function matchesWeekday(
+  byDay: RuleWeekday[],
+  day: EpochDay,
+  scopeStart: EpochDay,
+  scopeEnd: EpochDay,
+): boolean {
   const dayWeekday = getWeekday(day);
   for (const { weekday, ordinal } of byDay) {
     if (weekday !== dayWeekday) continue;
@@ -91,7 +115,9 @@ function filterByMonthAndDay(rule: RecurrenceRule, periodStart: EpochDay, period
     const scopeEnd = ordinalsSpanYear ? periodEnd : monthEnd;
     for (let day = Math.max(monthStart, periodStart); day < monthEnd && day < periodEnd; day++) {
       const matchesMonthDay =
-        byMonthDay.length === 0 || byMonthDay.includes(day - monthStart + 1) || byMonthDay.includes(day - monthEnd);
+        byMonthDay.length === 0 ||
+        byMonthDay.includes(day - monthStart + 1) ||
+        byMonthDay.includes(day - monthEnd);
       if (matchesMonthDay && matchesWeekday(byDay, day, scopeStart, scopeEnd)) days.push(day);
     }
   }
@@ -110,7 +136,8 @@ function listPeriodDays(pattern: DayPattern, periodIndex: number): EpochDay[] {
     rule.bySetPos.length === 0
       ? candidates
       : candidates.filter(
-          (_, index) => rule.bySetPos.includes(index + 1) || rule.bySetPos.includes(index - candidates.length),
+          (_, index) =>
+            rule.bySetPos.includes(index + 1) || rule.bySetPos.includes(index - candidates.length),
         );
   return periodIndex === 0 ? days.filter((day) => day >= startDay) : days;
 }
@@ -147,4 +174,15 @@ export function listPatternDays(pattern: DayPattern, fromDay: EpochDay, toDay: E
     }
   }
   return days;
+}
+
+/** Counts the pattern's days from its start to toDay inclusive. */
+export function countPatternDays(pattern: DayPattern, toDay: EpochDay): number {
+  const { count } = pattern.rule;
+  const lastDay = count === null ? toDay : Math.min(toDay, pattern.startDay + MAX_COUNTED_DAYS);
+  if (lastDay < pattern.startDay) return 0;
+  const maxCount = count ?? Infinity;
+  const periodIndex = getPeriodIndex(pattern, lastDay);
+  const lastPeriodCount = listPeriodDays(pattern, periodIndex).filter((day) => day <= lastDay).length;
+  return Math.min(countEarlierDays(pattern, periodIndex, maxCount) + lastPeriodCount, maxCount);
 }

@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { parseDay, type EpochDay } from '../dates/days';
 import { convertFromWallMs, convertToWallMs } from '../dates/zones';
-import type { EventTiming } from '../records';
+import type { EventTiming, IsoDate } from '../records';
 import { parseRule, type RuleUntil } from './rule';
-import { createDayPattern, listPatternDays, type DayPattern } from './ruleDays';
+import { countPatternDays, createDayPattern, listPatternDays, type DayPattern } from './ruleDays';
 
 /** An event's timing, parsed once. Days and wall-clock values are in timeZone. A single event has no pattern. */
 export interface Series {
@@ -87,4 +87,16 @@ export function getSeries(timing: EventTiming, householdTimeZone: string): Serie
 export function listStartDays(series: Series, fromDay: EpochDay, toDay: EpochDay): EpochDay[] {
   if (series.pattern) return listPatternDays(series.pattern, fromDay, Math.min(toDay, series.lastStartDay));
   return series.startDay >= fromDay && series.startDay <= toDay ? [series.startDay] : [];
+}
+
+/** The rrule that continues a series from `date`: its COUNT, if any, less the earlier occurrences. */
+export function getRemainingRule(
+  timing: EventTiming,
+  householdTimeZone: string,
+  date: IsoDate,
+): string | null {
+  const { pattern } = getSeries(timing, householdTimeZone);
+  if (timing.rrule === null || !pattern?.rule.count) return timing.rrule;
+  const remainingCount = pattern.rule.count - countPatternDays(pattern, parseDay(date) - 1);
+  return timing.rrule.replace(/COUNT=[^;]+/, `COUNT=${Math.max(remainingCount, 1)}`);
 }

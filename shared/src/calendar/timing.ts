@@ -1,5 +1,7 @@
-import { addDays, isValidDate } from '../dates/days';
-import type { EventTiming, HouseholdEvent, IsoDate, Visibility } from '../records';
+import { addDays, formatDay, isValidDate, MAX_DATE, MIN_DATE, parseDay } from '../dates/days';
+import { convertFromWallMs, convertToWallMs, formatInstant } from '../dates/zones';
+import type { EventTiming, HouseholdEvent, IsoDate, IsoInstant, Visibility } from '../records';
+import { getSeries } from './series';
 
 export type SplitScope = 'one' | 'following';
 
@@ -15,7 +17,9 @@ export function pickTiming({ allDay, start, end, rrule, recurrenceEnd, timeZone 
 
 /** Checks the rules that span fields. start and end must each be a valid date or a normalized instant. */
 export function findTimingError(timing: Pick<EventTiming, 'allDay' | 'start' | 'end'>): TimingError | null {
-  const mismatchedField = (['start', 'end'] as const).find((field) => isValidDate(timing[field]) !== timing.allDay);
+  const mismatchedField = (['start', 'end'] as const).find(
+    (field) => isValidDate(timing[field]) !== timing.allDay,
+  );
   if (mismatchedField) {
     const message = timing.allDay ? 'An all-day event takes dates without times.' : 'Give a date and a time.';
     return { field: mismatchedField, message };
@@ -30,6 +34,24 @@ export function endSeriesBefore(timing: EventTiming, date: IsoDate): EventTiming
   return { ...pickTiming(timing), recurrenceEnd: endsEarlier ? timing.recurrenceEnd : lastDate };
 }
 
+function moveInstantToZone(epochMs: number, fromZone: string, toZone: string): IsoInstant {
+  return formatInstant(convertFromWallMs(convertToWallMs(epochMs, fromZone), toZone));
+}
+
+/** A timed event's timing with the wall-clock times that it had in fromZone, read in toZone. */
+export function moveTimingToZone(timing: EventTiming, fromZone: string, toZone: string): EventTiming {
+  const start = moveInstantToZone(Date.parse(timing.start), fromZone, toZone);
+  const end = moveInstantToZone(Date.parse(timing.end), fromZone, toZone);
+  // UNTIL can be an instant, which would cut a different occurrence after the move. A date cannot.
+  const lastStartDay = Math.min(
+    getSeries({ ...timing, recurrenceEnd: null }, fromZone).lastStartDay,
+    parseDay(MAX_DATE),
+  );
+  const untilDate = formatDay(Math.max(lastStartDay, parseDay(MIN_DATE))).replace(/-/g, '');
+  const rrule = timing.rrule?.replace(/UNTIL=\w+Z/, `UNTIL=${untilDate}`) ?? null;
+  return { ...pickTiming(timing), start, end: end < start ? start : end, rrule };
+}
+
 /**
  * The fields that a part takes from its series. A private part of a family series is detached,
  * so that a later change of the series' visibility cannot publish it.
@@ -39,7 +61,11 @@ export function getInheritedFields(
   requestedVisibility: Visibility | undefined,
 ): Pick<HouseholdEvent, 'createdBy' | 'visibility' | 'seriesId'> {
   const visibility = requestedVisibility === 'private' ? 'private' : series.visibility;
-  return { createdBy: series.createdBy, visibility, seriesId: visibility === series.visibility ? series.id : null };
+  return {
+    createdBy: series.createdBy,
+    visibility,
+    seriesId: visibility === series.visibility ? series.id : null,
+  };
 }
 
 /** Lists the events split from seriesId, directly or through other parts. */

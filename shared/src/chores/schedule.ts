@@ -1,5 +1,5 @@
 import { parseRule, WEEKDAY_CODES } from '../calendar/rule';
-import { createDayPattern, listPatternDays, type DayPattern } from '../calendar/ruleDays';
+import { countPatternDays, createDayPattern, listPatternDays, type DayPattern } from '../calendar/ruleDays';
 import { formatDay, parseDay } from '../dates/days';
 import type { ChoreContent, IsoDate } from '../records';
 
@@ -31,6 +31,6 @@ export function listDueDates(chore: ChoreContent, from: IsoDate, to: IsoDate): I
 /** The member who has the occurrence that is due on, or was last due before, `date`. */
 export function getAssigneeId(chore: ChoreContent, date: IsoDate): string | null {
   if (chore.repeat === 'none' || chore.rotationIds.length < 2) return chore.assigneeId;
-  const turnCount = listPatternDays(getChorePattern(chore), parseDay(chore.dueDate), parseDay(date)).length;
+  const turnCount = countPatternDays(getChorePattern(chore), parseDay(date));
   return chore.rotationIds[Math.max(turnCount - 1, 0) % chore.rotationIds.length] ?? null;
 }

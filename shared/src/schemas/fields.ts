@@ -73,7 +73,9 @@ export const instantSchema = z.pipe(
 
 export const dateOrInstantSchema = z.union([dateSchema, instantSchema], INSTANT_MESSAGE);
 
-export const colourSchema = z.string(COLOUR_MESSAGE).check(z.trim(), z.regex(/^#[0-9a-f]{6}$/i, COLOUR_MESSAGE));
+export const colourSchema = z
+  .string(COLOUR_MESSAGE)
+  .check(z.trim(), z.regex(/^#[0-9a-f]{6}$/i, COLOUR_MESSAGE));
 
 export const timeZoneSchema = z
   .string(TIME_ZONE_MESSAGE)

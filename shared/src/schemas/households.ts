@@ -8,7 +8,10 @@ const COUNTRY_MESSAGE = 'Choose a country from the list.';
 const INVITE_CODE_MESSAGE = `Enter the ${INVITE_CODE_LENGTH}-character code.`;
 const PIN_HASH_MESSAGE = 'The PIN could not be read. Set it again.';
 
-const memberNameSchema = createTextSchema({ maxLength: TEXT_LIMITS.memberName, requiredMessage: 'Enter a name.' });
+const memberNameSchema = createTextSchema({
+  maxLength: TEXT_LIMITS.memberName,
+  requiredMessage: 'Enter a name.',
+});
 
 const householdNameSchema = createTextSchema({
   maxLength: TEXT_LIMITS.householdName,
@@ -21,7 +24,10 @@ const countryCodeSchema = z.nullable(
 
 export const inviteCodeSchema = z
   .string(INVITE_CODE_MESSAGE)
-  .check(z.overwrite(normalizeCode), z.regex(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), INVITE_CODE_MESSAGE));
+  .check(
+    z.overwrite(normalizeCode),
+    z.regex(new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`), INVITE_CODE_MESSAGE),
+  );
 
 export const profileSchema = z.object({ displayName: memberNameSchema, colour: colourSchema });
 
@@ -33,7 +39,12 @@ export const newHouseholdSchema = z.object({
 });
 
 export const householdChangesSchema = z.partial(
-  z.object({ name: householdNameSchema, timeZone: timeZoneSchema, countryCode: countryCodeSchema, ownerId: idSchema }),
+  z.object({
+    name: householdNameSchema,
+    timeZone: timeZoneSchema,
+    countryCode: countryCodeSchema,
+    ownerId: idSchema,
+  }),
 );
 
 export const memberSchema = z.object({ name: memberNameSchema, colour: colourSchema });

@@ -1,0 +1,38 @@
+import { selectRows, type Row } from './records';
+import type { HouseholdTransaction } from './revisions';
+
+export function listActiveMemberRows(transaction: HouseholdTransaction): Promise<Row<'members'>[]> {
+  return selectRows(transaction, 'members', 'record.active');
+}
+
+/** Finds a current or former membership. */
+export async function findUserMemberRow(
+  transaction: HouseholdTransaction,
+  userId: string,
+): Promise<Row<'members'> | undefined> {
+  const [row] = await selectRows(transaction, 'members', 'record.user_id = $2', [userId]);
+  return row;
+}
+
+export function listMemberEventRows(
+  transaction: HouseholdTransaction,
+  memberId: string,
+): Promise<Row<'events'>[]> {
+  return selectRows(transaction, 'events', '$2 = ANY(record.member_ids)', [memberId]);
+}
+
+/** Lists a member's chores, except the one-off chores that are done. */
+export function listOpenChoreRows(
+  transaction: HouseholdTransaction,
+  memberId: string,
+): Promise<Row<'chores'>[]> {
+  return selectRows(
+    transaction,
+    'chores',
+    `(record.assignee_id = $2 OR $2 = ANY(record.rotation_ids))
+     AND (record.repeat <> 'none' OR NOT EXISTS (
+       SELECT FROM completions
+       WHERE chore_id = record.id AND household_id = $1 AND date >= record.due_date AND deleted_at IS NULL))`,
+    [memberId],
+  );
+}

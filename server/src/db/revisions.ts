@@ -1,0 +1,49 @@
+import type { PoolClient } from 'pg';
+import { queryRow, runQuery } from './connection';
+import type { Viewer } from './sessions';
+
+/** An open transaction that holds a household's lock and its next revision. */
+export interface HouseholdTransaction {
+  client: PoolClient;
+  householdId: string;
+  revision: number;
+  /** When the edit was made, in epoch milliseconds. */
+  stamp: number;
+}
+
+interface RaisedRevision {
+  revision: number | null;
+  /** The database's clock, which all processes share. */
+  nowMs: number;
+}
+
+const NOW_MS_SQL = 'floor(extract(epoch FROM clock_timestamp()) * 1000)::float8';
+
+/** Returns undefined for an unknown token. The revision is null when writeId has been committed before. */
+export async function beginWrite(
+  client: PoolClient,
+  tokenHash: Buffer,
+  writeId: string | null,
+): Promise<(Viewer & RaisedRevision) | undefined> {
+  const [row] = await runQuery<Viewer & RaisedRevision>(
+    client,
+    `SELECT user_id AS "userId", household_id AS "householdId", member_id AS "memberId", role,
+            revision::float8, ${NOW_MS_SQL} AS "nowMs"
+     FROM begin_write($1, $2)`,
+    [tokenHash, writeId],
+  );
+  return row;
+}
+
+/** Starts a write that has no token of the household. Returns null if the household does not exist. */
+export async function raiseRevision(
+  client: PoolClient,
+  householdId: string,
+): Promise<HouseholdTransaction | null> {
+  const { revision, nowMs } = await queryRow<RaisedRevision>(
+    client,
+    `SELECT revision::float8, ${NOW_MS_SQL} AS "nowMs" FROM raise_revision($1, NULL) AS revision`,
+    [householdId],
+  );
+  return revision === null ? null : { client, householdId, revision, stamp: nowMs };
+}

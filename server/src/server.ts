@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Logger } from 'pino';
+import { createApp } from './app';
+import type { ServerContext } from './context';
+import { createPool } from './db/connection';
+import { runMigrations } from './db/migrate';
+import { scheduleJobs } from './jobs';
+import { ChangeSignals } from './services/changeSignals';
+import type { Mailer } from './services/mailer';
+import { StreamRegistry } from './services/streamRegistry';
+import type { ServerSettings } from './settings';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_SWEEP_INTERVAL_MS = 50;
+// Longer than the 60 seconds for which common proxies reuse a connection.
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+
+export interface ServerOptions {
+  settings: ServerSettings;
+  mailer: Mailer;
+  logger: Logger;
+  host: string;
+  port: number;
+  createListener?: (context: ServerContext) => RequestListener;
+}
+
+export interface RunningServer {
+  context: ServerContext;
+  port: number;
+  /** Lets running requests and jobs finish, then releases every resource. */
+  close: () => Promise<void>;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { settings, mailer, logger, createListener = createApp } = options;
+  await runMigrations(settings.databaseUrl, logger);
+  const pool = createPool(settings.databaseUrl, logger);
+  const streams = new StreamRegistry(pool, logger);
+  const signals = new ChangeSignals(settings.databaseUrl, pool, streams, logger);
+  const context: ServerContext = { settings, pool, logger, mailer, signals, streams };
+  const stopJobs = scheduleJobs(context);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createListener(context));
+
+  async function close(): Promise<void> {
+    streams.close();
+    const sweepTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MS);
+    const forceTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    await Promise.all([new Promise((resolve) => httpServer.close(resolve)), stopJobs()]);
+    clearInterval(sweepTimer);
+    clearTimeout(forceTimer);
+    await signals.close();
+    await pool.end();
+  }
+
+  try {
+    await once(httpServer.listen(options.port, options.host), 'listening');
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { context, port: (httpServer.address() as AddressInfo).port, close };
+}

@@ -1,0 +1,197 @@
+import { randomUUID } from 'node:crypto';
+import { formatOccurrenceRange, getOccurrence } from '@fridgeside/shared/calendar/occurrences';
+import { getRemainingRule } from '@fridgeside/shared/calendar/series';
+import {
+  endSeriesBefore,
+  findTimingError,
+  getInheritedFields,
+  pickTiming,
+} from '@fridgeside/shared/calendar/timing';
+import { isValidDate } from '@fridgeside/shared/dates/days';
+import { RECORD_DEFAULTS } from '@fridgeside/shared/recordDefaults';
+import type {
+  EventContent,
+  EventException,
+  EventTiming,
+  HouseholdEvent,
+  IsoDate,
+} from '@fridgeside/shared/records';
+import { newEventSchema, type EventSplit } from '@fridgeside/shared/schemas/events';
+import { listExceptionRows, listPartRows } from '../db/events';
+import { getHousehold } from '../db/households';
+import { findRow, isIdTaken, saveRows, type Row } from '../db/records';
+import { createForbiddenError, createInputError, createNotFoundError } from '../errors';
+import { parseInput } from '../middleware/input';
+import type { UserWrite } from '../middleware/writes';
+import { mergeChanges, mergeExistence, overwriteFields, wereDeletedTogether } from './merge';
+import { insertRecord, saveLiveRow, toggleChildRecord } from './records';
+import { filterMemberIds, resolvePlaceId } from './references';
+
+type EventChanges = Partial<EventContent>;
+
+function requireWritable(write: UserWrite, row: Row<'events'> | undefined): Row<'events'> {
+  if (!row || (row.record.visibility === 'private' && row.record.createdBy !== write.userId)) {
+    throw createNotFoundError();
+  }
+  if (row.record.subscriptionId !== null) {
+    throw createForbiddenError('Events from a subscribed calendar cannot be changed.');
+  }
+  return row;
+}
+
+async function getWritableRow(write: UserWrite, id: string): Promise<Row<'events'>> {
+  return requireWritable(write, await findRow(write, 'events', id));
+}
+
+function requireValidTiming(timing: EventTiming): void {
+  const error = findTimingError(timing);
+  if (error) throw createInputError(error.message, error.field);
+}
+
+/** Another adult may repeat the current visibility. It is dropped, so that its stamp cannot beat the creator's. */
+function authorizeVisibility(write: UserWrite, event: HouseholdEvent, changes: EventChanges): EventChanges {
+  if (event.createdBy === write.userId) return changes;
+  const { visibility = event.visibility, ...otherChanges } = changes;
+  if (visibility !== event.visibility) {
+    throw createForbiddenError('Only the person who added this event can change who sees it.');
+  }
+  return otherChanges;
+}
+
+async function normalizeChanges(write: UserWrite, changes: EventChanges): Promise<EventChanges> {
+  const normalized = { ...changes };
+  if (changes.start !== undefined) normalized.allDay ??= isValidDate(changes.start);
+  if (changes.memberIds) normalized.memberIds = await filterMemberIds(write, changes.memberIds);
+  if (changes.placeId) normalized.placeId = await resolvePlaceId(write, changes.placeId);
+  return normalized;
+}
+
+async function createEvent(write: UserWrite, id: string, changes: EventChanges): Promise<HouseholdEvent> {
+  const fields = {
+    ...RECORD_DEFAULTS.events,
+    ...parseInput(newEventSchema, changes),
+    id,
+    createdBy: write.userId,
+  };
+  requireValidTiming(fields);
+  return insertRecord(write, 'events', fields, changes);
+}
+
+async function editEvent(
+  write: UserWrite,
+  row: Row<'events'>,
+  changes: EventChanges,
+): Promise<HouseholdEvent> {
+  let mergedRow = mergeChanges('events', row, authorizeVisibility(write, row.record, changes), write.stamp);
+  requireValidTiming({ ...row.record, ...changes });
+  const { id, visibility } = mergedRow.record;
+  if (visibility !== row.record.visibility) {
+    // A part whose own visibility changes stops following its series, which could otherwise publish it.
+    mergedRow = overwriteFields(mergedRow, { seriesId: null });
+    const partRows = await listPartRows(write, id);
+    await saveRows(
+      write,
+      'events',
+      partRows.map((partRow) => overwriteFields(partRow, { visibility })),
+    );
+  }
+  return saveLiveRow(write, 'events', mergedRow);
+}
+
+export async function putEvent(
+  write: UserWrite,
+  id: string,
+  requestedChanges: EventChanges,
+  { mustExist }: { mustExist: boolean },
+): Promise<HouseholdEvent> {
+  const row = await findRow(write, 'events', id);
+  const changes = await normalizeChanges(write, requestedChanges);
+  if (!row && !mustExist && !(await isIdTaken(write, 'events', id))) return createEvent(write, id, changes);
+  return editEvent(write, requireWritable(write, row), changes);
+}
+
+export async function deleteEvent(
+  write: UserWrite,
+  id: string,
+  { withParts }: { withParts: boolean },
+): Promise<void> {
+  const row = mergeExistence(await getWritableRow(write, id), false, write.stamp);
+  const partRows = withParts && row.isDeleted ? await listPartRows(write, id) : [];
+  const livePartRows = partRows.filter((partRow) => !partRow.isDeleted);
+  await saveRows(write, 'events', [
+    row,
+    ...livePartRows.map((partRow) => mergeExistence(partRow, false, write.stamp)),
+  ]);
+}
+
+export async function restoreEvent(write: UserWrite, id: string): Promise<HouseholdEvent> {
+  const row = await getWritableRow(write, id);
+  const partRows = (await listPartRows(write, id)).filter((partRow) => wereDeletedTogether(row, partRow));
+  await saveRows(
+    write,
+    'events',
+    partRows.map((partRow) => mergeExistence(partRow, true, write.stamp)),
+  );
+  return saveLiveRow(write, 'events', mergeExistence(row, true, write.stamp));
+}
+
+export async function setException(
+  write: UserWrite,
+  eventId: string,
+  date: IsoDate,
+  isSkipped: boolean,
+): Promise<EventException | undefined> {
+  if ((await getWritableRow(write, eventId)).isDeleted) throw createNotFoundError();
+  return toggleChildRecord(write, 'exceptions', { eventId, date, kind: 'skip' }, isSkipped);
+}
+
+/** The timing that a part has when the request does not change it. */
+async function getPartTiming(
+  write: UserWrite,
+  series: HouseholdEvent,
+  split: EventSplit,
+): Promise<EventTiming> {
+  const { timeZone } = await getHousehold(write.client, write.householdId);
+  const timing = {
+    ...pickTiming(series),
+    ...formatOccurrenceRange(getOccurrence(series, timeZone, split.date)),
+  };
+  if (split.scope === 'one') return { ...timing, rrule: null, recurrenceEnd: null };
+  return { ...timing, rrule: getRemainingRule(series, timeZone, split.date) };
+}
+
+/** Keeps the occurrences that were deleted or moved from reappearing in the part. */
+async function copyExceptions(
+  write: UserWrite,
+  seriesId: string,
+  partId: string,
+  from: IsoDate,
+): Promise<void> {
+  const rows = await listExceptionRows(write, seriesId, from);
+  await saveRows(
+    write,
+    'exceptions',
+    rows.map((row) => overwriteFields(row, { eventId: partId })),
+  );
+}
+
+export async function splitEvent(write: UserWrite, id: string, split: EventSplit): Promise<HouseholdEvent> {
+  const { id: partId = randomUUID(), ...requestedChanges } = split.event;
+  let seriesRow = mergeExistence(await getWritableRow(write, id), true, write.stamp);
+  const series = seriesRow.record;
+  const changes = await normalizeChanges(write, authorizeVisibility(write, series, requestedChanges));
+  const content = { ...series, ...(await getPartTiming(write, series, split)), ...changes };
+  const part = { ...content, ...getInheritedFields(series, changes.visibility), id: partId };
+  parseInput(newEventSchema, part);
+  requireValidTiming(part);
+  if (split.scope === 'following') {
+    // The series ends even if its timing has a newer stamp; otherwise it would overlap the part.
+    const timing = endSeriesBefore(series, split.date);
+    seriesRow = overwriteFields(mergeChanges('events', seriesRow, timing, write.stamp), timing);
+  }
+  await saveLiveRow(write, 'events', seriesRow);
+  const storedPart = await insertRecord(write, 'events', part, { ...changes, visibility: part.visibility });
+  if (split.scope === 'one') await setException(write, id, split.date, true);
+  else await copyExceptions(write, id, partId, split.date);
+  return storedPart;
+}

@@ -1,0 +1,39 @@
+import { createTransport } from 'nodemailer';
+import { composeSignInMail } from './signInMail';
+
+// Below the app's 15-second request timeout, so that the person sees the mail error.
+const SMTP_TIMEOUT_MS = 10_000;
+
+export interface Mailer {
+  /** Rejects with RecipientRejectedError if the mail server refuses the address for good. */
+  sendSignInCode(email: string, code: string): Promise<void>;
+}
+
+export class RecipientRejectedError extends Error {}
+
+function isRecipientRejection(error: unknown): boolean {
+  const { command, responseCode } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && [501, 550, 551, 553].includes(responseCode ?? 0);
+}
+
+export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendSignInCode(email, code) {
+      try {
+        await transport.sendMail({
+          from: sender,
+          to: { name: '', address: email },
+          ...composeSignInMail(code),
+        });
+      } catch (error) {
+        throw isRecipientRejection(error) ? new RecipientRejectedError('RCPT TO was rejected') : error;
+      }
+    },
+  };
+}

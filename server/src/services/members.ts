@@ -1,0 +1,66 @@
+import type { Member } from '@fridgeside/shared/records';
+import type { MemberContent } from '@fridgeside/shared/schemas/households';
+import { deleteInvitesByCreator } from '../db/invites';
+import { listMemberEventRows, listOpenChoreRows } from '../db/members';
+import { saveRows, type Row } from '../db/records';
+import type { HouseholdTransaction } from '../db/revisions';
+import { ApiError, createForbiddenError, createNotFoundError } from '../errors';
+import type { Write } from '../middleware/writes';
+import { mergeChanges, overwriteFields } from './merge';
+import { getRow, saveLiveRow } from './records';
+
+async function getManagedMemberRow(write: Write, id: string): Promise<Row<'members'>> {
+  const row = await getRow(write, 'members', id);
+  if (write.role !== 'owner' && write.memberId !== id) {
+    throw createForbiddenError('Only the household’s owner can change other members.');
+  }
+  return row;
+}
+
+export async function editMember(write: Write, id: string, changes: Partial<MemberContent>): Promise<Member> {
+  const row = await getManagedMemberRow(write, id);
+  if (!row.record.active) throw createNotFoundError();
+  return saveLiveRow(write, 'members', mergeChanges('members', row, changes, write.stamp));
+}
+
+function unassignChore(row: Row<'chores'>, memberId: string): Row<'chores'> {
+  const remainingIds = row.record.rotationIds.filter((id) => id !== memberId);
+  return overwriteFields(row, {
+    assigneeId: remainingIds[0] ?? null,
+    rotationIds: remainingIds.length >= 2 ? remainingIds : [],
+  });
+}
+
+function removeFromEvent(row: Row<'events'>, memberId: string): Row<'events'> {
+  return overwriteFields(row, { memberIds: row.record.memberIds.filter((id) => id !== memberId) });
+}
+
+export async function deactivateMember(
+  transaction: HouseholdTransaction,
+  row: Row<'members'>,
+): Promise<void> {
+  const { id, userId } = row.record;
+  await saveRows(transaction, 'members', [overwriteFields(row, { active: false })]);
+  const choreRows = await listOpenChoreRows(transaction, id);
+  await saveRows(
+    transaction,
+    'chores',
+    choreRows.map((choreRow) => unassignChore(choreRow, id)),
+  );
+  const eventRows = await listMemberEventRows(transaction, id);
+  await saveRows(
+    transaction,
+    'events',
+    eventRows.map((eventRow) => removeFromEvent(eventRow, id)),
+  );
+  // A former owner could otherwise rejoin with a code that they kept.
+  if (userId !== null) await deleteInvitesByCreator(transaction, userId);
+}
+
+export async function removeMember(write: Write, id: string): Promise<void> {
+  const row = await getManagedMemberRow(write, id);
+  if (row.record.role === 'owner') {
+    throw new ApiError(409, 'owner_cannot_leave', 'Make another adult the owner before you leave.');
+  }
+  await deactivateMember(write, row);
+}

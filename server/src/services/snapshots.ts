@@ -1,0 +1,33 @@
+import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
+import type { ServerContext } from '../context';
+import { readSnapshotBody, readSnapshotHead, type Cursor, type SnapshotBody } from '../db/snapshots';
+
+const EMPTY_LISTS_JSON = [...RECORD_KINDS, 'removed'].map((name) => `"${name}":[]`).join(',');
+
+function parseCursor(text: string): Cursor | null {
+  const [, revision, tag, viewerKey] = /^(\d{1,15})\.(\d{1,9})\.([0-9a-f-]{36})$/.exec(text) ?? [];
+  return revision && tag && viewerKey ? { revision, tag, viewerKey } : null;
+}
+
+/** Returns undefined for an unknown token. The caller must still authorize the viewer. */
+export async function readSnapshot(
+  { pool }: ServerContext,
+  tokenHash: Buffer,
+  since: string,
+): Promise<SnapshotBody | undefined> {
+  const cursor = parseCursor(since);
+  if (cursor) {
+    // The head statement touches no record table, which makes an unchanged snapshot cheap.
+    const head = await readSnapshotHead(pool, tokenHash);
+    if (head?.cursor === since)
+      return { ...head, isFull: false, isRolledBack: false, listsJson: EMPTY_LISTS_JSON };
+  }
+  return readSnapshotBody(pool, tokenHash, cursor);
+}
+
+/** PostgreSQL has already serialized the records, so they are joined as text and never parsed. */
+export function serializeSnapshot(body: SnapshotBody): string {
+  const { cursor, isFull, isRolledBack, serverTime, householdJson, listsJson } = body;
+  const headJson = `"cursor":"${cursor}","full":${isFull},"rolledBack":${isRolledBack},"serverTime":"${serverTime}"`;
+  return `{${headJson},"household":${householdJson},${listsJson}}`;
+}
