@@ -1,0 +1,35 @@
+import { API_MARKER_HEADER, type ErrorDetail } from '@fridgeside/shared/wire';
+import { create as createAxios, isAxiosError, type AxiosRequestConfig } from 'axios';
+import type { BackendConnection } from '../../src/api/backend';
+import { BackendError, UnreachableError } from '../../src/api/errors';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export type SendRequest = <Body = void>(config: AxiosRequestConfig) => Promise<Body>;
+
+export function getAuthorizationHeaders(token: string | null): Record<string, string> {
+  return token === null ? {} : { Authorization: `Bearer ${token}` };
+}
+
+export function createRequestSender({ serverUrl, token, onUnauthorized }: BackendConnection): SendRequest {
+  const client = createAxios({
+    baseURL: serverUrl,
+    headers: getAuthorizationHeaders(token),
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    validateStatus: null,
+  });
+
+  return async <Body>(config: AxiosRequestConfig): Promise<Body> => {
+    const response = await client.request<Body>(config).catch((error: unknown) => {
+      throw new UnreachableError(isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+    });
+    // A captive portal can answer any request with 200 or 4xx, which must not confirm or drop a write.
+    if (!response.headers[API_MARKER_HEADER]) throw new UnreachableError('network');
+    if (response.status < 300) return response.data;
+    const detail = (response.data as { error?: ErrorDetail } | null)?.error;
+    if (!detail) throw new UnreachableError('network');
+    if (response.status === 401) onUnauthorized?.();
+    throw new BackendError(response.status, detail);
+  };
+}

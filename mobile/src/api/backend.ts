@@ -1,0 +1,59 @@
+import type { CodeVerification } from '@fridgeside/shared/schemas/accounts';
+import type {
+  HouseholdChanges,
+  KioskChanges,
+  KioskStart,
+  MemberProfile,
+  NewHousehold,
+} from '@fridgeside/shared/schemas/households';
+import type { Account, Device, Invite, Membership, SignInResult, Snapshot } from '@fridgeside/shared/wire';
+import type { StampedWrite } from './writes';
+
+export interface StreamHandlers {
+  onOpen: () => void;
+  onChange: () => void;
+  /** Called for any data, heartbeats included. */
+  onActivity: () => void;
+}
+
+export interface SyncBackend {
+  getSnapshot(householdId: string, cursor: string | null): Promise<Snapshot>;
+  sendWrite(householdId: string, stampedWrite: StampedWrite): Promise<void>;
+  /** Settles when the stream ends or `signal` aborts. */
+  readStream(householdId: string, handlers: StreamHandlers, signal: AbortSignal): Promise<void>;
+}
+
+export interface AccountBackend {
+  requestCode(email: string): Promise<void>;
+  verifyCode(verification: CodeVerification): Promise<SignInResult>;
+  signOut(): Promise<void>;
+  getAccount(): Promise<Account>;
+  deleteAccount(): Promise<void>;
+  listDevices(): Promise<Device[]>;
+  revokeDevice(deviceId: string): Promise<void>;
+}
+
+export interface HouseholdBackend {
+  createHousehold(household: NewHousehold): Promise<Membership>;
+  updateHousehold(householdId: string, changes: HouseholdChanges): Promise<void>;
+  deleteHousehold(householdId: string): Promise<void>;
+  /** Everything that the user may see. */
+  exportHousehold(householdId: string): Promise<object>;
+  removeMember(memberId: string): Promise<void>;
+  createInvite(): Promise<Invite>;
+  getInvite(code: string): Promise<{ householdName: string }>;
+  cancelInvite(code: string): Promise<void>;
+  acceptInvite(code: string, profile: MemberProfile): Promise<Membership>;
+  startKiosk(settings: KioskStart): Promise<{ token: string }>;
+  updateKiosk(changes: KioskChanges): Promise<void>;
+}
+
+/** Every method rejects with a BackendError for the API's own error response, else with an UnreachableError. */
+export interface Backend extends SyncBackend, AccountBackend, HouseholdBackend {}
+
+/** A backend is bound to one server and one token, so a token cannot reach another server. */
+export interface BackendConnection {
+  serverUrl: string;
+  token: string | null;
+  onUnauthorized?: () => void;
+}

@@ -1,0 +1,84 @@
+import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
+import type { EventContent, IsoInstant, RecordByKind, RecordKind } from '@fridgeside/shared/records';
+import type { EditableKind, Write } from '../api/writes';
+import { pickChangedEventFields, pickChangedFields } from './changedFields';
+import type { HouseholdData, RecordMaps } from './householdData';
+
+export interface DisplacedWrite {
+  write: Write;
+  /** The record's own stamp, so that the write loses to any edit made since. */
+  editedAt: IsoInstant;
+}
+
+type WriteBuilder<Kind extends RecordKind> = (
+  held: RecordByKind[Kind],
+  restored?: RecordByKind[Kind],
+) => Write | null;
+
+const SERVER_SET_FIELDS = new Set([
+  'id',
+  'householdId',
+  'updatedAt',
+  'createdBy',
+  'addedBy',
+  'seriesId',
+  'subscriptionId',
+  'userId',
+  'role',
+  'active',
+]);
+
+function pickContent(record: object): object {
+  return Object.fromEntries(Object.entries(record).filter(([field]) => !SERVER_SET_FIELDS.has(field)));
+}
+
+function buildRecordWrite(
+  kind: EditableKind,
+  held: RecordByKind[EditableKind],
+  restored?: object,
+): Write | null {
+  const content = pickContent(held);
+  if (!restored) return { type: 'create', kind, id: held.id, content } as Write;
+  const changes =
+    kind === 'events'
+      ? pickChangedEventFields(restored as EventContent, content as EventContent)
+      : pickChangedFields(restored, content);
+  return Object.keys(changes).length > 0 ? { type: 'update', kind, id: held.id, changes } : null;
+}
+
+const WRITE_BUILDERS: { [Kind in RecordKind]?: WriteBuilder<Kind> } = {
+  members: (held, restored) =>
+    held.role === 'child' && held.active ? buildRecordWrite('members', held, restored) : null,
+  contacts: (held, restored) => buildRecordWrite('contacts', held, restored),
+  events: (held, restored) =>
+    held.subscriptionId === null ? buildRecordWrite('events', held, restored) : null,
+  chores: (held, restored) => buildRecordWrite('chores', held, restored),
+  groceries: (held, restored) => buildRecordWrite('groceries', held, restored),
+  exceptions: ({ eventId, date }, restored) =>
+    restored ? null : { type: 'setException', eventId, date, isSkipped: true },
+  completions: ({ choreId, date, doneBy, doneAt }, restored) =>
+    restored ? null : { type: 'setCompletion', choreId, date, completion: { doneBy, doneAt } },
+  meals: ({ date, dinner }, restored) =>
+    dinner === (restored?.dinner ?? '') ? null : { type: 'setDinner', date, dinner },
+};
+
+function listKindWrites<Kind extends RecordKind>(
+  kind: Kind,
+  held: RecordMaps,
+  restored: RecordMaps,
+): DisplacedWrite[] {
+  return [...held[kind]].flatMap(([key, record]) => {
+    const write = WRITE_BUILDERS[kind]?.(record, restored[kind].get(key));
+    return write ? [{ write, editedAt: record.updatedAt }] : [];
+  });
+}
+
+/** Lists the writes that put back what this device holds and a database restored from a backup lacks. */
+export function listDisplacedWrites(held: HouseholdData, restored: HouseholdData): DisplacedWrite[] {
+  return RECORD_KINDS.flatMap((kind) => listKindWrites(kind, held, restored));
+}
+
+/** An event that the backup has as family must turn private again without waiting for a tap. */
+export function restoresPrivacy({ write }: DisplacedWrite): boolean {
+  return write.type === 'update' && write.kind === 'events' && write.changes.visibility === 'private';
+}
