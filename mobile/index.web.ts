@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { createBrowserAdapters } from './adapters/browser';
+import { App } from './src/App';
+
+const adapters = createBrowserAdapters();
+
+registerRootComponent(() => createElement(App, { adapters }));

@@ -1,0 +1,41 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="dark" />
+    <meta name="theme-color" content="#121212" />
+    <title>Fridgeside</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #121212;
+        color: #ecedee;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #ecedee;
+        outline-offset: -2px;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline-color: #4f9df5;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Fridgeside needs JavaScript.</noscript>
+    <main id="root"></main>
+  </body>
+</html>

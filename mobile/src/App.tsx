@@ -1,0 +1,56 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { AppAdapters } from './api/adapters';
+import { AppContext, type AppServices, type WelcomeFooterProps } from './appContext';
+import { KeyboardRoot } from './components/keyboard';
+import { useAppLifecycle } from './hooks/useAppLifecycle';
+import { createQueryClient } from './lib/queryClient';
+import { SessionGate } from './navigation/SessionGate';
+import { createPreferencesStore } from './store/preferences';
+import { SessionManager } from './store/sessionManager';
+import { colours } from './theme';
+
+const FONTS = { Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold, ...Ionicons.font };
+
+interface AppProps {
+  adapters: AppAdapters;
+  /** Rendered under Welcome's form. */
+  WelcomeFooter?: ComponentType<WelcomeFooterProps>;
+}
+
+export function App({ adapters, WelcomeFooter }: AppProps): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  const [services] = useState<AppServices>(() => ({
+    adapters,
+    sessionManager: new SessionManager(adapters),
+    preferences: createPreferencesStore(adapters.storage),
+    WelcomeFooter,
+  }));
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  useAppLifecycle(services.sessionManager, queryClient);
+  // A phone keeps the system font for text that it lays out before the fonts have loaded.
+  const canRenderText = Platform.OS === 'web' || areFontsLoaded || fontError !== null;
+
+  return (
+    <SafeAreaProvider style={styles.root}>
+      <KeyboardRoot>
+        <QueryClientProvider client={queryClient}>
+          <AppContext value={services}>
+            <StatusBar style="light" />
+            {canRenderText && <SessionGate />}
+          </AppContext>
+        </QueryClientProvider>
+      </KeyboardRoot>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colours.page } });

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { colours, typography } from '../theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  colour?: string;
+  isQuiet?: boolean;
+  headingLevel?: 1 | 2 | 3;
+}
+
+export function AppText({
+  variant = 'body',
+  colour,
+  isQuiet,
+  headingLevel,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  const headingProps = headingLevel && { role: 'heading' as const, 'aria-level': headingLevel };
+  const colourStyle = colour === undefined ? styles[isQuiet ? 'quiet' : 'normal'] : { color: colour };
+  return <Text {...headingProps} {...props} style={[styles[variant], colourStyle, style]} />;
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  normal: { color: colours.text },
+  quiet: { color: colours.quietText },
+});

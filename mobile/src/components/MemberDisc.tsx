@@ -1,0 +1,33 @@
+import type { Member } from '@fridgeside/shared/records';
+import { truncateText } from '@fridgeside/shared/text';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { colours, fonts, radii } from '../theme';
+
+interface MemberDiscProps {
+  /** Null is "Unassigned". */
+  member: Pick<Member, 'name' | 'colour'> | null;
+  size?: number;
+}
+
+/** Decorative: put the member's name beside it, or in the label of the control around it. */
+export function MemberDisc({ member, size = 28 }: MemberDiscProps): ReactElement {
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        { width: size, height: size, backgroundColor: member?.colour ?? colours.quietText },
+      ]}
+    >
+      <Text allowFontScaling={false} style={[styles.initial, { fontSize: Math.round(size * 0.52) }]}>
+        {member ? truncateText(member.name.toUpperCase(), 1) : '?'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { borderRadius: radii.round, alignItems: 'center', justifyContent: 'center' },
+  initial: { fontFamily: fonts.bold, color: colours.onFill },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours, fonts, radii, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface PillProps {
+  label: string;
+  onPress: () => void;
+  /** checkbox for one of several independent choices, radio for one of a set, button for a suggestion. */
+  role?: 'checkbox' | 'radio' | 'button';
+  isSelected?: boolean;
+  accent?: string;
+  leading?: ReactNode;
+  accessibilityLabel?: string;
+}
+
+export function Pill({
+  label,
+  onPress,
+  role = 'button',
+  isSelected = false,
+  accent = colours.primary,
+  leading,
+  accessibilityLabel = label,
+}: PillProps): ReactElement {
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.pill,
+          Boolean(leading) && styles.withLeading,
+          isSelected && { backgroundColor: accent },
+        ]}
+      >
+        {leading}
+        <AppText numberOfLines={1} colour={isSelected ? colours.onFill : colours.text} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: sizes.target,
+    minWidth: sizes.target,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colours.border,
+  },
+  withLeading: { paddingLeft: 6 },
+  label: { flexShrink: 1, fontFamily: fonts.semiBold },
+});

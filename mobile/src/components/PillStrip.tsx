@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../theme';
+
+interface PillStripProps {
+  label: string;
+  role?: 'group' | 'radiogroup';
+}
+
+/** One line of pills that scrolls sideways, for filters and suggestions. */
+export function PillStrip({
+  label,
+  role = 'group',
+  children,
+}: PropsWithChildren<PillStripProps>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      role={role}
+      aria-label={label}
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ strip: { flexGrow: 0, flexShrink: 0 }, content: { gap: spacing.sm } });

@@ -1,0 +1,78 @@
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { colours, radii, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { KeyboardInsetView } from './keyboard';
+
+const RISE_DISTANCE = 64;
+const RISE_DURATION_MS = 160;
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+}
+
+/** Open while mounted. iOS presents one modal at a time, so close a sheet before opening a dialog. */
+export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : RISE_DISTANCE));
+
+  useEffect(() => {
+    Animated.timing(offset, {
+      toValue: 0,
+      duration: RISE_DURATION_MS,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }, [offset]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardInsetView style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
+        <Animated.View
+          style={[
+            styles.sheet,
+            { paddingBottom: insets.bottom + spacing.md, transform: [{ translateY: offset }] },
+          ]}
+        >
+          <View style={styles.header}>
+            <AppText variant="header" headingLevel={2} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" colour={colours.quietText} onPress={onClose} />
+          </View>
+          {children}
+        </Animated.View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardInsetView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colours.scrim },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colours.surface,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  title: { flex: 1 },
+});

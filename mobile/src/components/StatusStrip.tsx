@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours, fonts, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+
+interface StatusStripProps {
+  icon: IconName;
+  message: string;
+  fill?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A full-width notice under the header. */
+export function StatusStrip({
+  icon,
+  message,
+  fill = colours.warning,
+  action,
+}: StatusStripProps): ReactElement {
+  return (
+    <View role="status" aria-live="polite" style={[styles.strip, { backgroundColor: fill }]}>
+      <Icon name={icon} size={16} colour={colours.onFill} />
+      <AppText variant="detail" colour={colours.onFill} numberOfLines={3} style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button {...action} variant="text" accent={colours.onFill} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+  message: { flexShrink: 1, marginVertical: 6, fontFamily: fonts.semiBold },
+});

@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { ActionRow } from './ActionRow';
+import { OptionSheet, type Option } from './OptionSheet';
+
+interface OptionRowProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function OptionRow<Value>({ label, options, value, onChange }: OptionRowProps<Value>): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+  return (
+    <>
+      <ActionRow
+        label={label}
+        value={selectedLabel}
+        trailingIcon="chevron-expand"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={label}
+          options={options}
+          selectedValue={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

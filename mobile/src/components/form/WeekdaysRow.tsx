@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useDisplaySettings } from '../../hooks/useDisplaySettings';
+import { listWeekdays, WEEKDAY_NAMES } from '../../lib/dateFormats';
+import { toggleItem } from '../../lib/lists';
+import { Pill } from '../Pill';
+import { ChoicesRow } from './ChoicesRow';
+
+interface WeekdaysRowProps {
+  /** 0 (Sunday) to 6. */
+  weekdays: number[];
+  onChange: (weekdays: number[]) => void;
+  accent?: string;
+  error?: string;
+}
+
+export function WeekdaysRow({ weekdays, onChange, accent, error }: WeekdaysRowProps): ReactElement {
+  const { firstWeekday } = useDisplaySettings();
+  return (
+    <ChoicesRow label="On these days" error={error}>
+      {listWeekdays(firstWeekday).map((weekday) => (
+        <Pill
+          key={weekday}
+          role="checkbox"
+          label={WEEKDAY_NAMES[weekday]?.slice(0, 3) ?? ''}
+          accessibilityLabel={WEEKDAY_NAMES[weekday]}
+          accent={accent}
+          isSelected={weekdays.includes(weekday)}
+          onPress={() => onChange(toggleItem(weekdays, weekday).sort())}
+        />
+      ))}
+    </ChoicesRow>
+  );
+}

@@ -1,0 +1,75 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { colours, radii, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { KeyboardInsetView } from './keyboard';
+
+const TOAST_DURATION_MS = 4000;
+const UNDO_DURATION_MS = 8000;
+
+interface Toast {
+  message: string;
+  onUndo?: () => void;
+}
+
+const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Replaces any visible toast. With onUndo it offers Undo. */
+export function showToast(message: string, onUndo?: () => void): void {
+  useToastStore.setState({ toast: { message, onUndo } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+export function ToastHost(): ReactElement {
+  const toast = useToastStore((state) => state.toast);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(dismissToast, toast.onUndo ? UNDO_DURATION_MS : TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function handleUndo(): void {
+    dismissToast();
+    toast?.onUndo?.();
+  }
+
+  return (
+    <KeyboardInsetView role="status" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      {toast && (
+        <View style={[styles.toast, { marginBottom: insets.bottom + spacing.md }]}>
+          <AppText numberOfLines={3} style={styles.message}>
+            {toast.message}
+          </AppText>
+          {toast.onUndo && <Button label="Undo" variant="text" onPress={handleUndo} />}
+        </View>
+      )}
+    </KeyboardInsetView>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: sizes.contentWidth - 2 * spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colours.border,
+  },
+  message: { flex: 1, margin: spacing.md },
+});

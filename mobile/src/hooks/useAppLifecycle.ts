@@ -1,0 +1,31 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { dismissDialog } from '../components/dialogs';
+import { dismissToast } from '../components/toasts';
+import type { SessionManager } from '../store/sessionManager';
+
+/** Runs the session while the app is mounted, and resumes it when the network or the foreground returns. */
+export function useAppLifecycle(sessionManager: SessionManager, queryClient: QueryClient): void {
+  useEffect(() => {
+    void sessionManager.start();
+    const networkSubscription = addNetworkStateListener(() => sessionManager.resume());
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') sessionManager.resume();
+    });
+    const unsubscribeFromSession = sessionManager.store.subscribe((state, previousState) => {
+      if (state.session === previousState.session) return;
+      // Each of these can hold the previous session's content.
+      queryClient.clear();
+      dismissToast();
+      dismissDialog();
+    });
+    return () => {
+      networkSubscription.remove();
+      appStateSubscription.remove();
+      unsubscribeFromSession();
+      void sessionManager.stop();
+    };
+  }, [sessionManager, queryClient]);
+}

@@ -1,0 +1,12 @@
+import { useStore } from 'zustand';
+import type { Backend } from '../api/backend';
+import { useAppServices } from '../appContext';
+import type { SessionState } from '../store/sessionManager';
+
+export function useSessionState<Selected>(select: (state: SessionState) => Selected): Selected {
+  return useStore(useAppServices().sessionManager.store, select);
+}
+
+export function useBackend(): Backend {
+  return useSessionState((state) => state.backend);
+}

@@ -1,0 +1,22 @@
+import type { Member, Role } from '@fridgeside/shared/records';
+import { compareStrings, getSearchKey } from '@fridgeside/shared/text';
+import { MEMBER_COLOURS } from '../theme';
+
+const ROLE_ORDER: Record<Role, number> = { owner: 0, adult: 1, child: 2 };
+
+/** Adults first, then by name. */
+export function listActiveMembers(members: Iterable<Member>): Member[] {
+  return Array.from(members)
+    .filter((member) => member.active)
+    .sort(
+      (left, right) =>
+        ROLE_ORDER[left.role] - ROLE_ORDER[right.role] ||
+        compareStrings(getSearchKey(left.name), getSearchKey(right.name)) ||
+        compareStrings(left.id, right.id),
+    );
+}
+
+export function findUnusedColour(members: Pick<Member, 'colour'>[]): string {
+  const unused = MEMBER_COLOURS.find(({ value }) => !members.some((member) => member.colour === value));
+  return (unused ?? MEMBER_COLOURS[0]).value;
+}

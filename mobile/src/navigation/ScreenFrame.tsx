@@ -1,0 +1,21 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { SyncNotices } from '../components/SyncNotices';
+import { CrashBoundary } from './CrashBoundary';
+
+/** Wraps every screen. */
+export function ScreenFrame({
+  showsSyncNotices,
+  children,
+}: PropsWithChildren<{ showsSyncNotices: boolean }>): ReactElement {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {showsSyncNotices && isFocused && <SyncNotices />}
+      <CrashBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+        {children}
+      </CrashBoundary>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useAppServices } from '../appContext';
+import { DialogHost } from '../components/dialogs';
+import { ToastHost } from '../components/toasts';
+import { OpenHouseholdContext } from '../hooks/useHousehold';
+import type { SessionState } from '../store/sessionManager';
+import { CrashBoundary } from './CrashBoundary';
+import { GateStack } from './GateStack';
+import type { Gate } from './types';
+
+function subscribeToNothing(): () => void {
+  return () => undefined;
+}
+
+function useGate({ session, household }: SessionState): Gate {
+  const isKioskExited = useStore(useAppServices().sessionManager.kiosk.store, (kiosk) => kiosk.isExited);
+  const hasCopy = useSyncExternalStore(household?.replica.store.subscribe ?? subscribeToNothing, () =>
+    Boolean(household?.replica.getData().household),
+  );
+  if (session.type === 'signedOut' || (session.type === 'kiosk' && isKioskExited)) return 'signedOut';
+  if (!household) return 'noHousehold';
+  if (!hasCopy) return 'firstSync';
+  return session.type === 'kiosk' ? 'kiosk' : 'household';
+}
+
+export function SessionGate(): ReactElement | null {
+  const state = useStore(useAppServices().sessionManager.store);
+  const gate = useGate(state);
+  if (!state.isLoaded) return null;
+  // The key discards the screens' state, which can hold content of the previous session.
+  const stackKey = JSON.stringify([gate, state.household?.replica.scope]);
+  return (
+    <OpenHouseholdContext value={state.household}>
+      <CrashBoundary key={stackKey}>
+        <GateStack gate={gate} />
+      </CrashBoundary>
+      <ToastHost />
+      <DialogHost />
+    </OpenHouseholdContext>
+  );
+}

@@ -1,0 +1,59 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
+import { colours, radii, sizes, spacing } from '../../theme';
+
+interface TodayCardProps {
+  title: string;
+  /** Beside the title, for a card without a body. */
+  summary?: string;
+  icon: IconName;
+  accent: string;
+  onOpen: () => void;
+  addAction?: { label: string; onPress: () => void };
+}
+
+export function TodayCard({
+  title,
+  summary,
+  icon,
+  accent,
+  onOpen,
+  addAction,
+  children,
+}: PropsWithChildren<TodayCardProps>): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Touchable aria-label={title} accessibilityHint={summary} onPress={onOpen} style={styles.heading}>
+          <Icon name={icon} size={20} colour={accent} />
+          <AppText variant="header">{title}</AppText>
+          {summary !== undefined && <AppText isQuiet>{summary}</AppText>}
+          <Icon name="chevron-forward" size={16} colour={colours.quietText} />
+        </Touchable>
+        {addAction && <IconButton {...addAction} icon="add" colour={accent} />}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The rows' own height supplies the rest of the vertical padding.
+  card: { paddingVertical: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.sm,
+    minHeight: sizes.target,
+    borderRadius: radii.segment,
+  },
+});
