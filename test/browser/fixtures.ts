@@ -1,0 +1,73 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { createFamily } from '../support/accounts';
+import { startChildProcess, startTestServer } from '../support/servers';
+
+export { expect };
+
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 820, height: 1180 };
+
+function buildStoredSession(serverUrl, { token, user, householdId }) {
+  const session = user
+    ? { type: 'user', serverUrl, token, user, householdId }
+    : { type: 'kiosk', serverUrl, token, householdId };
+  return { name: 'fridgeside.v1.session', value: JSON.stringify(session) };
+}
+
+export const test = baseTest.extend({
+  /** The release build, with its own database and mail server. */
+  server: [
+    async ({}, provide) => {
+      const server = await startTestServer(startChildProcess);
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  family: async ({ server }, provide) => provide(await createFamily(server)),
+
+  /**
+   * openDevice(actor, options) opens the app in a new browser context, signed in as `actor` unless it is null.
+   * Options are `path` under /app/, `now` for the device's clock, `serverUrl`, and any browser context option.
+   * An uncaught error in any page fails the test.
+   */
+  openDevice: async ({ browser, server }, provide) => {
+    const contexts = [];
+    const pageErrors = [];
+    await server.database.query('DELETE FROM rate_limit_hits');
+    await provide(
+      async (actor, { path = '', now = undefined, serverUrl = server.url, ...contextOptions } = {}) => {
+        const origins = actor
+          ? [{ origin: serverUrl, localStorage: [buildStoredSession(serverUrl, actor)] }]
+          : [];
+        const context = await browser.newContext({
+          viewport: PHONE,
+          locale: 'en-US',
+          timezoneId: 'America/New_York',
+          serviceWorkers: 'block',
+          storageState: { cookies: [], origins },
+          ...contextOptions,
+        });
+        contexts.push(context);
+        context.setDefaultTimeout(30_000);
+        context.on('weberror', (webError) => pageErrors.push(webError.error()));
+        if (now) await context.clock.install({ time: new Date(now) });
+        const page = await context.newPage();
+        await page.goto(`${serverUrl}/app/${path}`);
+        return page;
+      },
+    );
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+/** Signs in through Welcome, with the code from the real mail. */
+export async function signInThroughWelcome(page, server, email) {
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByLabel('Code', { exact: true }).waitFor();
+  await page.getByLabel('Code', { exact: true }).fill(server.mailbox.findLatestCode(email));
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
