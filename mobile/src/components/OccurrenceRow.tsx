@@ -1,0 +1,132 @@
+import type { Occurrence } from '@fridgeside/shared/calendar/occurrences';
+import { formatDay } from '@fridgeside/shared/dates/days';
+import type { IsoDate } from '@fridgeside/shared/records';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDisplaySettings } from '../hooks/useDisplaySettings';
+import { useActiveMembers, useHousehold, useHouseholdData } from '../hooks/useHousehold';
+import { buildEventMapsUrl } from '../lib/eventMaps';
+import { openMapsUrl } from '../lib/maps';
+import { formatEventLocation, formatOccurrenceTime } from '../lib/occurrenceText';
+import { colours, radii, sizes, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { MemberDisc } from './MemberDisc';
+import { Touchable } from './Touchable';
+
+const MAX_DISC_COUNT = 6;
+
+interface OccurrenceRowProps {
+  occurrence: Occurrence;
+  /** The day whose list holds the row. */
+  date: IsoDate;
+  /** Shown before the time, in a list of several days. */
+  dateText?: string;
+}
+
+function arePropsEqual(left: OccurrenceRowProps, right: OccurrenceRowProps): boolean {
+  return (
+    left.occurrence.event === right.occurrence.event &&
+    left.occurrence.startMs === right.occurrence.startMs &&
+    left.occurrence.firstDay === right.occurrence.firstDay &&
+    left.occurrence.lastDay === right.occurrence.lastDay &&
+    left.date === right.date &&
+    left.dateText === right.dateText
+  );
+}
+
+/** Opens Event Editor. A location has its own button, which opens maps. */
+export const OccurrenceRow = memo(function OccurrenceRow({
+  occurrence,
+  date,
+  dateText,
+}: OccurrenceRowProps): ReactElement {
+  const { event, seriesDay } = occurrence;
+  const navigation = useNavigation();
+  const { timeZone } = useHousehold();
+  const { uses24HourClock } = useDisplaySettings();
+  const members = useActiveMembers().filter(({ id }) => event.memberIds.includes(id));
+  const place = useHouseholdData((data) => data.contacts.get(event.placeId ?? ''));
+  const mapsUrl = buildEventMapsUrl(event.locationText, place);
+  const isPrivate = event.visibility === 'private';
+  const details = [
+    dateText,
+    formatOccurrenceTime(occurrence, date, { timeZone, uses24HourClock }),
+    formatEventLocation(event, place),
+  ].filter(Boolean);
+  const labelParts = [event.title, ...details, ...members.map(({ name }) => name), isPrivate && 'Private'];
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('EventEditor', { eventId: event.id, date: formatDay(seriesDay) })}
+        style={styles.main}
+      >
+        <View style={styles.edge}>
+          {members.map(({ id, colour }) => (
+            <View key={id} style={[styles.edgeSegment, { backgroundColor: colour }]} />
+          ))}
+        </View>
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <AppText variant="row" numberOfLines={3} style={styles.title}>
+              {event.title}
+            </AppText>
+            {isPrivate && <Icon name="lock-closed" size={14} colour={colours.quietText} />}
+            <View style={styles.discs}>
+              {members.slice(0, MAX_DISC_COUNT).map((member) => (
+                <MemberDisc key={member.id} member={member} size={20} />
+              ))}
+              {members.length > MAX_DISC_COUNT && (
+                <AppText variant="detail" isQuiet>
+                  +{members.length - MAX_DISC_COUNT}
+                </AppText>
+              )}
+            </View>
+          </View>
+          <AppText variant="detail" isQuiet numberOfLines={2}>
+            {details.join(' · ')}
+          </AppText>
+        </View>
+      </Touchable>
+      {mapsUrl !== null && (
+        <View style={styles.mapsButton}>
+          <IconButton
+            icon="location-outline"
+            label={`Open in maps: ${event.title}`}
+            colour={colours.primary}
+            onPress={() => openMapsUrl(mapsUrl)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}, arePropsEqual);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: 12,
+    minHeight: sizes.target,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.segment,
+  },
+  edge: { width: 4, borderRadius: radii.round, overflow: 'hidden', backgroundColor: colours.quietText },
+  edgeSegment: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  title: { flexShrink: 1, maxWidth: '100%' },
+  discs: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  mapsButton: { marginRight: -spacing.sm },
+});

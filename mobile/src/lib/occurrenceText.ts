@@ -1,0 +1,46 @@
+import type { Observance } from '@fridgeside/shared/calendar/observances';
+import type { Occurrence } from '@fridgeside/shared/calendar/occurrences';
+import { parseDay } from '@fridgeside/shared/dates/days';
+import { getZonedDateTime } from '@fridgeside/shared/dates/zones';
+import type { Contact, EventContent, IsoDate } from '@fridgeside/shared/records';
+import { formatClockTime } from './dateFormats';
+
+export interface ClockOptions {
+  /** The household's zone. */
+  timeZone: string;
+  uses24HourClock: boolean;
+}
+
+/** The occurrence's time as seen on `date`: "All day", "16:00 – 16:45", "from 19:00" or "until 07:00". */
+export function formatOccurrenceTime(
+  { event, startMs, endMs, firstDay, lastDay }: Occurrence,
+  date: IsoDate,
+  { timeZone, uses24HourClock }: ClockOptions,
+): string {
+  if (event.allDay) return 'All day';
+  const day = parseDay(date);
+  const end = getZonedDateTime(endMs, timeZone);
+  const endText = formatClockTime(end.time, uses24HourClock);
+  if (day > firstDay) return end.date === date ? `until ${endText}` : 'All day';
+  const startText = formatClockTime(getZonedDateTime(startMs, timeZone).time, uses24HourClock);
+  if (day < lastDay) return `from ${startText}`;
+  return startMs === endMs ? startText : `${startText} – ${endText}`;
+}
+
+export function formatObservance(observance: Observance): string {
+  if (observance.kind === 'holiday') return observance.name;
+  return observance.age ? `${observance.name} turns ${observance.age}` : `${observance.name}’s birthday`;
+}
+
+/** The place's name, or else the event's own location on one line. Empty without either. */
+export function formatEventLocation(
+  { locationText }: Pick<EventContent, 'locationText'>,
+  place: Contact | undefined,
+): string {
+  return place?.name ?? locationText?.replace(/,?\s*[\r\n]\s*/g, ', ') ?? '';
+}
+
+/** Unique within one day's list. */
+export function getOccurrenceKey({ event, seriesDay }: Occurrence): string {
+  return `${event.id}:${seriesDay}`;
+}
