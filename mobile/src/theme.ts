@@ -33,7 +33,14 @@ export const MEMBER_COLOURS = [
 
 export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const radii = { segment: 8, control: 12, card: 16, round: 999 };
-export const sizes = { target: 44, formRow: 46, contentWidth: 640, wideBreakpoint: 700 };
+export const sizes = {
+  target: 44,
+  formRow: 46,
+  contentWidth: 640,
+  wideBreakpoint: 700,
+  kioskTarget: 64,
+  kioskText: 24,
+};
 
 function getFontFamily(name: string): string {
   // A browser paints with the fallback until the bundled font has loaded.

@@ -5,6 +5,7 @@ const MAX_CODE_UNITS_PER_CHARACTER = 16;
 const MAX_CODE_UNITS = 40_000;
 // With the u flag, the surrogate range matches unpaired surrogates only.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 
 export interface TextRule {
   maxLength: number;
@@ -47,9 +48,18 @@ export function findTextError(trimmedText: string, rule: TextRule): string | nul
   return null;
 }
 
+export function splitLines(text: string): string[] {
+  return text.split(LINE_BREAK);
+}
+
+/** Trims, and replaces each run of whitespace with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
 /** Key under which two texts count as the same entry: ignores case and spacing, keeps accents. */
 export function getMatchKey(text: string): string {
-  return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+  return collapseWhitespace(text.normalize('NFC')).toLowerCase();
 }
 
 /** Key for substring search: a match key without Latin accents or curly apostrophes. */

@@ -13,6 +13,8 @@ interface PillProps {
   accent?: string;
   leading?: ReactNode;
   accessibilityLabel?: string;
+  /** The kiosk's size. */
+  isLarge?: boolean;
 }
 
 export function Pill({
@@ -23,6 +25,7 @@ export function Pill({
   accent = colours.primary,
   leading,
   accessibilityLabel = label,
+  isLarge = false,
 }: PillProps): ReactElement {
   return (
     <Touchable
@@ -35,12 +38,17 @@ export function Pill({
       <View
         style={[
           styles.pill,
+          isLarge && styles.largePill,
           Boolean(leading) && styles.withLeading,
           isSelected && { backgroundColor: accent },
         ]}
       >
         {leading}
-        <AppText numberOfLines={1} colour={isSelected ? colours.onFill : colours.text} style={styles.label}>
+        <AppText
+          numberOfLines={1}
+          colour={isSelected ? colours.onFill : colours.text}
+          style={[styles.label, isLarge && styles.largeLabel]}
+        >
           {label}
         </AppText>
       </View>
@@ -67,6 +75,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colours.border,
   },
+  largePill: { minHeight: sizes.kioskTarget, paddingHorizontal: spacing.lg },
+  largeLabel: { fontSize: sizes.kioskText },
   withLeading: { paddingLeft: 6 },
   label: { flexShrink: 1, fontFamily: fonts.semiBold },
 });

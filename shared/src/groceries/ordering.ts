@@ -9,6 +9,10 @@ export function compareGroceries(left: SortPosition, right: SortPosition): numbe
   return compareStrings(left.sortKey, right.sortKey) || compareStrings(left.id, right.id);
 }
 
+export function sortGroceries<Item extends SortPosition>(items: Iterable<Item>): Item[] {
+  return Array.from(items).sort(compareGroceries);
+}
+
 /** Returns null when a bound is not a fractional index, which the API allows, or a key would be too long. */
 function generateKeys(lowerKey: string | null, upperKey: string | null, keyCount: number): string[] | null {
   try {

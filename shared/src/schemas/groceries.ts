@@ -1,11 +1,10 @@
 import * as z from 'zod/mini';
-import { GROCERY_TEXT_RULE } from '../groceries/rules';
+import { GROCERY_TEXT_RULE, MAX_CLEARED_IDS } from '../groceries/rules';
 import { MAX_SORT_KEY_LENGTH } from '../limits';
 import type { GroceryContent } from '../records';
 import { booleanSchema, createTextSchema, createUniqueListSchema, idSchema } from './fields';
 
 const SORT_KEY_MESSAGE = 'The position in the list is not valid.';
-const MAX_CLEARED_IDS = 5000;
 
 export const grocerySchema = z.object({
   text: createTextSchema(GROCERY_TEXT_RULE),
