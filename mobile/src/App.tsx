@@ -14,6 +14,7 @@ import { KeyboardRoot } from './components/keyboard';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { createQueryClient } from './lib/queryClient';
 import { SessionGate } from './navigation/SessionGate';
+import { createHolidayCache } from './store/holidayCache';
 import { createPreferencesStore } from './store/preferences';
 import { SessionManager } from './store/sessionManager';
 import { colours } from './theme';
@@ -32,6 +33,7 @@ export function App({ adapters, WelcomeFooter }: AppProps): ReactElement {
     adapters,
     sessionManager: new SessionManager(adapters),
     preferences: createPreferencesStore(adapters.storage),
+    holidayCache: createHolidayCache(adapters.storage),
     WelcomeFooter,
   }));
   const [areFontsLoaded, fontError] = useFonts(FONTS);

@@ -2,6 +2,7 @@ import type { Device, Snapshot } from '@fridgeside/shared/wire';
 import type { Backend, BackendConnection } from '../../src/api/backend';
 import { UnreachableError } from '../../src/api/errors';
 import { createRequestSender, getAuthorizationHeaders, REQUEST_TIMEOUT_MS } from './client';
+import { createHolidayBackend } from './holidays';
 import { readEventStream, type StreamingFetch } from './stream';
 import { buildWriteRequest } from './writeRequests';
 
@@ -32,6 +33,7 @@ export function createHttpBackend(connection: BackendConnection, fetchStream: St
   }
 
   return {
+    ...createHolidayBackend(sendRequest),
     getSnapshot,
     sendWrite: (householdId, stampedWrite) => sendRequest(buildWriteRequest(householdId, stampedWrite)),
     readStream: (householdId, handlers, signal) =>

@@ -7,6 +7,7 @@ import type {
   NewHousehold,
 } from '@fridgeside/shared/schemas/households';
 import type { Account, Device, Invite, Membership, SignInResult, Snapshot } from '@fridgeside/shared/wire';
+import type { HolidayBackend } from './holidayBackend';
 import type { StampedWrite } from './writes';
 
 export interface StreamHandlers {
@@ -49,7 +50,7 @@ export interface HouseholdBackend {
 }
 
 /** Every method rejects with a BackendError for the API's own error response, else with an UnreachableError. */
-export interface Backend extends SyncBackend, AccountBackend, HouseholdBackend {}
+export interface Backend extends SyncBackend, AccountBackend, HouseholdBackend, HolidayBackend {}
 
 /** A backend is bound to one server and one token, so a token cannot reach another server. */
 export interface BackendConnection {

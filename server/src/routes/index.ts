@@ -8,6 +8,7 @@ import { createDevicesRouter } from './devices';
 import { createEventsRouter } from './events';
 import { createGroceriesRouter } from './groceries';
 import { createHealthRouter } from './health';
+import { createHolidaysRouter } from './holidays';
 import { createHouseholdsRouter } from './households';
 import { createInvitesRouter } from './invites';
 import { createKioskRouter } from './kiosk';
@@ -26,6 +27,7 @@ export function createApiRouters(context: ServerContext): [mountPath: string, ro
     ['/contacts', createContactsRouter(context)],
     ['/members', createMembersRouter(context)],
     ['/households', createHouseholdsRouter(context)],
+    ['/holidays', createHolidaysRouter(context)],
     ['/invites', createInvitesRouter(context)],
     ['/kiosk', createKioskRouter(context)],
     ['/auth', createAuthRouter(context)],

@@ -1,11 +1,6 @@
 import { isValidDate } from '../dates/days';
+import type { Holiday } from '../holidays';
 import type { Contact, IsoDate } from '../records';
-
-export interface Holiday {
-  date: IsoDate;
-  localName: string;
-  countryCode: string;
-}
 
 export type Observance =
   | { kind: 'holiday'; date: IsoDate; name: string }

@@ -18,9 +18,11 @@ const householdNameSchema = createTextSchema({
   requiredMessage: 'Give your household a name.',
 });
 
-const countryCodeSchema = z.nullable(
-  z.string(COUNTRY_MESSAGE).check(z.trim(), z.toUpperCase(), z.regex(/^[A-Z]{2}$/, COUNTRY_MESSAGE)),
-);
+const countryCodeSchema = z
+  .string(COUNTRY_MESSAGE)
+  .check(z.trim(), z.toUpperCase(), z.regex(/^[A-Z]{2}$/, COUNTRY_MESSAGE));
+
+export const holidayQuerySchema = z.object({ countryCode: countryCodeSchema });
 
 export const inviteCodeSchema = z
   .string(INVITE_CODE_MESSAGE)
@@ -35,14 +37,14 @@ export const newHouseholdSchema = z.object({
   name: householdNameSchema,
   ...profileSchema.shape,
   timeZone: timeZoneSchema,
-  countryCode: z.optional(countryCodeSchema),
+  countryCode: z.nullish(countryCodeSchema),
 });
 
 export const householdChangesSchema = z.partial(
   z.object({
     name: householdNameSchema,
     timeZone: timeZoneSchema,
-    countryCode: countryCodeSchema,
+    countryCode: z.nullable(countryCodeSchema),
     ownerId: idSchema,
   }),
 );

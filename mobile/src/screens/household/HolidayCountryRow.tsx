@@ -1,0 +1,50 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { getErrorMessage } from '../../api/errors';
+import { ActionRow } from '../../components/form/ActionRow';
+import { ErrorText } from '../../components/form/ErrorText';
+import { OptionRow } from '../../components/form/OptionRow';
+import { rowStyles } from '../../components/form/rowStyles';
+import { useHousehold, useOpenHousehold, useOwnMember } from '../../hooks/useHousehold';
+import { useBackend } from '../../hooks/useSession';
+
+const LABEL = 'Holidays';
+const NO_COUNTRY_OPTION = { value: null, label: 'None' };
+
+export function HolidayCountryRow(): ReactElement {
+  const backend = useBackend();
+  const { sync } = useOpenHousehold();
+  const household = useHousehold();
+  const isOwner = useOwnMember()?.role === 'owner';
+  const { data: countries } = useQuery({
+    queryKey: ['holidayCountries'],
+    queryFn: () => backend.listHolidayCountries(),
+    staleTime: Infinity,
+  });
+  const update = useMutation({
+    mutationFn: async (countryCode: string | null) => {
+      await backend.updateHousehold(household.id, { countryCode });
+      await sync.syncNow();
+    },
+  });
+
+  const countryCode = update.isPending ? update.variables : household.countryCode;
+  const options = [
+    NO_COUNTRY_OPTION,
+    ...(countries ?? []).map((country) => ({ value: country.countryCode, label: country.name })),
+  ];
+  if (!isOwner || !countries) {
+    return (
+      <ActionRow
+        label={LABEL}
+        value={options.find(({ value }) => value === countryCode)?.label ?? countryCode ?? undefined}
+      />
+    );
+  }
+  return (
+    <>
+      <OptionRow label={LABEL} options={options} value={countryCode} onChange={update.mutate} />
+      <ErrorText message={update.error && getErrorMessage(update.error)} style={rowStyles.error} />
+    </>
+  );
+}
