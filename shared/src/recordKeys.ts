@@ -16,6 +16,7 @@ function getId(record: { id: string }): string {
 const KEY_GETTERS: { [Kind in RecordKind]: (record: RecordByKind[Kind]) => string } = {
   members: getId,
   contacts: getId,
+  subscriptions: getId,
   events: getId,
   exceptions: (exception) => getChildKey(exception.eventId, exception.date),
   chores: getId,

@@ -156,6 +156,25 @@ export interface Contact extends HouseholdRecord, ContactContent {
   id: string;
 }
 
+export interface SubscriptionContent {
+  name: string;
+  memberIds: string[];
+  visibility: Visibility;
+}
+
+/** An external calendar whose events the server copies. Its URL is a secret and is never synchronized. */
+export interface Subscription extends HouseholdRecord, SubscriptionContent {
+  id: string;
+  /** A user id. */
+  createdBy: string;
+  /** When the last good copy was fetched. */
+  refreshedAt: IsoInstant;
+  /** Why the latest refresh failed, user-facing; null if it succeeded. */
+  refreshError: string | null;
+  /** Entries of the last good copy that were unreadable or did not fit on a device. */
+  omittedCount: number;
+}
+
 /** Every synchronized record type, under the name of its snapshot list. */
 export interface RecordByKind {
   members: Member;
@@ -167,6 +186,7 @@ export interface RecordByKind {
   purchases: Purchase;
   meals: Meal;
   contacts: Contact;
+  subscriptions: Subscription;
 }
 
 export type RecordKind = keyof RecordByKind;

@@ -37,6 +37,11 @@ function defineEventBoundary(name: string): ColumnDefinition {
   return { type: 'timestamp', name, readSql };
 }
 
+const CREATOR_PRIVACY = {
+  sharedSql: `record.visibility = 'family'`,
+  privilegedSql: 'record.created_by = viewer.user_id',
+};
+
 export const RECORD_TABLES: { [Kind in RecordKind]: RecordTable<Field<Kind>> } = {
   members: {
     keyFields: ['id'],
@@ -63,10 +68,21 @@ export const RECORD_TABLES: { [Kind in RecordKind]: RecordTable<Field<Kind>> } =
       seriesId: 'uuid',
       subscriptionId: 'uuid',
     },
-    privacy: {
-      sharedSql: `record.visibility = 'family'`,
-      privilegedSql: 'record.created_by = viewer.user_id',
+    privacy: CREATOR_PRIVACY,
+  },
+  subscriptions: {
+    keyFields: ['id'],
+    columns: {
+      id: 'uuid',
+      name: 'text',
+      memberIds: 'uuid[]',
+      visibility: 'text',
+      createdBy: 'uuid',
+      refreshedAt: 'timestamp',
+      refreshError: 'text',
+      omittedCount: 'integer',
     },
+    privacy: CREATOR_PRIVACY,
   },
   exceptions: {
     keyFields: ['eventId', 'date'],

@@ -1,5 +1,6 @@
 import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
 import type { RecordKind } from '@fridgeside/shared/records';
+import { eraseSubscriptionUrls } from './calendarAccess';
 import { runQuery, type Queryable } from './connection';
 import { RECORD_TABLES } from './recordTables';
 import type { HouseholdTransaction } from './revisions';
@@ -52,7 +53,10 @@ async function eraseRows(
 }
 
 export async function erasePrivateContent(transaction: HouseholdTransaction, userId: string): Promise<void> {
-  await eraseRows(transaction, 'events', `created_by = $2 AND visibility = 'private'`, [userId]);
+  for (const kind of ['events', 'subscriptions'] as const) {
+    await eraseRows(transaction, kind, `created_by = $2 AND visibility = 'private'`, [userId]);
+  }
+  await eraseSubscriptionUrls(transaction, userId);
 }
 
 export async function eraseExpiredContent(transaction: HouseholdTransaction): Promise<void> {

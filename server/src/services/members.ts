@@ -1,5 +1,6 @@
 import type { Member } from '@fridgeside/shared/records';
 import type { MemberContent } from '@fridgeside/shared/schemas/households';
+import { removeMemberFromCalendars } from '../db/calendarAccess';
 import { deleteInvitesByCreator } from '../db/invites';
 import { listMemberEventRows, listOpenChoreRows } from '../db/members';
 import { saveRows, type Row } from '../db/records';
@@ -53,6 +54,7 @@ export async function deactivateMember(
     'events',
     eventRows.map((eventRow) => removeFromEvent(eventRow, id)),
   );
+  await removeMemberFromCalendars(transaction, row.record);
   // A former owner could otherwise rejoin with a code that they kept.
   if (userId !== null) await deleteInvitesByCreator(transaction, userId);
 }
