@@ -8,7 +8,13 @@
     />
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#121212" />
+    <meta name="description" content="The family’s calendar, chores, dinner and groceries" />
+    <meta name="mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-title" content="Fridgeside" />
+    <meta name="apple-mobile-web-app-status-bar-style" content="black" />
     <title>Fridgeside</title>
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/apple-touch-icon.png" />
     <style>
       html,
       body,

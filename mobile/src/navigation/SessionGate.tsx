@@ -4,6 +4,7 @@ import { useAppServices } from '../appContext';
 import { DialogHost } from '../components/dialogs';
 import { ToastHost } from '../components/toasts';
 import { OpenHouseholdContext } from '../hooks/useHousehold';
+import { useUnloadWarning } from '../hooks/useUnloadWarning';
 import type { SessionState } from '../store/sessionManager';
 import { CrashBoundary } from './CrashBoundary';
 import { GateStack } from './GateStack';
@@ -24,9 +25,18 @@ function useGate({ session, household }: SessionState): Gate {
   return session.type === 'kiosk' ? 'kiosk' : 'household';
 }
 
+/** True while queued writes may exist only in memory, because the device's storage is failing. */
+function useHasUnstoredWrites({ household }: SessionState): boolean {
+  return useSyncExternalStore(household?.replica.store.subscribe ?? subscribeToNothing, () => {
+    const state = household?.replica.store.getState();
+    return state !== undefined && state.isStorageFailing && state.pendingWrites.length > 0;
+  });
+}
+
 export function SessionGate(): ReactElement | null {
   const state = useStore(useAppServices().sessionManager.store);
   const gate = useGate(state);
+  useUnloadWarning(useHasUnstoredWrites(state));
   if (!state.isLoaded) return null;
   // The key discards the screens' state, which can hold content of the previous session.
   const stackKey = JSON.stringify([gate, state.household?.replica.scope]);
