@@ -2,6 +2,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { useBrowserBack } from '../navigation/browserBack';
 import { colours, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -20,6 +21,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : RISE_DISTANCE));
+  useBrowserBack(onClose);
 
   useEffect(() => {
     Animated.timing(offset, {

@@ -1,9 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useLayoutEffect, useRef } from 'react';
 import { confirmAction } from '../components/dialogs';
 import { HeaderActions } from '../components/HeaderActions';
 import { IconButton } from '../components/IconButton';
+import { useBrowserBack } from '../navigation/browserBack';
 import { colours } from '../theme';
+import { useUnloadWarning } from './useUnloadWarning';
 
 interface EditorHeaderOptions {
   title?: string;
@@ -23,6 +25,7 @@ export function useEditorHeader({
   onSave,
 }: EditorHeaderOptions): () => void {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isClosing = useRef(false);
   const latestOnSave = useRef(onSave);
 
@@ -48,6 +51,9 @@ export function useEditorHeader({
     });
   }, [navigation, title, accent, isSaving]);
 
+  useUnloadWarning(isDirty);
+  // React Navigation cannot restore the address for history entries from before a reload.
+  useBrowserBack(() => navigation.goBack(), isDirty && isFocused);
   usePreventRemove(isDirty, async ({ data }) => {
     const canLeave =
       isClosing.current ||

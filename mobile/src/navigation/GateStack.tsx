@@ -53,7 +53,7 @@ function getScreenOptions({
 /** The stack of the screens that exist behind one gate. */
 export function GateStack({ gate }: { gate: Gate }): ReactElement {
   const screens = useMemo(() => listGateScreens(gate), [gate]);
-  const linking = useMemo(() => buildLinking(screens), [screens]);
+  const linking = useMemo(() => buildLinking(gate), [gate]);
   usePreloadedScreens(screens);
   return (
     <NavigationContainer
