@@ -28,9 +28,42 @@ export function listDueDates(chore: ChoreContent, from: IsoDate, to: IsoDate): I
   return listPatternDays(getChorePattern(chore), parseDay(firstDate), parseDay(to)).map(formatDay);
 }
 
+/** The first date on or after `from` on which a repeating chore is due. A one-off chore has only its dueDate. */
+export function getNextDueDate(chore: ChoreContent, from: IsoDate): IsoDate {
+  const firstDay = Math.max(parseDay(from), parseDay(chore.dueDate), parseDay(chore.pausedUntil ?? from));
+  const [date] = listDueDates(chore, formatDay(firstDay), formatDay(firstDay + 7 * chore.intervalWeeks));
+  return date ?? chore.dueDate;
+}
+
+export function isPaused(chore: ChoreContent, today: IsoDate): boolean {
+  return chore.repeat !== 'none' && chore.pausedUntil !== null && chore.pausedUntil > today;
+}
+
+export function hasRotation(chore: ChoreContent): boolean {
+  return chore.repeat !== 'none' && chore.rotationIds.length >= 2;
+}
+
+function getTurnIndex(chore: ChoreContent, date: IsoDate): number {
+  const turnCount = countPatternDays(getChorePattern(chore), parseDay(date));
+  return Math.max(turnCount - 1, 0) % chore.rotationIds.length;
+}
+
 /** The member who has the occurrence that is due on, or was last due before, `date`. */
 export function getAssigneeId(chore: ChoreContent, date: IsoDate): string | null {
-  if (chore.repeat === 'none' || chore.rotationIds.length < 2) return chore.assigneeId;
-  const turnCount = countPatternDays(getChorePattern(chore), parseDay(date));
-  return chore.rotationIds[Math.max(turnCount - 1, 0) % chore.rotationIds.length] ?? null;
+  return hasRotation(chore) ? (chore.rotationIds[getTurnIndex(chore, date)] ?? null) : chore.assigneeId;
+}
+
+function rotateIds(ids: string[], startIndex: number): string[] {
+  return [...ids.slice(startIndex), ...ids.slice(0, startIndex)];
+}
+
+/** The rotation, starting from the member who has the occurrence on `date`. */
+export function listTurnOrder(chore: ChoreContent, date: IsoDate): string[] {
+  return hasRotation(chore) ? rotateIds(chore.rotationIds, getTurnIndex(chore, date)) : [];
+}
+
+/** The inverse of listTurnOrder: returns `chore` with the occurrence on `date` assigned to turnOrder[0]. */
+export function applyTurnOrder(chore: ChoreContent, turnOrder: string[], date: IsoDate): ChoreContent {
+  const rotationIds = rotateIds(turnOrder, -getTurnIndex({ ...chore, rotationIds: turnOrder }, date));
+  return { ...chore, rotationIds, assigneeId: rotationIds[0] ?? null };
 }
