@@ -1,39 +1,48 @@
 import type { IsoDate } from '@fridgeside/shared/records';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { TickRow } from '../../components/TickRow';
 import { useDueChores } from '../../hooks/useDueChores';
-import { useReplica } from '../../hooks/useHousehold';
-import { toggleChore } from '../../store/recordActions';
-import { colours } from '../../theme';
+import { colours, spacing } from '../../theme';
+import { MemberDueChores } from './MemberDueChores';
 import { TodayCard } from './TodayCard';
+
+// Today is not virtualized, so the members share this many rows until one is asked for more.
+const INITIAL_ROW_COUNT = 32;
+const MIN_ROWS_PER_MEMBER = 4;
 
 export function ChoresCard({ today }: { today: IsoDate }): ReactElement {
   const navigation = useNavigation();
-  const replica = useReplica();
-  const occurrences = useDueChores(today).flatMap((group) => group.occurrences);
-  const addAction = { label: 'Add chore', onPress: () => navigation.navigate('ChoreEditor') };
+  const groups = useDueChores(today).filter(({ occurrences }) => occurrences.length > 0);
+  const dueCount = groups.reduce((count, { occurrences }) => count + occurrences.length, 0);
+  const rowsPerMember =
+    dueCount <= INITIAL_ROW_COUNT
+      ? INITIAL_ROW_COUNT
+      : Math.max(MIN_ROWS_PER_MEMBER, Math.floor(INITIAL_ROW_COUNT / groups.length));
   return (
     <TodayCard
       title="Chores"
       icon="checkmark-circle"
       accent={colours.chores}
       onOpen={() => navigation.navigate('Chores')}
-      addAction={addAction}
+      addAction={{ label: 'Add chore', onPress: () => navigation.navigate('ChoreEditor') }}
     >
-      {occurrences.length === 0 && <AppText isQuiet>No chores today</AppText>}
-      {occurrences.map((occurrence) => (
-        <TickRow
-          key={occurrence.chore.id}
-          label={occurrence.chore.title}
-          accent={colours.chores}
-          isChecked={occurrence.completion !== null}
-          onToggle={() => toggleChore(replica, occurrence)}
-        >
-          <AppText>{occurrence.chore.title}</AppText>
-        </TickRow>
+      {groups.length === 0 && (
+        <AppText isQuiet style={styles.emptyText}>
+          No chores today
+        </AppText>
+      )}
+      {groups.map((group) => (
+        <MemberDueChores
+          key={`${today}:${group.member?.id}`}
+          {...group}
+          today={today}
+          initialRowCount={rowsPerMember}
+        />
       ))}
     </TodayCard>
   );
 }
+
+const styles = StyleSheet.create({ emptyText: { paddingBottom: spacing.sm } });

@@ -1,0 +1,64 @@
+import type { ChoreOccurrence } from '@fridgeside/shared/chores/dueChores';
+import type { IsoDate } from '@fridgeside/shared/records';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { colours, spacing } from '../../theme';
+import { describeLateness } from './choreText';
+
+interface ChoreLabelProps {
+  occurrence: ChoreOccurrence;
+  today: IsoDate;
+  detail?: string;
+}
+
+/** The accessible name of an occurrence's checkbox. */
+export function getTickLabel(occurrence: ChoreOccurrence, today: IsoDate): string {
+  const { title } = occurrence.chore;
+  return describeLateness(occurrence, today) ? `${title}, late` : title;
+}
+
+/** A chore's emoji and title, over its late mark and `detail`. */
+export function ChoreLabel({ occurrence, today, detail = '' }: ChoreLabelProps): ReactElement {
+  const { chore, completion } = occurrence;
+  const isDone = completion !== null;
+  const lateness = describeLateness(occurrence, today);
+  return (
+    <View style={styles.label}>
+      {chore.emoji !== null && (
+        <AppText variant="title" aria-hidden maxFontSizeMultiplier={1.3}>
+          {chore.emoji}
+        </AppText>
+      )}
+      <View style={styles.texts}>
+        <AppText variant="field" isQuiet={isDone} style={[styles.title, isDone && styles.doneTitle]}>
+          {chore.title}
+        </AppText>
+        {(lateness !== null || detail !== '') && (
+          <AppText variant="detail" isQuiet>
+            {lateness !== null && (
+              <AppText variant="detail" colour={colours.warning}>
+                {lateness}
+              </AppText>
+            )}
+            {lateness !== null && detail !== '' ? ` · ${detail}` : detail}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  texts: { flex: 1 },
+  // Keeps a right-to-left title beside its checkbox.
+  title: { textAlign: 'left' },
+  doneTitle: { textDecorationLine: 'line-through' },
+});

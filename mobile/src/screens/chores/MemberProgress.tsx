@@ -1,0 +1,65 @@
+import type { Member } from '@fridgeside/shared/records';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { MemberDisc } from '../../components/MemberDisc';
+import { colours, radii, spacing } from '../../theme';
+
+interface MemberProgressProps {
+  /** Null is "Unassigned". */
+  member: Member | null;
+  doneCount: number;
+  dueCount: number;
+  headingLevel: 2 | 3;
+}
+
+/** A member's disc and name, with how many of today's chores are done. */
+export const MemberProgress = memo(function MemberProgress({
+  member,
+  doneCount,
+  dueCount,
+  headingLevel,
+}: MemberProgressProps): ReactElement {
+  const backgroundColor = member?.colour ?? colours.quietText;
+  return (
+    <View style={styles.row}>
+      <View style={styles.member}>
+        <MemberDisc member={member} size={26} />
+        <AppText variant="row" headingLevel={headingLevel} numberOfLines={1} style={styles.name}>
+          {member?.name ?? 'Unassigned'}
+        </AppText>
+      </View>
+      {dueCount > 0 && (
+        <View style={styles.progress}>
+          <AppText variant="detail" isQuiet>
+            {doneCount === dueCount ? 'All done' : `${doneCount} of ${dueCount} done`}
+          </AppText>
+          <View style={styles.track}>
+            <View style={[styles.bar, { backgroundColor, width: `${(100 * doneCount) / dueCount}%` }]} />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  member: { flexDirection: 'row', alignItems: 'center', gap: 12, maxWidth: '100%' },
+  name: { flexShrink: 1 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  track: {
+    width: 48,
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: radii.round,
+    backgroundColor: colours.border,
+  },
+  bar: { height: '100%', borderRadius: radii.round },
+});
