@@ -1,8 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { createPhoneAdapters } from './adapters/phone';
+import { createPhoneNotifier } from './adapters/phone/notifier';
 import { App } from './src/App';
 
-const adapters = createPhoneAdapters();
+const adapters = { ...createPhoneAdapters(), notifier: createPhoneNotifier() };
 
 registerRootComponent(() => createElement(App, { adapters }));

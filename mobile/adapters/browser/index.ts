@@ -4,6 +4,7 @@ import { createHttpBackend } from '../http/backend';
 import { createId, hashText } from './crypto';
 import { describeBrowser } from './deviceName';
 import { saveFile } from './files';
+import { printHtml } from './print';
 
 export function createBrowserAdapters(): AppAdapters {
   return {
@@ -17,6 +18,7 @@ export function createBrowserAdapters(): AppAdapters {
     createId,
     hashText,
     saveFile,
+    printHtml,
     notifier: null,
   };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
+import { printAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { fetch } from 'expo/fetch';
 import type { AppAdapters, SecretStorage } from '../../src/api/adapters';
@@ -17,7 +18,7 @@ const secretStorage: SecretStorage = {
   removeItem: (key) => SecureStore.deleteItemAsync(key, SECURE_STORE_OPTIONS),
 };
 
-export function createPhoneAdapters(): AppAdapters {
+export function createPhoneAdapters(): Omit<AppAdapters, 'notifier'> {
   return {
     defaultServerUrl: BUILT_IN_SERVER_URL,
     canChangeServer: true,
@@ -28,6 +29,6 @@ export function createPhoneAdapters(): AppAdapters {
     createId: randomUUID,
     hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     saveFile,
-    notifier: null,
+    printHtml: (html) => printAsync({ html }),
   };
 }

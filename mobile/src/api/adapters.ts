@@ -41,6 +41,8 @@ export interface AppAdapters extends StoreAdapters {
   hashText: (text: string) => Promise<string>;
   /** Downloads the file in a browser, and opens the share sheet on a phone. */
   saveFile: (file: TextFile) => Promise<void>;
+  /** Opens the system's print dialog for a whole HTML document. */
+  printHtml: (html: string) => Promise<void>;
   /** Null on a platform without scheduled notifications. */
   notifier: Notifier | null;
 }

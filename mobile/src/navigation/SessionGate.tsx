@@ -5,6 +5,7 @@ import { DialogHost } from '../components/dialogs';
 import { ToastHost } from '../components/toasts';
 import { OpenHouseholdContext } from '../hooks/useHousehold';
 import { useUnloadWarning } from '../hooks/useUnloadWarning';
+import { useReminders } from '../reminders/useReminders';
 import type { SessionState } from '../store/sessionManager';
 import { CrashBoundary } from './CrashBoundary';
 import { GateStack } from './GateStack';
@@ -37,6 +38,7 @@ export function SessionGate(): ReactElement | null {
   const state = useStore(useAppServices().sessionManager.store);
   const gate = useGate(state);
   useUnloadWarning(useHasUnstoredWrites(state));
+  useReminders();
   if (!state.isLoaded) return null;
   // The key discards the screens' state, which can hold content of the previous session.
   const stackKey = JSON.stringify([gate, state.household?.replica.scope]);

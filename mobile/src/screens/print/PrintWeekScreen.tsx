@@ -1,0 +1,72 @@
+import { addDays, formatDay, getWeekStart, parseDay } from '@fridgeside/shared/dates/days';
+import { dateSchema } from '@fridgeside/shared/schemas/fields';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppServices } from '../../appContext';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ActionRow } from '../../components/form/ActionRow';
+import { FormGroup } from '../../components/form/FormGroup';
+import { IconButton } from '../../components/IconButton';
+import { Page } from '../../components/Page';
+import { showToast } from '../../components/toasts';
+import { useToday } from '../../hooks/useClock';
+import { useDisplaySettings } from '../../hooks/useDisplaySettings';
+import { useHolidays } from '../../hooks/useHolidays';
+import { useHousehold, useHouseholdData } from '../../hooks/useHousehold';
+import { formatDate } from '../../lib/dateFormats';
+import { formatCount } from '../../lib/plurals';
+import type { ScreenProps } from '../../navigation/types';
+import { renderWeekHtml } from './weekHtml';
+import { buildWeekSheet, type SheetDay } from './weekSheet';
+
+function summarizeDay({ entries, dinner }: SheetDay): string {
+  const events = entries.map(({ title }) => title).join(', ') || 'Nothing scheduled';
+  return dinner ? `${events}\nDinner: ${dinner}` : events;
+}
+
+export function PrintWeekScreen({ route }: ScreenProps<'PrintWeek'>): ReactElement {
+  const { adapters } = useAppServices();
+  const today = useToday();
+  const { timeZone } = useHousehold();
+  const { firstWeekday, uses24HourClock } = useDisplaySettings();
+  const data = useHouseholdData((householdData) => householdData);
+  const holidays = useHolidays();
+  const [date, setDate] = useState(dateSchema.safeParse(route.params?.date).data ?? today);
+  const firstDate = formatDay(getWeekStart(parseDay(date), firstWeekday));
+  const sheet = useMemo(
+    () => buildWeekSheet(data, holidays, firstDate, { timeZone, uses24HourClock }),
+    [data, holidays, firstDate, timeZone, uses24HourClock],
+  );
+
+  function printSheet(): void {
+    // iOS also rejects when the user cancels the print dialog.
+    adapters.printHtml(renderWeekHtml(sheet)).catch(() => showToast('The week was not printed.'));
+  }
+
+  return (
+    <Page>
+      <View style={styles.pager}>
+        <AppText variant="month" headingLevel={2} style={styles.range}>
+          {sheet.dateRange}
+        </AppText>
+        <IconButton icon="chevron-back" label="Previous week" onPress={() => setDate(addDays(date, -7))} />
+        <IconButton icon="chevron-forward" label="Next week" onPress={() => setDate(addDays(date, 7))} />
+      </View>
+      <Button label="Print" icon="print" onPress={printSheet} />
+      <FormGroup title="On one page" footer="Private events are never printed.">
+        {sheet.days.map((day) => (
+          <ActionRow key={day.date} label={formatDate(day.date, 'long')} detail={summarizeDay(day)} />
+        ))}
+        {sheet.chores.length > 0 && (
+          <ActionRow label="Chore chart" detail={formatCount(sheet.chores.length, 'chore')} />
+        )}
+      </FormGroup>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  range: { flex: 1 },
+});
