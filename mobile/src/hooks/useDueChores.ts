@@ -3,10 +3,24 @@ import type { IsoDate, Member } from '@fridgeside/shared/records';
 import { useMemo } from 'react';
 import { useActiveMembers, useHousehold, useHouseholdData } from './useHousehold';
 
-export interface MemberChores {
+export interface MemberChores<Occurrence = ChoreOccurrence> {
   /** Null is "Unassigned". */
   member: Member | null;
-  occurrences: ChoreOccurrence[];
+  occurrences: Occurrence[];
+}
+
+/** A group for each of `members`, then one for all other occurrences. A group can be empty. */
+export function groupByAssignee<Occurrence extends ChoreOccurrence>(
+  occurrences: Occurrence[],
+  members: Member[],
+): MemberChores<Occurrence>[] {
+  const unassigned: MemberChores<Occurrence> = { member: null, occurrences: [] };
+  const groups = members.map((member): MemberChores<Occurrence> => ({ member, occurrences: [] }));
+  for (const occurrence of occurrences) {
+    const group = groups.find(({ member }) => member?.id === occurrence.assigneeId) ?? unassigned;
+    group.occurrences.push(occurrence);
+  }
+  return [...groups, unassigned];
 }
 
 /** Today's chores for each active member, then the unassigned ones. A group can be empty. */
@@ -16,16 +30,7 @@ export function useDueChores(today: IsoDate): MemberChores[] {
   const chores = useHouseholdData((data) => data.chores);
   const completions = useHouseholdData((data) => data.completions);
   return useMemo(() => {
-    const unassigned: MemberChores = { member: null, occurrences: [] };
-    const groups = members.map((member): MemberChores => ({ member, occurrences: [] }));
-    for (const occurrence of listDueChores(
-      { chores: chores.values(), completions: completions.values(), timeZone },
-      today,
-    )) {
-      (groups.find(({ member }) => member?.id === occurrence.assigneeId) ?? unassigned).occurrences.push(
-        occurrence,
-      );
-    }
-    return [...groups, unassigned];
+    const source = { chores: chores.values(), completions: completions.values(), timeZone };
+    return groupByAssignee(listDueChores(source, today), members);
   }, [members, chores, completions, timeZone, today]);
 }

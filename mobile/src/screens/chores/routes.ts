@@ -1,8 +1,25 @@
+import { createLazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenDefinition } from '../../navigation/types';
 
 export type ChoresParams = {
   Chores: undefined;
-  ChoreEditor: { choreId?: string } | undefined;
+  /** memberId is the initial assignee of a new chore. */
+  ChoreEditor: { choreId?: string; memberId?: string } | undefined;
 };
 
-export const CHORES_SCREENS: ScreenDefinition[] = [];
+export const CHORES_SCREENS: ScreenDefinition[] = [
+  {
+    name: 'Chores',
+    path: 'chores',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./ChoreListScreen')).ChoreListScreen),
+    options: { title: 'Chores' },
+  },
+  {
+    name: 'ChoreEditor',
+    path: 'chores/edit',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./ChoreEditorScreen')).ChoreEditorScreen),
+    options: { title: 'Chore' },
+  },
+];

@@ -1,0 +1,8 @@
+import type { DeletableKind } from '../api/writes';
+import { showToast } from '../components/toasts';
+import { deleteRecord } from '../store/recordActions';
+import type { Replica } from '../store/replica';
+
+export function deleteWithUndo(replica: Replica, kind: DeletableKind, id: string, name: string): void {
+  showToast(`Deleted “${name}”`, deleteRecord(replica, kind, id));
+}
