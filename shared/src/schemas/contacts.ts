@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
+import { convertBirthdayToDate } from '../contacts/birthdays';
 import { isValidDate } from '../dates/days';
 import { TEXT_LIMITS } from '../limits';
 import type { ContactContent } from '../records';
 import { createNullableTextSchema, createTextSchema, idSchema } from './fields';
 
 const BIRTHDAY_MESSAGE = 'Choose a valid birthday.';
-const LEAP_YEAR = '2000';
 
 function createCoordinateSchema(maxDegrees: number): z.ZodMiniType<number | null, number | null> {
   const message = `Use a number from -${maxDegrees} to ${maxDegrees}.`;
@@ -13,7 +13,7 @@ function createCoordinateSchema(maxDegrees: number): z.ZodMiniType<number | null
 }
 
 function isValidBirthday(birthday: string): boolean {
-  return isValidDate(birthday.replace(/^-(?=-)/, LEAP_YEAR));
+  return isValidDate(convertBirthdayToDate(birthday));
 }
 
 export const contactSchema = z.object({

@@ -1,3 +1,4 @@
+import { createLazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenDefinition } from '../../navigation/types';
 
 export type AddressBookParams = {
@@ -5,4 +6,19 @@ export type AddressBookParams = {
   ContactEditor: { contactId?: string; kind?: 'person' | 'place' } | undefined;
 };
 
-export const ADDRESS_BOOK_SCREENS: ScreenDefinition[] = [];
+export const ADDRESS_BOOK_SCREENS: ScreenDefinition[] = [
+  {
+    name: 'AddressBook',
+    path: 'address-book',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./AddressBookScreen')).AddressBookScreen),
+    options: { title: 'Address Book' },
+  },
+  {
+    name: 'ContactEditor',
+    path: 'address-book/edit',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./ContactEditorScreen')).ContactEditorScreen),
+    options: { title: 'Address Book' },
+  },
+];

@@ -1,0 +1,32 @@
+import type { Contact } from '../records';
+import { compareStrings, getSearchKey } from '../text';
+
+export interface IndexedContact {
+  contact: Contact;
+  nameKey: string;
+  searchKey: string;
+}
+
+/** Sorts by name, and computes the search keys once instead of on each keystroke. */
+export function indexContacts(contacts: Iterable<Contact>): IndexedContact[] {
+  return Array.from(contacts, (contact) => {
+    const { name, address, note, phone } = contact;
+    const searchKey = getSearchKey([name, address, note, phone?.replace(/\D/g, '')].join(' '));
+    return { contact, nameKey: getSearchKey(name), searchKey };
+  }).sort(
+    (left, right) =>
+      compareStrings(left.nameKey, right.nameKey) || compareStrings(left.contact.id, right.contact.id),
+  );
+}
+
+/** Keeps the contacts that have every word of `query`. A number matches however it is punctuated. */
+export function filterContacts(index: IndexedContact[], query: string): Contact[] {
+  const words = getSearchKey(query).split(' ');
+  const digits = /^[\d\s()+.-]+$/.test(query) ? query.replace(/\D/g, '') : '';
+  return index
+    .filter(
+      ({ searchKey }) =>
+        words.every((word) => searchKey.includes(word)) || (digits !== '' && searchKey.includes(digits)),
+    )
+    .map(({ contact }) => contact);
+}
