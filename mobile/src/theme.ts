@@ -15,6 +15,7 @@ export const colours = {
   /** Text and icons on any accent or member colour. */
   onFill: '#121212',
   inactiveTrack: '#6B7075',
+  qrBackground: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
@@ -37,6 +38,7 @@ export const sizes = {
   target: 44,
   formRow: 46,
   contentWidth: 640,
+  narrowContentWidth: 440,
   wideBreakpoint: 700,
   kioskTarget: 64,
   kioskText: 24,

@@ -41,3 +41,8 @@ export function formatClockTime(time: ClockTime, uses24HourClock: boolean): stri
 export function listWeekdays(firstWeekday: number): number[] {
   return WEEKDAY_NAMES.map((_, index) => (firstWeekday + index) % 7);
 }
+
+/** The city in an IANA name: "New York" for America/New_York. */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colours, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -15,6 +15,7 @@ interface ActionRowProps {
   colour?: string;
   /** Null hides the chevron, for a row that acts instead of opening something. */
   trailingIcon?: IconName | null;
+  isBusy?: boolean;
   /** Without it, the row only displays. */
   onPress?: () => void;
 }
@@ -26,6 +27,7 @@ export function ActionRow({
   leading,
   colour,
   trailingIcon = 'chevron-forward',
+  isBusy = false,
   onPress,
 }: ActionRowProps): ReactElement {
   const content = (
@@ -48,6 +50,7 @@ export function ActionRow({
           </AppText>
         )}
       </View>
+      {isBusy && <ActivityIndicator color={colours.text} aria-label="In progress" />}
       {onPress && trailingIcon && <Icon name={trailingIcon} size={18} colour={colours.quietText} />}
     </>
   );
@@ -55,6 +58,8 @@ export function ActionRow({
   return (
     <Touchable
       aria-label={[label, detail, value].filter(Boolean).join(', ')}
+      aria-busy={isBusy}
+      disabled={isBusy}
       onPress={onPress}
       style={rowStyles.row}
     >

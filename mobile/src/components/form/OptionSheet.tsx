@@ -16,6 +16,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   detail?: string;
+  /** Matched by the search field, and not shown. */
+  keywords?: string;
   leading?: ReactNode;
 }
 
@@ -39,7 +41,9 @@ export function OptionSheet<Value>({
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const queryKey = getSearchKey(query);
   const matches = queryKey
-    ? options.filter(({ label, detail = '' }) => getSearchKey(`${label} ${detail}`).includes(queryKey))
+    ? options.filter(({ label, detail = '', keywords = '' }) =>
+        getSearchKey(`${label} ${detail} ${keywords}`).includes(queryKey),
+      )
     : options;
 
   function handleSelect(value: Value): void {

@@ -1,0 +1,23 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { getErrorMessage } from '../api/errors';
+import { EmptyNotice } from './EmptyNotice';
+import { LoadingNotice } from './LoadingNotice';
+
+interface QueryNoticeProps {
+  query: UseQueryResult;
+  errorTitle: string;
+}
+
+/** Stands in for a query's content: progress while it loads, then its error with a retry button. */
+export function QueryNotice({ query, errorTitle }: QueryNoticeProps): ReactElement {
+  if (!query.isError || query.isFetching) return <LoadingNotice />;
+  return (
+    <EmptyNotice
+      icon="cloud-offline-outline"
+      title={errorTitle}
+      detail={getErrorMessage(query.error)}
+      action={{ label: 'Try again', onPress: () => void query.refetch() }}
+    />
+  );
+}
