@@ -14,7 +14,9 @@ import { KeyboardRoot } from './components/keyboard';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { createQueryClient } from './lib/queryClient';
 import { SessionGate } from './navigation/SessionGate';
+import { useInviteLinks } from './navigation/useInviteLinks';
 import { createHolidayCache } from './store/holidayCache';
+import { PendingInviteStore } from './store/pendingInvite';
 import { createPreferencesStore } from './store/preferences';
 import { SessionManager } from './store/sessionManager';
 import { colours } from './theme';
@@ -29,15 +31,20 @@ interface AppProps {
 
 export function App({ adapters, WelcomeFooter }: AppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
-  const [services] = useState<AppServices>(() => ({
-    adapters,
-    sessionManager: new SessionManager(adapters),
-    preferences: createPreferencesStore(adapters.storage),
-    holidayCache: createHolidayCache(adapters.storage),
-    WelcomeFooter,
-  }));
+  const [services] = useState<AppServices>(() => {
+    const sessionManager = new SessionManager(adapters);
+    return {
+      adapters,
+      sessionManager,
+      pendingInvite: new PendingInviteStore(sessionManager),
+      preferences: createPreferencesStore(adapters.storage),
+      holidayCache: createHolidayCache(adapters.storage),
+      WelcomeFooter,
+    };
+  });
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   useAppLifecycle(services.sessionManager, queryClient);
+  useInviteLinks(services);
   // A phone keeps the system font for text that it lays out before the fonts have loaded.
   const canRenderText = Platform.OS === 'web' || areFontsLoaded || fontError !== null;
 

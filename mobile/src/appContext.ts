@@ -2,6 +2,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { AppAdapters } from './api/adapters';
 import type { HolidayCache } from './store/holidayCache';
+import type { PendingInviteStore } from './store/pendingInvite';
 import type { Preferences } from './store/preferences';
 import type { SessionManager } from './store/sessionManager';
 
@@ -13,6 +14,7 @@ export interface WelcomeFooterProps {
 export interface AppServices {
   adapters: AppAdapters;
   sessionManager: SessionManager;
+  pendingInvite: PendingInviteStore;
   preferences: StoreApi<Preferences>;
   holidayCache: StoreApi<HolidayCache>;
   WelcomeFooter?: ComponentType<WelcomeFooterProps>;

@@ -33,6 +33,12 @@ export interface Invite {
   url: string;
 }
 
+export interface InvitePreview {
+  householdName: string;
+  /** Present when the invite is to the caller's own household. */
+  alreadyMember?: true;
+}
+
 export interface Device {
   id: string;
   kiosk: boolean;

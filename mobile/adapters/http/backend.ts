@@ -44,6 +44,7 @@ export function createHttpBackend(connection: BackendConnection, fetchStream: St
         handlers,
       ),
 
+    checkHealth: () => sendRequest({ url: '/health' }),
     requestCode: (email) => sendRequest({ method: 'POST', url: '/auth/code', data: { email } }),
     verifyCode: (data) => sendRequest({ method: 'POST', url: '/auth/verify', data }),
     signOut: () => sendRequest({ method: 'POST', url: '/auth/sign-out' }),

@@ -6,7 +6,15 @@ import type {
   MemberProfile,
   NewHousehold,
 } from '@fridgeside/shared/schemas/households';
-import type { Account, Device, Invite, Membership, SignInResult, Snapshot } from '@fridgeside/shared/wire';
+import type {
+  Account,
+  Device,
+  Invite,
+  InvitePreview,
+  Membership,
+  SignInResult,
+  Snapshot,
+} from '@fridgeside/shared/wire';
 import type { HolidayBackend } from './holidayBackend';
 import type { StampedWrite } from './writes';
 
@@ -25,6 +33,7 @@ export interface SyncBackend {
 }
 
 export interface AccountBackend {
+  checkHealth(): Promise<void>;
   requestCode(email: string): Promise<void>;
   verifyCode(verification: CodeVerification): Promise<SignInResult>;
   signOut(): Promise<void>;
@@ -42,7 +51,7 @@ export interface HouseholdBackend {
   exportHousehold(householdId: string): Promise<object>;
   removeMember(memberId: string): Promise<void>;
   createInvite(): Promise<Invite>;
-  getInvite(code: string): Promise<{ householdName: string }>;
+  getInvite(code: string): Promise<InvitePreview>;
   cancelInvite(code: string): Promise<void>;
   acceptInvite(code: string, profile: MemberProfile): Promise<Membership>;
   startKiosk(settings: KioskStart): Promise<{ token: string }>;

@@ -1,3 +1,4 @@
+import type { User } from '@fridgeside/shared/records';
 import { useStore } from 'zustand';
 import type { Backend } from '../api/backend';
 import { useAppServices } from '../appContext';
@@ -9,4 +10,9 @@ export function useSessionState<Selected>(select: (state: SessionState) => Selec
 
 export function useBackend(): Backend {
   return useSessionState((state) => state.backend);
+}
+
+/** Null when signed out and on a kiosk. */
+export function useUser(): User | null {
+  return useSessionState(({ session }) => (session.type === 'user' ? session.user : null));
 }

@@ -20,3 +20,7 @@ export function findUnusedColour(members: Pick<Member, 'colour'>[]): string {
   const unused = MEMBER_COLOURS.find(({ value }) => !members.some((member) => member.colour === value));
   return (unused ?? MEMBER_COLOURS[0]).value;
 }
+
+export function canEditMember(editor: Member, member: Member): boolean {
+  return member.active && (editor.role === 'owner' || editor.id === member.id);
+}

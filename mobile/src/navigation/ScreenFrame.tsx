@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { SyncNotices } from '../components/SyncNotices';
 import { CrashBoundary } from './CrashBoundary';
+import { usePendingInviteRedirect } from './useInviteLinks';
 
 /** Wraps every screen. */
 export function ScreenFrame({
@@ -10,6 +11,7 @@ export function ScreenFrame({
 }: PropsWithChildren<{ showsSyncNotices: boolean }>): ReactElement {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  usePendingInviteRedirect();
   return (
     <>
       {showsSyncNotices && isFocused && <SyncNotices />}

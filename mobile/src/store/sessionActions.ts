@@ -2,7 +2,7 @@ import type { KioskStart, MemberProfile, NewHousehold } from '@fridgeside/shared
 import type { Membership } from '@fridgeside/shared/wire';
 import { hasStatus, UnreachableError } from '../api/errors';
 import { createSignedOutSession, type Session } from './session';
-import type { SessionManager } from './sessionManager';
+import type { OpenHousehold, SessionManager } from './sessionManager';
 
 /** The token is already gone from the device, so a failure only leaves an unusable entry in the device list. */
 async function revokeToken(manager: SessionManager, { serverUrl, token }: Session): Promise<void> {
@@ -53,6 +53,12 @@ export function acceptInvite(manager: SessionManager, code: string, profile: Mem
   return enterHousehold(manager, manager.store.getState().backend.acceptInvite(code, profile));
 }
 
+/** Sends the queue now. Rejects if any write stays unsent. */
+export async function flushWriteQueue({ replica, sync }: OpenHousehold): Promise<void> {
+  await sync.syncNow();
+  if (replica.countUnsentWrites() > 0) throw new UnreachableError('network');
+}
+
 /** Sends the queue, stores the kiosk's token, then wipes the owner's data and revokes their token. */
 export async function startKiosk(
   manager: SessionManager,
@@ -60,8 +66,7 @@ export async function startKiosk(
 ): Promise<void> {
   const { session, backend, household } = manager.store.getState();
   if (!household) throw new Error('startKiosk needs an open household');
-  await household.sync.syncNow();
-  if (household.replica.countUnsentWrites() > 0) throw new UnreachableError('network');
+  await flushWriteQueue(household);
   const { token } = await backend.startKiosk({ ...settings, deviceName: manager.adapters.deviceName });
   await manager.kiosk.setPinHash(settings.pinHash);
   const { serverUrl, householdId } = household.replica.scope;

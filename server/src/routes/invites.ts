@@ -16,9 +16,9 @@ export function createInvitesRouter(context: ServerContext): Router {
   });
 
   router.get('/:code', async (request, response) => {
-    const { userId } = await requireUser(context, request);
-    const { householdName } = await getOpenInvite(context, userId, request.params.code);
-    response.json({ householdName });
+    const viewer = await requireUser(context, request);
+    const { householdId, householdName } = await getOpenInvite(context, viewer.userId, request.params.code);
+    response.json({ householdName, ...(householdId === viewer.householdId && { alreadyMember: true }) });
   });
 
   router.delete('/:code', async (request, response) => {

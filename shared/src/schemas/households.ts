@@ -40,6 +40,8 @@ export const newHouseholdSchema = z.object({
   countryCode: z.nullish(countryCodeSchema),
 });
 
+export const householdSettingsSchema = z.pick(newHouseholdSchema, { name: true, timeZone: true });
+
 export const householdChangesSchema = z.partial(
   z.object({
     name: householdNameSchema,

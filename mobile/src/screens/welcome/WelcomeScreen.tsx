@@ -1,16 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppServices, type WelcomeFooterProps } from '../../appContext';
-import { AppText } from '../../components/AppText';
-import { Page } from '../../components/Page';
-import { spacing } from '../../theme';
+import { Button } from '../../components/Button';
+import { useSessionState } from '../../hooks/useSession';
+import { getServerHost } from '../../lib/serverAddress';
+import type { ScreenProps } from '../../navigation/types';
+import { colours } from '../../theme';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
+import { EntryPage } from './EntryPage';
+import { NoticeCard } from './NoticeCard';
+import { PendingInviteNotice } from './PendingInviteNotice';
 
-const FORM_WIDTH = 440;
-
-export function WelcomeScreen(): ReactElement {
+function SignInForms(): ReactElement {
   const { WelcomeFooter } = useAppServices();
   const [email, setEmail] = useState('');
   const [codeRequest, setCodeRequest] = useState<WelcomeFooterProps['codeRequest']>(null);
@@ -21,31 +22,48 @@ export function WelcomeScreen(): ReactElement {
   }
 
   return (
-    <SafeAreaView edges={['top']} style={styles.screen}>
-      <Page maxWidth={FORM_WIDTH} contentStyle={styles.content}>
-        <View style={styles.heading}>
-          <AppText variant="title" headingLevel={1}>
-            Fridgeside
-          </AppText>
-          <AppText isQuiet>The family’s fridge door, on every phone.</AppText>
-        </View>
-        {codeRequest ? (
-          <CodeForm
-            email={email}
-            onResent={() => handleCodeSent(email)}
-            onChangeEmail={() => setCodeRequest(null)}
-          />
-        ) : (
-          <EmailForm initialEmail={email} onSent={handleCodeSent} />
-        )}
-        {WelcomeFooter && <WelcomeFooter codeRequest={codeRequest} />}
-      </Page>
-    </SafeAreaView>
+    <>
+      {codeRequest ? (
+        <CodeForm
+          email={email}
+          onResent={() => handleCodeSent(email)}
+          onChangeEmail={() => setCodeRequest(null)}
+        />
+      ) : (
+        <EmailForm initialEmail={email} onSent={handleCodeSent} />
+      )}
+      {WelcomeFooter && <WelcomeFooter codeRequest={codeRequest} />}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center' },
-  heading: { alignItems: 'center', gap: spacing.sm, marginVertical: spacing.lg },
-});
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { adapters, sessionManager } = useAppServices();
+  const session = useSessionState((state) => state.session);
+  const isKiosk = session.type === 'kiosk';
+  return (
+    <EntryPage subtitle="The family’s fridge door, on every phone.">
+      {isKiosk && (
+        <NoticeCard icon="tablet-landscape" message="This tablet stays a kiosk until someone signs in.">
+          <Button
+            label="Back to the wall"
+            variant="outlined"
+            onPress={() => void sessionManager.kiosk.update({ isExited: false })}
+          />
+        </NoticeCard>
+      )}
+      <PendingInviteNotice />
+      {/* A code is valid only on the server that sent it. */}
+      <SignInForms key={session.serverUrl} />
+      {adapters.canChangeServer && !isKiosk && (
+        <Button
+          label={`Server: ${getServerHost(session.serverUrl)}`}
+          icon="server-outline"
+          variant="text"
+          accent={colours.quietText}
+          onPress={() => navigation.navigate('ServerAddress')}
+        />
+      )}
+    </EntryPage>
+  );
+}

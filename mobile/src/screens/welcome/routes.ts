@@ -4,8 +4,12 @@ import { FirstSyncScreen } from './FirstSyncScreen';
 
 export type WelcomeParams = {
   Welcome: undefined;
+  ServerAddress: undefined;
+  NoHousehold: undefined;
+  CreateHousehold: undefined;
   FirstSync: undefined;
   ScanInvite: undefined;
+  JoinHousehold: undefined;
 };
 
 export const WELCOME_SCREENS: ScreenDefinition[] = [
@@ -15,6 +19,41 @@ export const WELCOME_SCREENS: ScreenDefinition[] = [
     gates: ['signedOut'],
     component: createLazyScreen(async () => (await import('./WelcomeScreen')).WelcomeScreen),
     options: { title: 'Welcome', headerShown: false },
+  },
+  {
+    name: 'ServerAddress',
+    path: 'server',
+    gates: ['signedOut'],
+    component: createLazyScreen(async () => (await import('./ServerAddressScreen')).ServerAddressScreen),
+    options: { title: 'Server' },
+  },
+  {
+    name: 'NoHousehold',
+    path: '',
+    gates: ['noHousehold'],
+    component: createLazyScreen(async () => (await import('./NoHouseholdScreen')).NoHouseholdScreen),
+    options: { title: 'Welcome', headerShown: false },
+  },
+  {
+    name: 'CreateHousehold',
+    path: 'create',
+    gates: ['noHousehold'],
+    component: createLazyScreen(async () => (await import('./CreateHouseholdScreen')).CreateHouseholdScreen),
+    options: { title: 'Create Household' },
+  },
+  {
+    name: 'ScanInvite',
+    path: 'scan',
+    gates: ['noHousehold', 'household'],
+    component: createLazyScreen(async () => (await import('./ScanInviteScreen')).ScanInviteScreen),
+    options: { title: 'Scan Invite' },
+  },
+  {
+    name: 'JoinHousehold',
+    path: 'join',
+    gates: ['noHousehold', 'household'],
+    component: createLazyScreen(async () => (await import('./JoinHouseholdScreen')).JoinHouseholdScreen),
+    options: { title: 'Join Household' },
   },
   {
     name: 'FirstSync',

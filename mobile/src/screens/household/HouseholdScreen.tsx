@@ -1,0 +1,112 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppServices } from '../../appContext';
+import { AppText } from '../../components/AppText';
+import { ActionRow } from '../../components/form/ActionRow';
+import { FormGroup } from '../../components/form/FormGroup';
+import { RequestRow } from '../../components/form/RequestRow';
+import { Icon, type IconName } from '../../components/Icon';
+import { LoadingNotice } from '../../components/LoadingNotice';
+import { Page } from '../../components/Page';
+import { useToday } from '../../hooks/useClock';
+import { useHousehold, useOwnMember } from '../../hooks/useHousehold';
+import { formatTimeZone } from '../../lib/dateFormats';
+import type { ScreenProps } from '../../navigation/types';
+import { exportHousehold } from '../../store/householdActions';
+import { colours, spacing } from '../../theme';
+import { SignOutRow } from './accountRows';
+import { DepartureGroup } from './departureRows';
+import { HolidayCountryRow } from './HolidayCountryRow';
+import { MembersGroup } from './MembersGroup';
+
+function IconRow({ icon, ...props }: ComponentProps<typeof ActionRow> & { icon: IconName }): ReactElement {
+  return <ActionRow {...props} leading={<Icon name={icon} colour={colours.quietText} />} />;
+}
+
+function ExportRow(): ReactElement {
+  const { adapters, sessionManager } = useAppServices();
+  const today = useToday();
+
+  async function saveExport(): Promise<void> {
+    const text = JSON.stringify(await exportHousehold(sessionManager), null, 2);
+    await adapters.saveFile({ name: `fridgeside-${today}.json`, mimeType: 'application/json', text });
+  }
+
+  return (
+    <RequestRow
+      icon="download-outline"
+      label="Export data"
+      detail="Everything you can see, as a JSON file"
+      sendRequest={saveExport}
+    />
+  );
+}
+
+export function HouseholdScreen({ navigation }: ScreenProps<'Household'>): ReactElement {
+  const household = useHousehold();
+  const ownMember = useOwnMember();
+  if (!ownMember) return <LoadingNotice />;
+  const isOwner = ownMember.role === 'owner';
+  const openEditor = isOwner ? () => navigation.navigate('HouseholdEditor') : undefined;
+
+  return (
+    <Page contentStyle={styles.content}>
+      <AppText variant="title" headingLevel={2} style={styles.name}>
+        {household.name}
+      </AppText>
+      <MembersGroup ownMember={ownMember} />
+      {isOwner && (
+        <FormGroup title="Wall tablet">
+          <IconRow
+            icon="tablet-landscape-outline"
+            label="Kiosk Setup"
+            onPress={() => navigation.navigate('KioskSetup')}
+          />
+          {household.kioskPinSet && (
+            <IconRow
+              icon="keypad-outline"
+              label="Reset kiosk PIN"
+              onPress={() => navigation.navigate('KioskPinReset')}
+            />
+          )}
+        </FormGroup>
+      )}
+      <FormGroup title="Calendar">
+        <IconRow
+          icon="swap-horizontal-outline"
+          label="Other calendars"
+          detail="Import, subscribe or share"
+          onPress={() => navigation.navigate('CalendarExchange')}
+        />
+        <IconRow
+          icon="print-outline"
+          label="Print the week"
+          onPress={() => navigation.navigate('PrintWeek')}
+        />
+      </FormGroup>
+      <FormGroup title="Settings">
+        <ActionRow label="Household name" value={household.name} onPress={openEditor} />
+        <ActionRow label="Time zone" value={formatTimeZone(household.timeZone)} onPress={openEditor} />
+        <HolidayCountryRow />
+        <ActionRow label="Week and clock" onPress={() => navigation.navigate('DisplaySettings')} />
+      </FormGroup>
+      <FormGroup title="Account">
+        <IconRow
+          icon="phone-portrait-outline"
+          label="Devices"
+          onPress={() => navigation.navigate('Devices')}
+        />
+        <ExportRow />
+        <IconRow
+          icon="scan-outline"
+          label="Join another household"
+          onPress={() => navigation.navigate('ScanInvite')}
+        />
+        <SignOutRow />
+      </FormGroup>
+      <DepartureGroup ownMember={ownMember} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg }, name: { marginBottom: -spacing.sm } });

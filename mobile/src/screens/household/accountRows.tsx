@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useAppServices } from '../../appContext';
+import { confirmAction } from '../../components/dialogs';
+import { ActionRow } from '../../components/form/ActionRow';
+import { RequestRow } from '../../components/form/RequestRow';
+import { Icon } from '../../components/Icon';
+import { useUser } from '../../hooks/useSession';
+import { formatCount } from '../../lib/plurals';
+import { deleteAccount } from '../../store/householdActions';
+import { signOut } from '../../store/sessionActions';
+import type { SessionManager } from '../../store/sessionManager';
+import { colours } from '../../theme';
+
+/** Asks before a sign-out, and warns of the unsent writes that it would discard. */
+export function confirmSignOut(manager: SessionManager): Promise<boolean> {
+  const unsentCount = manager.store.getState().household?.replica.countUnsentWrites() ?? 0;
+  if (unsentCount === 0) {
+    return confirmAction({
+      title: 'Sign out?',
+      message: 'Everything is saved. You can sign in again with a code from your email.',
+      confirmLabel: 'Sign out',
+    });
+  }
+  return confirmAction({
+    title: `Sign out and lose ${formatCount(unsentCount, 'unsent change')}?`,
+    message: 'Unsent changes are only on this device. They sync by themselves once it is back online.',
+    confirmLabel: 'Sign out anyway',
+    cancelLabel: 'Stay signed in',
+    isDestructive: true,
+  });
+}
+
+export function SignOutRow(): ReactElement {
+  const { sessionManager } = useAppServices();
+  const user = useUser();
+
+  async function handlePress(): Promise<void> {
+    if (await confirmSignOut(sessionManager)) await signOut(sessionManager);
+  }
+
+  return (
+    <ActionRow
+      label="Sign out"
+      detail={user?.email}
+      leading={<Icon name="log-out-outline" colour={colours.quietText} />}
+      trailingIcon={null}
+      onPress={() => void handlePress()}
+    />
+  );
+}
+
+/** `householdEffect` is a sentence that says what happens to the user's household. */
+export function DeleteAccountRow({ householdEffect }: { householdEffect?: string }): ReactElement {
+  const { sessionManager } = useAppServices();
+  const sentences = [
+    'Your email address, name and private events are erased, and all your devices are signed out.',
+    householdEffect,
+    'This cannot be undone.',
+  ];
+  return (
+    <RequestRow
+      icon="trash-outline"
+      label="Delete account"
+      isDestructive
+      confirmation={{
+        title: 'Delete your account?',
+        message: sentences.filter(Boolean).join(' '),
+        confirmLabel: 'Delete account',
+      }}
+      sendRequest={() => deleteAccount(sessionManager)}
+    />
+  );
+}
