@@ -16,6 +16,9 @@ export const colours = {
   onFill: '#121212',
   inactiveTrack: '#6B7075',
   qrBackground: '#FFFFFF',
+  /** Behind the kiosk's next event. */
+  primaryTint: '#1C2E44',
+  nightScrim: 'rgba(0, 0, 0, 0.82)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
@@ -42,6 +45,7 @@ export const sizes = {
   wideBreakpoint: 700,
   kioskTarget: 64,
   kioskText: 24,
+  kioskDisc: 46,
 };
 
 function getFontFamily(name: string): string {
@@ -65,4 +69,9 @@ export const typography = {
   body: { fontFamily: fonts.regular, fontSize: 15 },
   detail: { fontFamily: fonts.regular, fontSize: 13 },
   groupLabel: { fontFamily: fonts.semiBold, fontSize: 13, letterSpacing: 0.5, textTransform: 'uppercase' },
+  kioskClock: { fontFamily: fonts.bold, fontSize: 72 },
+  kioskTitle: { fontFamily: fonts.bold, fontSize: 32 },
+  kioskRow: { fontFamily: fonts.semiBold, fontSize: 28 },
+  kioskLabel: { fontFamily: fonts.semiBold, fontSize: sizes.kioskText },
+  kioskBody: { fontFamily: fonts.regular, fontSize: sizes.kioskText },
 } satisfies Record<string, TextStyle>;

@@ -1,3 +1,4 @@
+import { createLazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenDefinition } from '../../navigation/types';
 
 export type KioskParams = {
@@ -6,4 +7,26 @@ export type KioskParams = {
   KioskPinReset: undefined;
 };
 
-export const KIOSK_SCREENS: ScreenDefinition[] = [];
+export const KIOSK_SCREENS: ScreenDefinition[] = [
+  {
+    name: 'KioskDashboard',
+    path: '',
+    gates: ['kiosk'],
+    component: createLazyScreen(async () => (await import('./KioskDashboardScreen')).KioskDashboardScreen),
+    options: { title: 'Kiosk', headerShown: false, autoHideHomeIndicator: true },
+  },
+  {
+    name: 'KioskSetup',
+    path: 'kiosk/setup',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./KioskSetupScreen')).KioskSetupScreen),
+    options: { title: 'Kiosk Setup' },
+  },
+  {
+    name: 'KioskPinReset',
+    path: 'kiosk/pin',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./KioskPinResetScreen')).KioskPinResetScreen),
+    options: { title: 'Reset Kiosk PIN' },
+  },
+];

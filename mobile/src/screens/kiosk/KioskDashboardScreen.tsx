@@ -1,0 +1,42 @@
+import { NavigationBar } from 'expo-navigation-bar';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useHousehold } from '../../hooks/useHousehold';
+import { Board } from './board/Board';
+import { KioskNotices } from './board/KioskNotices';
+import { NightOverlay } from './board/NightOverlay';
+import { useIdleState } from './device/useIdleState';
+import { useLockdown } from './device/useLockdown';
+import { useWakeLock } from './device/useWakeLock';
+import { ExitCorner } from './exit/ExitCorner';
+import { PinPad } from './exit/PinPad';
+
+const IDLE_TIMEOUT_MS = 60_000;
+
+export function KioskDashboardScreen(): ReactElement {
+  const { kioskLockdown } = useHousehold();
+  const { isIdle, activityProps, reportActivity } = useIdleState(IDLE_TIMEOUT_MS);
+  const [isPinPadOpen, setIsPinPadOpen] = useState(false);
+  useLockdown(kioskLockdown);
+  useWakeLock(isIdle);
+
+  return (
+    <View style={styles.fill}>
+      <StatusBar hidden />
+      <NavigationBar hidden />
+      <SafeAreaView style={styles.fill}>
+        <View {...activityProps} style={[styles.fill, styles.unselectable]}>
+          <Board isIdle={isIdle} />
+          <KioskNotices />
+          <ExitCorner onOpen={() => setIsPinPadOpen(true)} />
+        </View>
+      </SafeAreaView>
+      {isIdle && <NightOverlay onWake={reportActivity} />}
+      {isPinPadOpen && <PinPad onClose={() => setIsPinPadOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, unselectable: { userSelect: 'none' } });

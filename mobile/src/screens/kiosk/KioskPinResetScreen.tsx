@@ -1,0 +1,27 @@
+import type { KioskChanges } from '@fridgeside/shared/schemas/households';
+import type { ReactElement } from 'react';
+import { showToast } from '../../components/toasts';
+import { useBackend } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/types';
+import { OwnerPage } from './setup/OwnerPage';
+import { PinForm } from './setup/PinForm';
+
+export function KioskPinResetScreen({ navigation }: ScreenProps<'KioskPinReset'>): ReactElement {
+  const backend = useBackend();
+
+  async function saveSettings(settings: KioskChanges): Promise<void> {
+    await backend.updateKiosk(settings);
+    showToast('Kiosk PIN changed');
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <OwnerPage>
+      <PinForm
+        pinFooter="You do not need the old PIN. Every wall tablet takes the new one as soon as it is online."
+        submitLabel="Save PIN"
+        onSubmit={saveSettings}
+      />
+    </OwnerPage>
+  );
+}

@@ -1,0 +1,99 @@
+import type { ChoreOccurrence } from '@fridgeside/shared/chores/dueChores';
+import type { IsoDate } from '@fridgeside/shared/records';
+import { memo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { MemberDisc } from '../../../components/MemberDisc';
+import type { MemberChores } from '../../../hooks/useDueChores';
+import { useReplica } from '../../../hooks/useHousehold';
+import { toggleChore } from '../../../store/recordActions';
+import { colours, radii, sizes, spacing } from '../../../theme';
+import { describeLateness } from '../../chores/choreText';
+import { Cheer } from './Cheer';
+import { KioskTickRow } from './KioskTickRow';
+
+/** Takes the occurrence's fields as props, because the occurrence object is new after every tick. */
+const KioskChoreRow = memo(function KioskChoreRow({
+  today,
+  accent,
+  ...occurrence
+}: ChoreOccurrence & { today: IsoDate; accent: string }): ReactElement {
+  const replica = useReplica();
+  return (
+    <KioskTickRow
+      title={occurrence.chore.title}
+      emoji={occurrence.chore.emoji}
+      isLate={describeLateness(occurrence, today) !== null}
+      isChecked={occurrence.completion !== null}
+      accent={accent}
+      onToggle={() => toggleChore(replica, occurrence)}
+    />
+  );
+});
+
+export function ChoreColumn({ member, occurrences, today }: MemberChores & { today: IsoDate }): ReactElement {
+  const name = member?.name ?? 'Unassigned';
+  const accent = member?.colour ?? colours.quietText;
+  const dueCount = occurrences.length;
+  const doneCount = occurrences.filter(({ completion }) => completion !== null).length;
+  const isAllDone = dueCount > 0 && doneCount === dueCount;
+
+  return (
+    <Card
+      role="group"
+      aria-label={`Chores: ${name}`}
+      style={[styles.column, isAllDone && { borderColor: accent }]}
+    >
+      <View style={styles.header}>
+        {member && <MemberDisc member={member} size={sizes.kioskDisc} />}
+        <AppText variant="kioskRow" headingLevel={2} numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        {dueCount > 0 && (
+          <AppText variant="kioskBody" isQuiet>
+            {doneCount}/{dueCount}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.track}>
+        <View style={{ flex: doneCount, backgroundColor: accent }} />
+        <View style={{ flex: dueCount - doneCount }} />
+      </View>
+      <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled">
+        {occurrences.map((occurrence) => (
+          <KioskChoreRow key={occurrence.chore.id} {...occurrence} today={today} accent={accent} />
+        ))}
+        {dueCount === 0 && (
+          <AppText variant="kioskBody" isQuiet style={styles.emptyText}>
+            Nothing today
+          </AppText>
+        )}
+      </ScrollView>
+      <View aria-live="polite">{isAllDone && <Cheer accent={accent} />}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, flexShrink: 1, padding: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: sizes.kioskDisc,
+    marginHorizontal: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  name: { flex: 1, textAlign: 'left' },
+  track: {
+    flexDirection: 'row',
+    height: spacing.xs,
+    margin: spacing.sm,
+    marginBottom: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.round,
+    backgroundColor: colours.border,
+  },
+  emptyText: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+});

@@ -1,0 +1,102 @@
+import { sortGroceries } from '@fridgeside/shared/groceries/ordering';
+import type { GroceryItem } from '@fridgeside/shared/records';
+import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { useHouseholdData, useReplica } from '../../../hooks/useHousehold';
+import { toggleGrocery } from '../../../store/groceryActions';
+import { colours, sizes, spacing } from '../../../theme';
+import { GroceryQuickAdd } from '../../groceries/GroceryQuickAdd';
+import { KioskTickRow } from './KioskTickRow';
+import { Panel, PanelEmptyNotice } from './Panel';
+
+// An item ticked here stays in its place for this long after the latest tick, so that a second tap undoes it.
+const UNDO_DURATION_MS = 60_000;
+// The panel is inside the board's scroll view, where a list cannot be virtualized.
+const PAGE_SIZE = 30;
+
+interface ItemRowProps {
+  item: GroceryItem;
+  onToggle: (id: string) => void;
+}
+
+const KioskGroceryRow = memo(function KioskGroceryRow({ item, onToggle }: ItemRowProps): ReactElement {
+  return (
+    <View style={styles.item}>
+      <KioskTickRow
+        title={item.text}
+        isChecked={item.checked}
+        accent={colours.food}
+        onToggle={() => onToggle(item.id)}
+      />
+    </View>
+  );
+});
+
+export const GroceriesPanel = memo(function GroceriesPanel(): ReactElement {
+  const replica = useReplica();
+  const groceries = useHouseholdData((data) => data.groceries);
+  const [undoableIds, setUndoableIds] = useState<ReadonlySet<string>>(new Set());
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const items = useMemo(
+    () => sortGroceries([...groceries.values()].filter(({ id, checked }) => !checked || undoableIds.has(id))),
+    [groceries, undoableIds],
+  );
+  const openCount = items.filter(({ checked }) => !checked).length;
+
+  useEffect(() => {
+    if (undoableIds.size === 0) return undefined;
+    const timer = setTimeout(() => setUndoableIds(new Set()), UNDO_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [undoableIds]);
+
+  const handleToggle = useCallback(
+    (id: string) => {
+      setUndoableIds((ids) => new Set(ids).add(id));
+      toggleGrocery(replica, id);
+    },
+    [replica],
+  );
+
+  return (
+    <Panel
+      title="Groceries"
+      icon="cart"
+      accent={colours.food}
+      summary={openCount > 0 ? `${openCount} to buy` : undefined}
+    >
+      <View style={styles.quickAdd}>
+        <GroceryQuickAdd isLarge />
+      </View>
+      {items.length === 0 ? (
+        <PanelEmptyNotice icon="basket-outline" accent={colours.food} title="Nothing to buy" />
+      ) : (
+        <ScrollView
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.items}
+        >
+          {items.slice(0, rowLimit).map((item) => (
+            <KioskGroceryRow key={item.id} item={item} onToggle={handleToggle} />
+          ))}
+          {items.length > rowLimit && (
+            <Touchable onPress={() => setRowLimit(rowLimit + PAGE_SIZE)} style={styles.moreButton}>
+              <AppText variant="kioskLabel" colour={colours.food}>
+                Show more
+              </AppText>
+            </Touchable>
+          )}
+        </ScrollView>
+      )}
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  quickAdd: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+  items: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Two columns where the panel is wide enough, else one.
+  item: { flexGrow: 1, flexBasis: '50%', minWidth: 230 },
+  moreButton: { width: '100%', minHeight: sizes.kioskTarget, alignItems: 'center', justifyContent: 'center' },
+});

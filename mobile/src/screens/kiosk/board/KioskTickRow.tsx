@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { TickRow } from '../../../components/TickRow';
+import { colours, sizes, spacing } from '../../../theme';
+
+interface KioskTickRowProps {
+  title: string;
+  emoji?: string | null;
+  isLate?: boolean;
+  isChecked: boolean;
+  accent: string;
+  onToggle: () => void;
+}
+
+export function KioskTickRow({ title, emoji, isLate, ...tickProps }: KioskTickRowProps): ReactElement {
+  const { isChecked } = tickProps;
+  return (
+    <TickRow
+      {...tickProps}
+      label={isLate ? `${title}, late` : title}
+      tickSize={sizes.kioskDisc}
+      style={styles.row}
+    >
+      <AppText variant="kioskBody" isQuiet={isChecked} style={styles.text}>
+        {emoji ? `${emoji} ` : ''}
+        <AppText variant="kioskBody" isQuiet={isChecked} style={isChecked && styles.checkedTitle}>
+          {title}
+        </AppText>
+        {isLate && (
+          <AppText variant="kioskLabel" colour={colours.warning}>
+            {' Late'}
+          </AppText>
+        )}
+      </AppText>
+    </TickRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.kioskTarget, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  // Keeps a right-to-left title beside its checkbox.
+  text: { flex: 1, textAlign: 'left' },
+  checkedTitle: { textDecorationLine: 'line-through' },
+});
