@@ -44,6 +44,14 @@ export function createHouseholdNotFoundError(): ApiError {
   return new ApiError(404, HOUSEHOLD_NOT_FOUND_CODE, 'You are not in this household.');
 }
 
+export function createQuotaError(): ApiError {
+  return new ApiError(
+    413,
+    'household_full',
+    'This household is full. Delete old events or long notes first.',
+  );
+}
+
 export function createUnavailableError(cause?: unknown): ApiError {
   return new ApiError(503, 'unavailable', 'The server is not available right now. Try again soon.', {
     cause,

@@ -6,6 +6,9 @@ import { startServer } from './server';
 import { createSmtpMailer } from './services/mailer';
 import { parseEnvironment } from './settings';
 
+// A hung database can block the graceful shutdown.
+const FORCED_EXIT_DELAY_MS = 15_000;
+
 async function runReleaseServer(): Promise<void> {
   loadDotenv({ quiet: true });
   const environment = parseEnvironment(process.env);
@@ -29,6 +32,10 @@ async function runReleaseServer(): Promise<void> {
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
+      setTimeout(() => {
+        logger.error({ signal }, 'shutdown timed out');
+        process.exit(1);
+      }, FORCED_EXIT_DELAY_MS).unref();
       closing ??= server.close().then(() => logger.info({ signal }, 'server stopped'));
     });
   }

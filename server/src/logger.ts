@@ -3,6 +3,8 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 interface LoggedError {
   type: string;
   code?: unknown;
+  /** An SMTP server's status. */
+  responseCode?: unknown;
   frames?: string[];
   cause?: LoggedError;
 }
@@ -14,6 +16,7 @@ function serializeError(error: unknown): LoggedError {
   return {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
+    responseCode: 'responseCode' in error ? error.responseCode : undefined,
     frames: stackAfterMessage?.match(/(?<=^ +at ).+/gm)?.slice(0, 6),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };

@@ -16,6 +16,8 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
 // Longer than the 60 seconds for which common proxies reuse a connection.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
+// Frees the response of a client that has stopped reading. Heartbeats keep a live stream active.
+const SOCKET_INACTIVITY_TIMEOUT_MS = 180_000;
 
 export interface ServerOptions {
   settings: ServerSettings;
@@ -42,6 +44,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const context: ServerContext = { settings, pool, logger, mailer, signals, streams };
   const stopJobs = scheduleJobs(context);
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createListener(context));
+  httpServer.timeout = SOCKET_INACTIVITY_TIMEOUT_MS;
 
   async function close(): Promise<void> {
     streams.close();

@@ -28,7 +28,11 @@ const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'silent'] as cons
 const environmentSchema = z.object({
   // Not parsed as a URL, because a Unix socket address has no host.
   DATABASE_URL: z.string(DATABASE_URL_MESSAGE).check(z.regex(/^postgres(ql)?:\/\//, DATABASE_URL_MESSAGE)),
-  SMTP_URL: createUrlSchema(/^smtps?:\/\//, 'smtps://user:password@mail.example.com'),
+  // An "@" after the host means that an unescaped "/", "?" or "#" in the password ended the host early.
+  SMTP_URL: createUrlSchema(
+    /^smtps?:\/\/[^/?#]+([/?][^@#]*)?$/,
+    'smtps://user:password@mail.example.com, with the password percent-encoded',
+  ),
   MAIL_FROM: z.string(MAIL_FROM_MESSAGE).check(z.regex(/\S@\S/, MAIL_FROM_MESSAGE)),
   PORT: z._default(createCountSchema(65_535), 3000),
   HOST: z._default(z.string(), '127.0.0.1'),

@@ -1,6 +1,6 @@
 import pg, { type Pool, type PoolClient, type QueryResultRow } from 'pg';
 import type { Logger } from 'pino';
-import { createUnavailableError } from '../errors';
+import { createQuotaError, createUnavailableError } from '../errors';
 
 export type Queryable = Pool | PoolClient;
 
@@ -8,6 +8,8 @@ export const CONNECT_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 60_000;
 // SQLSTATE classes that mean a defect in a statement or its values; every other failure is an outage.
 const DEFECT_CLASSES = ['21', '22', '23', '42', 'P0'];
+// Raised by the add_record_usage function.
+const QUOTA_SQLSTATE = 'FS413';
 
 const statementNames = new Map<string, string>();
 
@@ -47,9 +49,9 @@ export async function runQuery<Row extends QueryResultRow>(
   try {
     return (await database.query<Row>({ name: getStatementName(text), text, values })).rows;
   } catch (error) {
-    const isDefect =
-      error instanceof pg.DatabaseError && DEFECT_CLASSES.includes(error.code?.slice(0, 2) ?? '');
-    throw isDefect ? error : createUnavailableError(error);
+    const sqlState = error instanceof pg.DatabaseError ? (error.code ?? '') : '';
+    if (sqlState === QUOTA_SQLSTATE) throw createQuotaError();
+    throw DEFECT_CLASSES.includes(sqlState.slice(0, 2)) ? error : createUnavailableError(error);
   }
 }
 

@@ -1,6 +1,6 @@
 import { INVITE_LIFETIME_HOURS } from '@fridgeside/shared/limits';
 import type { IsoInstant } from '@fridgeside/shared/records';
-import { queryRow, runQuery, type Queryable } from './connection';
+import { runQuery, type Queryable } from './connection';
 import { formatInstantSql } from './recordTables';
 import type { HouseholdTransaction } from './revisions';
 
@@ -11,19 +11,20 @@ export interface OpenInvite {
 
 const OPEN_INVITE_SQL = 'code_hash = $1 AND used_by IS NULL AND expires_at > now()';
 
-/** Returns the invite's expiry. */
+/** Returns the invite's expiry, or undefined if createdBy no longer owns the household. */
 export async function insertInvite(
   database: Queryable,
   invite: { codeHash: Buffer; householdId: string; createdBy: string },
-): Promise<IsoInstant> {
-  const { expiresAt } = await queryRow<{ expiresAt: IsoInstant }>(
+): Promise<IsoInstant | undefined> {
+  const [row] = await runQuery<{ expiresAt: IsoInstant }>(
     database,
     `INSERT INTO invites (code_hash, household_id, created_by, expires_at)
-     VALUES ($1, $2, $3, now() + make_interval(hours => $4))
+     SELECT $1, id, owner_id, now() + make_interval(hours => $4)
+     FROM households WHERE id = $2 AND owner_id = $3 FOR SHARE
      RETURNING ${formatInstantSql('expires_at')} AS "expiresAt"`,
     [invite.codeHash, invite.householdId, invite.createdBy, INVITE_LIFETIME_HOURS],
   );
-  return expiresAt;
+  return row?.expiresAt;
 }
 
 export async function findOpenInvite(database: Queryable, codeHash: Buffer): Promise<OpenInvite | undefined> {

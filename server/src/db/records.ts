@@ -56,13 +56,22 @@ export async function saveRows<Kind extends RecordKind>(
   await runQuery(client, RECORD_SQL[kind].upsertStatement, [householdId, revision, JSON.stringify(input)]);
 }
 
+function buildCountSql(kind: RecordKind): string {
+  // A removed member stays for good, so it must not use up the limit.
+  if (kind === 'members') return 'SELECT count(*) FROM members WHERE household_id = $1 AND active';
+  // An untick leaves a row that no quota covers, so it counts.
+  if (kind === 'completions') return 'SELECT count(*) FROM completions WHERE household_id = $1';
+  return `SELECT live_count FROM record_usage WHERE household_id = $1 AND kind = '${kind}'`;
+}
+
+/** Counts the rows that RECORD_LIMITS applies to. */
 export async function countLiveRows(
   { client, householdId }: HouseholdTransaction,
   kind: RecordKind,
 ): Promise<number> {
   const { rowCount } = await queryRow<{ rowCount: number }>(
     client,
-    `SELECT count(*)::integer AS "rowCount" FROM ${kind} WHERE household_id = $1 AND deleted_at IS NULL`,
+    `SELECT coalesce((${buildCountSql(kind)}), 0)::integer AS "rowCount"`,
     [householdId],
   );
   return rowCount;

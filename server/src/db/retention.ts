@@ -6,6 +6,13 @@ import { RECORD_TABLES } from './recordTables';
 import type { HouseholdTransaction } from './revisions';
 
 const ERASURE_CUTOFF_SQL = `now() - interval '30 days'`;
+// Writes are refused at three times the quota, so a household near that has its deleted content erased early.
+const CROWDED_HOUSEHOLDS_SQL = `
+  SELECT id FROM households JOIN record_usage ON household_id = id
+  GROUP BY id HAVING sum(total_bytes) > 2 * max_content_bytes`;
+const DELETION_CUTOFF_SQL = `(
+  SELECT CASE WHEN count(*) > 0 THEN now() - interval '1 hour' ELSE ${ERASURE_CUTOFF_SQL} END
+  FROM (${CROWDED_HOUSEHOLDS_SQL}) crowded WHERE crowded.id = $1)`;
 
 // An untick or an unskip has no content. Its row stays, because its stamp rejects a stale tick or skip.
 const ERASABLE_KINDS = RECORD_KINDS.filter((kind) => RECORD_TABLES[kind].keyFields[0] === 'id');
@@ -30,6 +37,7 @@ export async function listHouseholdsWithExpiredContent(database: Queryable): Pro
       (kind) => `SELECT household_id AS id FROM ${kind} WHERE deleted_at < ${ERASURE_CUTOFF_SQL}`,
     ),
     `SELECT household_id FROM members WHERE left_at < ${ERASURE_CUTOFF_SQL}`,
+    CROWDED_HOUSEHOLDS_SQL,
   ];
   const rows = await runQuery<{ id: string }>(database, selects.join(' UNION '));
   return rows.map(({ id }) => id);
@@ -65,10 +73,11 @@ export async function eraseExpiredContent(transaction: HouseholdTransaction): Pr
     client,
     `UPDATE events SET place_id = NULL, revision = $2
      WHERE household_id = $1
-       AND place_id IN (SELECT id FROM contacts WHERE household_id = $1 AND deleted_at < ${ERASURE_CUTOFF_SQL})`,
+       AND place_id IN (SELECT id FROM contacts WHERE household_id = $1 AND deleted_at < ${DELETION_CUTOFF_SQL})`,
     [householdId, revision],
   );
-  for (const kind of ERASABLE_KINDS) await eraseRows(transaction, kind, `deleted_at < ${ERASURE_CUTOFF_SQL}`);
+  for (const kind of ERASABLE_KINDS)
+    await eraseRows(transaction, kind, `deleted_at < ${DELETION_CUTOFF_SQL}`);
   const formerMembers = await runQuery<{ userId: string | null }>(
     client,
     `UPDATE members SET left_at = NULL

@@ -23,8 +23,8 @@ export interface SnapshotHead extends SessionViewer {
 export interface SnapshotBody extends SnapshotHead {
   isFull: boolean;
   isRolledBack: boolean;
-  /** The record lists and `removed`, as the members of a JSON object. */
-  listsJson: string;
+  /** The record lists and `removed`, as the members of a JSON object. Null if they exceed maxBytes. */
+  listsJson: string | null;
 }
 
 const VIEWER_KEY_SQL = 'coalesce(viewer.member_id, viewer.household_id)::text';
@@ -81,7 +81,7 @@ const BODY_STATEMENT = `
     LEFT JOIN revisions known ON known.household_id = household.id AND known.revision = $2
     WHERE viewer.token_hash = $1)
   SELECT ${HEAD_SELECT_LIST}, viewer.since = 0 AS "isFull", viewer.is_rolled_back AS "isRolledBack",
-         concat_ws(',', ${LISTS_SQL}) AS "listsJson"
+         (SELECT lists FROM concat_ws(',', ${LISTS_SQL}) AS lists WHERE octet_length(lists) <= $5::float8) AS "listsJson"
   FROM viewer LEFT JOIN households household ON household.id = viewer.household_id`;
 
 export async function readSnapshotHead(
@@ -96,8 +96,9 @@ export async function readSnapshotBody(
   database: Queryable,
   tokenHash: Buffer,
   cursor: Cursor | null,
+  maxBytes: number,
 ): Promise<SnapshotBody | undefined> {
-  const values = [tokenHash, cursor?.revision, cursor?.tag, cursor?.viewerKey];
+  const values = [tokenHash, cursor?.revision, cursor?.tag, cursor?.viewerKey, maxBytes];
   const [body] = await runQuery<SnapshotBody>(database, BODY_STATEMENT, values);
   return body;
 }

@@ -17,9 +17,11 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     const { status, code, message, field, retryAfterSeconds } = convertToApiError(error);
     // The route pattern is logged instead of the URL, which can hold an invite code or a feed token.
+    const route = (request.route as { path?: string } | undefined)?.path;
     const entry = {
       method: request.method,
-      route: (request.route as { path?: string } | undefined)?.path,
+      resource: route && request.path.split('/')[1],
+      route,
       status,
       code,
     };

@@ -4,13 +4,18 @@ import type { ServerContext } from '../context';
 import { deleteSession } from '../db/sessions';
 import { requireSession } from '../middleware/access';
 import { parseInput } from '../middleware/input';
+import { getNetworkKey } from '../services/addresses';
 import { sendSignInCode, verifySignInCode } from '../services/signIn';
 
 export function createAuthRouter(context: ServerContext): Router {
   const router = Router();
 
   router.post('/code', async (request, response) => {
-    await sendSignInCode(context, parseInput(codeRequestSchema, request.body).email, request.ip ?? '');
+    await sendSignInCode(
+      context,
+      parseInput(codeRequestSchema, request.body).email,
+      getNetworkKey(request.ip ?? ''),
+    );
     response.status(204).end();
   });
 

@@ -6,6 +6,7 @@ import { getHousehold } from '../db/households';
 import { listVisibleRecords } from '../db/records';
 import { requireRole, requireUser } from '../middleware/access';
 import { parseInput } from '../middleware/input';
+import { sendLargeResponse } from '../middleware/largeResponses';
 import { createWriteHandler } from '../middleware/writes';
 import { getAccount } from '../services/accounts';
 import { deleteOwnHousehold, editHousehold } from '../services/households';
@@ -35,8 +36,10 @@ export function createHouseholdsRouter(context: ServerContext): Router {
     const viewer = await requireRole(context, request, 'adult');
     const { user } = await getAccount(context.pool, viewer.userId);
     const household = await getHousehold(context.pool, viewer.householdId);
-    const records = await listVisibleRecords(context.pool, RECORD_KINDS, viewer);
-    response.json({ exportedAt: new Date().toISOString(), user, household, ...records });
+    await sendLargeResponse(response, async () => {
+      const records = await listVisibleRecords(context.pool, RECORD_KINDS, viewer);
+      response.json({ exportedAt: new Date().toISOString(), user, household, ...records });
+    });
   });
 
   return router;

@@ -23,8 +23,8 @@ import { findRow, isIdTaken, saveRows, type Row } from '../db/records';
 import { createForbiddenError, createInputError, createNotFoundError } from '../errors';
 import { parseInput } from '../middleware/input';
 import type { UserWrite } from '../middleware/writes';
-import { mergeChanges, mergeExistence, overwriteFields, wereDeletedTogether } from './merge';
-import { insertRecord, saveLiveRow, toggleChildRecord } from './records';
+import { forceField, mergeChanges, mergeExistence, overwriteFields, wereDeletedTogether } from './merge';
+import { insertRecord, saveMergedRow, toggleChildRecord } from './records';
 import { filterMemberIds, resolvePlaceId } from './references';
 
 type EventChanges = Partial<EventContent>;
@@ -92,10 +92,10 @@ async function editEvent(
     await saveRows(
       write,
       'events',
-      partRows.map((partRow) => overwriteFields(partRow, { visibility })),
+      partRows.map((partRow) => forceField(partRow, 'visibility', visibility, write.stamp)),
     );
   }
-  return saveLiveRow(write, 'events', mergedRow);
+  return saveMergedRow(write, 'events', row, mergedRow);
 }
 
 export async function putEvent(
@@ -132,7 +132,7 @@ export async function restoreEvent(write: UserWrite, id: string): Promise<Househ
     'events',
     partRows.map((partRow) => mergeExistence(partRow, true, write.stamp)),
   );
-  return saveLiveRow(write, 'events', mergeExistence(row, true, write.stamp));
+  return saveMergedRow(write, 'events', row, mergeExistence(row, true, write.stamp));
 }
 
 export async function setException(
@@ -177,7 +177,8 @@ async function copyExceptions(
 
 export async function splitEvent(write: UserWrite, id: string, split: EventSplit): Promise<HouseholdEvent> {
   const { id: partId = randomUUID(), ...requestedChanges } = split.event;
-  let seriesRow = mergeExistence(await getWritableRow(write, id), true, write.stamp);
+  const storedRow = await getWritableRow(write, id);
+  let seriesRow = mergeExistence(storedRow, true, write.stamp);
   const series = seriesRow.record;
   const changes = await normalizeChanges(write, authorizeVisibility(write, series, requestedChanges));
   const content = { ...series, ...(await getPartTiming(write, series, split)), ...changes };
@@ -189,7 +190,7 @@ export async function splitEvent(write: UserWrite, id: string, split: EventSplit
     const timing = endSeriesBefore(series, split.date);
     seriesRow = overwriteFields(mergeChanges('events', seriesRow, timing, write.stamp), timing);
   }
-  await saveLiveRow(write, 'events', seriesRow);
+  await saveMergedRow(write, 'events', storedRow, seriesRow);
   const storedPart = await insertRecord(write, 'events', part, { ...changes, visibility: part.visibility });
   if (split.scope === 'one') await setException(write, id, split.date, true);
   else await copyExceptions(write, id, partId, split.date);

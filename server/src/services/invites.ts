@@ -4,7 +4,7 @@ import type { Invite } from '@fridgeside/shared/wire';
 import type { ServerContext } from '../context';
 import { runTransaction } from '../db/connection';
 import { findOpenInvite, insertInvite, type OpenInvite } from '../db/invites';
-import { ApiError } from '../errors';
+import { ApiError, createNotFoundError } from '../errors';
 import { consumeRateLimit, enforceRateLimit, recordRateLimitHit } from './rateLimits';
 import { generateCode, hashSecret } from './secrets';
 
@@ -29,6 +29,7 @@ export async function createInvite(
     await consumeRateLimit(client, 'invitesPerUser', userId);
     return insertInvite(client, { codeHash: hashInviteCode(code), householdId, createdBy: userId });
   });
+  if (!expiresAt) throw createNotFoundError();
   return { code, expiresAt, url: `${publicUrl}/app/join/${code}` };
 }
 

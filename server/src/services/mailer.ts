@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { isLoopbackHost } from './addresses';
 import { composeSignInMail } from './signInMail';
 
 // Below the app's 15-second request timeout, so that the person sees the mail error.
@@ -12,13 +13,21 @@ export interface Mailer {
 export class RecipientRejectedError extends Error {}
 
 function isRecipientRejection(error: unknown): boolean {
-  const { command, responseCode } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && [501, 550, 551, 553].includes(responseCode ?? 0);
+  const {
+    command,
+    responseCode = 0,
+    response = '',
+  } = error as { command?: string; responseCode?: number; response?: string };
+  // A policy refusal, such as "5.7.1 Relaying denied", is the host's fault and not the address's.
+  const isPolicyRefusal = /\b5\.7\.\d|relay/i.test(response);
+  return command === 'RCPT TO' && [501, 550, 551, 553].includes(responseCode) && !isPolicyRefusal;
 }
 
 export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    // A relay on this machine usually has a self-signed certificate, and its traffic crosses no network.
+    tls: { rejectUnauthorized: !isLoopbackHost(new URL(smtpUrl).hostname) },
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

@@ -36,6 +36,17 @@ function setStamp<Kind extends RecordKind>(row: Row<Kind>, stampName: string, st
   return { ...row, record: { ...row.record, updatedAt }, stamps: { ...row.stamps, [stampName]: stamp } };
 }
 
+/** Sets a field whatever its stamp, and keeps any edit older than `stamp` from undoing that. */
+export function forceField<Kind extends RecordKind, Field extends keyof RecordByKind[Kind] & string>(
+  row: Row<Kind>,
+  field: Field,
+  value: RecordByKind[Kind][Field],
+  stamp: number,
+): Row<Kind> {
+  const stamps = { ...row.stamps, [field]: Math.max(stamp, row.stamps[field] ?? stamp) };
+  return { ...row, record: { ...row.record, [field]: value }, stamps };
+}
+
 /** Deletes or restores the row, unless a later edit or delete has decided otherwise. */
 export function mergeExistence<Kind extends RecordKind>(
   row: Row<Kind>,

@@ -55,6 +55,17 @@ export async function saveLiveRow<Kind extends RecordKind>(
   return row.record;
 }
 
+/** Like saveLiveRow, for a merge into storedRow, which may have restored it. */
+export async function saveMergedRow<Kind extends RecordKind>(
+  transaction: HouseholdTransaction,
+  kind: Kind,
+  storedRow: Row<Kind>,
+  mergedRow: Row<Kind>,
+): Promise<RecordByKind[Kind]> {
+  if (storedRow.isDeleted && !mergedRow.isDeleted) await requireCapacity(transaction, kind);
+  return saveLiveRow(transaction, kind, mergedRow);
+}
+
 /** Inserts a record whose id has no row in the household. Only the fields in `changes` get stamps. */
 export async function insertRecord<Kind extends RecordKind>(
   transaction: HouseholdTransaction,
@@ -95,7 +106,7 @@ export async function editRecord<Kind extends RecordKind>(
   changes: Changes<Kind>,
 ): Promise<RecordByKind[Kind]> {
   const row = await getRow(transaction, kind, id);
-  return saveLiveRow(transaction, kind, mergeChanges(kind, row, changes, transaction.stamp));
+  return saveMergedRow(transaction, kind, row, mergeChanges(kind, row, changes, transaction.stamp));
 }
 
 export async function deleteRecord(
@@ -113,7 +124,7 @@ export async function restoreRecord<Kind extends RecordKind>(
   id: string,
 ): Promise<RecordByKind[Kind]> {
   const row = await getRow(transaction, kind, id);
-  return saveLiveRow(transaction, kind, mergeExistence(row, true, transaction.stamp));
+  return saveMergedRow(transaction, kind, row, mergeExistence(row, true, transaction.stamp));
 }
 
 /**

@@ -20,11 +20,11 @@ function hashSignInCode(email: string, code: string): Buffer {
 export async function sendSignInCode(
   { pool, mailer }: ServerContext,
   email: string,
-  ipAddress: string,
+  networkKey: string,
 ): Promise<void> {
   const code = generateCode('0123456789', SIGN_IN_CODE_LENGTH);
   const hitIds = await runTransaction(pool, async (client) => {
-    const ipHitId = await consumeRateLimit(client, 'codesPerIp', ipAddress);
+    const ipHitId = await consumeRateLimit(client, 'codesPerIp', networkKey);
     const emailHitId = await consumeRateLimit(client, 'codesPerEmail', email);
     await insertSignInCode(client, email, hashSignInCode(email, code));
     return [ipHitId, emailHitId];

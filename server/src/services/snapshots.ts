@@ -14,6 +14,7 @@ export async function readSnapshot(
   { pool }: ServerContext,
   tokenHash: Buffer,
   since: string,
+  maxBytes: number,
 ): Promise<SnapshotBody | undefined> {
   const cursor = parseCursor(since);
   if (cursor) {
@@ -22,7 +23,7 @@ export async function readSnapshot(
     if (head?.cursor === since)
       return { ...head, isFull: false, isRolledBack: false, listsJson: EMPTY_LISTS_JSON };
   }
-  return readSnapshotBody(pool, tokenHash, cursor);
+  return readSnapshotBody(pool, tokenHash, cursor, maxBytes);
 }
 
 /** PostgreSQL has already serialized the records, so they are joined as text and never parsed. */

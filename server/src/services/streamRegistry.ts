@@ -5,6 +5,8 @@ import { listStreamAccess, type StreamAccess } from '../db/sessions';
 import { createUnavailableError } from '../errors';
 
 const MAX_STREAM_COUNT = 20_000;
+// Half of the capacity is kept for households with fewer streams than this, so that one cannot lock others out.
+const ORDINARY_HOUSEHOLD_STREAM_COUNT = 50;
 // Each tick serves one group, so a stream gets a heartbeat every 15 seconds and the load is spread evenly.
 const HEARTBEAT_TICK_MS = 100;
 const HEARTBEAT_GROUP_COUNT = 150;
@@ -16,8 +18,8 @@ interface Stream extends StreamAccess {
 }
 
 function sendMessage({ response }: Stream, message: string): void {
-  // A client that has stopped reading would otherwise grow the buffer without bound.
-  if (!response.writableEnded && !response.write(message)) response.destroy();
+  // A full buffer already holds an unread signal, so dropping this message loses nothing.
+  if (!response.writableEnded && !response.writableNeedDrain) response.write(message);
 }
 
 function sendRevision(stream: Stream, revision: number): void {
@@ -42,10 +44,12 @@ export class StreamRegistry {
   ) {}
 
   openStream(access: StreamAccess, response: ServerResponse): void {
-    if (this.isClosed || this.streamCount >= MAX_STREAM_COUNT) throw createUnavailableError();
+    const householdStreams = this.streamsByHouseholdId.get(access.householdId) ?? new Set<Stream>();
+    const maxCount =
+      householdStreams.size < ORDINARY_HOUSEHOLD_STREAM_COUNT ? MAX_STREAM_COUNT : MAX_STREAM_COUNT / 2;
+    if (this.isClosed || this.streamCount >= maxCount) throw createUnavailableError();
     if (response.destroyed) return;
     const stream: Stream = { ...access, response };
-    const householdStreams = this.streamsByHouseholdId.get(access.householdId) ?? new Set<Stream>();
     const heartbeatGroup = this.heartbeatGroups[this.openedCount++ % HEARTBEAT_GROUP_COUNT];
     this.streamsByHouseholdId.set(access.householdId, householdStreams.add(stream));
     heartbeatGroup?.add(stream);

@@ -18,6 +18,13 @@ function isInSupportedRange(dateOrInstant: string): boolean {
   return epochMs >= MIN_EPOCH_MS && epochMs < MAX_EPOCH_MS;
 }
 
+/** Intl accepts any letter case, but formatters are cached by name. A regular name stays, as Intl would rename aliases. */
+function normalizeTimeZoneCase(timeZone: string): string {
+  const isIrregular = /(^|[^A-Za-z])[a-z]|[a-z][A-Z]|[A-Z]{2}[a-z]/.test(timeZone);
+  if (!isIrregular || !isValidTimeZone(timeZone)) return timeZone;
+  return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
+}
+
 /** Adapts a function that returns a message, or null for a valid value, to a zod check. */
 export function createCheck<Value>(findError: (value: Value) => string | null): z.core.$ZodCheck<Value> {
   return z.superRefine<Value>((value, context) => {
@@ -79,4 +86,4 @@ export const colourSchema = z
 
 export const timeZoneSchema = z
   .string(TIME_ZONE_MESSAGE)
-  .check(z.trim(), z.refine(isValidTimeZone, TIME_ZONE_MESSAGE));
+  .check(z.trim(), z.refine(isValidTimeZone, TIME_ZONE_MESSAGE), z.overwrite(normalizeTimeZoneCase));
