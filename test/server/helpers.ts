@@ -1,7 +1,13 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { after } from 'node:test';
+import { purgeExpiredData } from '@fridgeside/server/jobs/purge';
+import pg from 'pg';
 import { createUser, getSnapshot } from '../support/accounts';
 import { startTestServer } from '../support/servers';
+import { waitUntil } from '../support/waitUntil';
 
 export const PROFILE = { displayName: 'Robin', colour: '#26A69A' };
 export const NEW_HOUSEHOLD = { name: 'Test Home', timeZone: 'America/New_York', ...PROFILE };
@@ -47,4 +53,43 @@ export function buildStamp(minute) {
 
 export function listStatuses(responses) {
   return responses.map(({ status }) => status).sort();
+}
+
+export function runPurge(server) {
+  return purgeExpiredData(server.context, new AbortController().signal);
+}
+
+/** Opens the actor's stream, and keeps what it receives. */
+export async function openStream(server, actor) {
+  const request = get(`${server.url}/households/${actor.householdId}/stream`, {
+    headers: { Authorization: `Bearer ${actor.token}` },
+    agent: false,
+  });
+  const [response] = await once(request, 'response');
+  assert.equal(response.statusCode, 200);
+  const stream = {
+    text: '',
+    hasEnded: false,
+    countChanges: () => stream.text.split('event: changed').length - 1,
+    close: () => request.destroy(),
+  };
+  response.on('data', (chunk) => (stream.text += chunk)).on('close', () => (stream.hasEnded = true));
+  return stream;
+}
+
+/** Runs lockSql in an open transaction, and returns a function that commits it. */
+export async function holdLock(database, lockSql, values) {
+  const client = new pg.Client(database.url);
+  await client.connect();
+  await client.query('BEGIN');
+  await client.query(lockSql, values);
+  return async () => {
+    await client.query('COMMIT');
+    await client.end();
+  };
+}
+
+export function waitForBlockedQueries(database, count) {
+  const blockedSql = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  return waitUntil(async () => (await database.query(blockedSql)).length >= count);
 }

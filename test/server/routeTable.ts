@@ -43,6 +43,8 @@ export const ROUTE_TABLE = [
   ['GET /households/:householdId/snapshot', EVERYONE_HERE],
   ['GET /households/:householdId/stream', EVERYONE_HERE],
   ['GET /households/:householdId/export', ADULTS_HERE],
+  ['GET /holidays?countryCode=US', ANY_SESSION],
+  ['GET /holidays/countries', ANY_USER],
   ['POST /invites', ANY_OWNER],
   ['GET /invites/:code', ANY_USER],
   ['DELETE /invites/:code', ANY_OWNER],

@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { beforeEach, test } from 'node:test';
+import { createFamily, getSnapshot } from '../support/accounts';
+import { addRecord, findRecord, NEW_RECORDS, startFileServer } from './helpers';
+
+const server = await startFileServer();
+let owner, partner, memberIds, series;
+
+beforeEach(async () => {
+  ({ owner, partner, memberIds } = await createFamily(server));
+  series = await addRecord(owner, 'events', { rrule: 'FREQ=WEEKLY;BYDAY=TU', notes: 'Bring goggles' });
+});
+
+function splitSeries(scope, event = {}, actor = owner) {
+  return actor.http.post(`/events/${series.id}/split`).send({ date: '2027-03-16', scope, event });
+}
+
+async function listSkippedDates(eventId) {
+  const { exceptions } = await getSnapshot(owner);
+  return exceptions.filter((exception) => exception.eventId === eventId).map(({ date }) => date);
+}
+
+test('a create answers with the stored record, which is a family event by default', async () => {
+  assert.equal(series.visibility, 'family');
+  assert.deepEqual(await findRecord(partner, 'events', series.id), series);
+});
+
+test('the token decides the household and the author', async () => {
+  const event = await addRecord(partner, 'events', { householdId: randomUUID(), createdBy: owner.user.id });
+  assert.deepEqual([event.householdId, event.createdBy], [partner.householdId, partner.user.id]);
+});
+
+test('an instant with an offset is stored in UTC', async () => {
+  const { start } = await addRecord(owner, 'events', { start: '2027-03-02T16:00:00-05:00' });
+  assert.equal(start, '2027-03-02T21:00:00.000Z');
+});
+
+for (const [description, field, fields] of [
+  ['no title', 'title', { title: undefined }],
+  ['an end before the start', 'end', { end: '2027-03-02T20:59:00Z' }],
+  ['30 February', 'start', { start: '2027-02-30T10:00:00Z' }],
+  ['an instant without an offset', 'start', { start: '2027-03-02T10:00:00' }],
+  ['instants on an all-day event', 'start', { allDay: true }],
+  ['a rule that cannot be expanded', 'rrule', { rrule: 'FREQ=SOMETIMES' }],
+  ['a NUL character', 'notes', { notes: 'a\0b' }],
+]) {
+  test(`a create with ${description} is refused at ${field}`, async () => {
+    const { body } = await owner.http
+      .put(`/events/${randomUUID()}`)
+      .send({ ...NEW_RECORDS.events, ...fields })
+      .expect(400);
+    assert.equal(body.error.field, field);
+  });
+}
+
+test('an edit changes only the fields that it names', async () => {
+  const event = await partner.callApi('PUT', `/events/${series.id}`, { title: 'Diving' });
+  assert.deepEqual(event, { ...series, title: 'Diving', updatedAt: event.updatedAt });
+});
+
+test('a PUT with If-Match never creates', async () => {
+  await owner.http.put(`/events/${randomUUID()}`).set('If-Match', '*').send(NEW_RECORDS.events).expect(404);
+});
+
+test('members that are gone or belong to another household are left out', async () => {
+  const otherFamily = await createFamily(server);
+  await owner.callApi('DELETE', `/members/${memberIds.mia}`);
+  const requestedIds = [memberIds.mia, otherFamily.memberIds.leo, randomUUID(), memberIds.leo];
+  assert.deepEqual((await addRecord(owner, 'events', { memberIds: requestedIds })).memberIds, [
+    memberIds.leo,
+  ]);
+});
+
+test('a place that is deleted, a person or in another household is left out', async () => {
+  const deletedPlace = await addRecord(owner, 'contacts');
+  await owner.callApi('DELETE', `/contacts/${deletedPlace.id}`);
+  const person = await addRecord(owner, 'contacts', { kind: 'person' });
+  const foreignPlace = await addRecord((await createFamily(server)).owner, 'contacts');
+  for (const { id } of [deletedPlace, person, foreignPlace]) {
+    assert.equal((await addRecord(owner, 'events', { placeId: id })).placeId, null);
+  }
+});
+
+test('an occurrence is skipped and brought back', async () => {
+  await partner.http.put(`/events/${series.id}/exceptions/2027-03-09`).expect(200);
+  assert.deepEqual(await listSkippedDates(series.id), ['2027-03-09']);
+  await partner.http.delete(`/events/${series.id}/exceptions/2027-03-09`).expect(204);
+  assert.deepEqual(await listSkippedDates(series.id), []);
+});
+
+test('splitting one occurrence skips it and makes a single event at its wall-clock time', async () => {
+  const { title, notes, start, rrule } = (await splitSeries('one', { title: 'Gala' })).body;
+  assert.deepEqual([title, notes, start, rrule], ['Gala', 'Bring goggles', '2027-03-16T20:00:00.000Z', null]);
+  assert.deepEqual(await listSkippedDates(series.id), ['2027-03-16']);
+});
+
+test('splitting the following occurrences ends the series on the day before', async () => {
+  assert.equal((await splitSeries('following')).body.rrule, series.rrule);
+  assert.equal((await findRecord(owner, 'events', series.id)).recurrenceEnd, '2027-03-15');
+});
+
+test('the following part has the remainder of a COUNT', async () => {
+  await owner.callApi('PUT', `/events/${series.id}`, { rrule: 'FREQ=WEEKLY;COUNT=5' });
+  assert.equal((await splitSeries('following')).body.rrule, 'FREQ=WEEKLY;COUNT=3');
+});
+
+test('the following part keeps later occurrences skipped', async () => {
+  for (const date of ['2027-03-09', '2027-03-23'])
+    await owner.callApi('PUT', `/events/${series.id}/exceptions/${date}`);
+  assert.deepEqual(await listSkippedDates((await splitSeries('following')).body.id), ['2027-03-23']);
+});
+
+test('a part keeps the creator of the series', async () => {
+  assert.equal((await splitSeries('one', {}, partner)).body.createdBy, owner.user.id);
+});
+
+test('a split whose part is refused leaves the series unchanged', async () => {
+  const { id: takenId } = await addRecord(owner, 'events');
+  await splitSeries('following', { id: takenId }).expect(404);
+  assert.deepEqual(await findRecord(owner, 'events', series.id), series);
+});
+
+test('a series is deleted and restored with its parts', async () => {
+  await splitSeries('one').expect(200);
+  await owner.callApi('DELETE', `/events/${series.id}?withParts=true`);
+  assert.equal((await getSnapshot(owner)).events.length, 0);
+  await owner.callApi('POST', `/events/${series.id}/restore`);
+  assert.equal((await getSnapshot(owner)).events.length, 2);
+});
