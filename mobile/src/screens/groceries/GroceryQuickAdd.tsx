@@ -43,6 +43,7 @@ function GrocerySuggestions({ query, ...props }: GrocerySuggestionsProps): React
 /** The kiosk uses this too, so it must not import the drag libraries. */
 export function GroceryQuickAdd({ isLarge = false, autoFocus, onAdd }: GroceryQuickAddProps): ReactElement {
   const replica = useReplica();
+  const hasPurchases = useHouseholdData((data) => data.purchases.size > 0);
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -103,7 +104,7 @@ export function GroceryQuickAdd({ isLarge = false, autoFocus, onAdd }: GroceryQu
           <Icon name="add" size={isLarge ? 36 : 26} colour={colours.onFill} />
         </Touchable>
       </View>
-      <View style={styles.footer}>
+      <View style={[styles.footer, hasPurchases && !isLarge && styles.reservedFooter]}>
         <ErrorText message={errorMessage} style={messageStyle} />
         <View aria-live="polite">
           {notice !== null && (
@@ -129,7 +130,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colours.food,
   },
-  footer: { paddingVertical: spacing.xs },
+  footer: { justifyContent: 'center', paddingVertical: spacing.xs },
+  // Keeps the list still while suggestions come and go.
+  reservedFooter: { minHeight: sizes.target + 2 * spacing.xs },
   message: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   largeInput: { minHeight: sizes.kioskTarget, paddingTop: spacing.md, paddingBottom: spacing.md },
   largeButton: { width: sizes.kioskTarget, height: sizes.kioskTarget },

@@ -7,8 +7,9 @@ import { TodayCard } from './TodayCard';
 
 export function GroceriesCard(): ReactElement {
   const navigation = useNavigation();
-  const groceries = useHouseholdData((data) => data.groceries);
-  const openCount = [...groceries.values()].filter((item) => !item.checked).length;
+  const openCount = useHouseholdData(
+    (data) => [...data.groceries.values()].filter((item) => !item.checked).length,
+  );
   return (
     <TodayCard
       title="Groceries"

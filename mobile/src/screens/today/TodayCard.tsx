@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useId, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -26,13 +26,20 @@ export function TodayCard({
   addAction,
   children,
 }: PropsWithChildren<TodayCardProps>): ReactElement {
+  const summaryId = useId();
+  // Phones read the summary from the hint, and browsers from aria-describedby.
+  const summaryProps = summary !== undefined && { accessibilityHint: summary, 'aria-describedby': summaryId };
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Touchable aria-label={title} accessibilityHint={summary} onPress={onOpen} style={styles.heading}>
+        <Touchable aria-label={title} {...summaryProps} onPress={onOpen} style={styles.heading}>
           <Icon name={icon} size={20} colour={accent} />
           <AppText variant="header">{title}</AppText>
-          {summary !== undefined && <AppText isQuiet>{summary}</AppText>}
+          {summary !== undefined && (
+            <AppText id={summaryId} isQuiet>
+              {summary}
+            </AppText>
+          )}
           <Icon name="chevron-forward" size={16} colour={colours.quietText} />
         </Touchable>
         {addAction && <IconButton {...addAction} icon="add" colour={accent} />}
