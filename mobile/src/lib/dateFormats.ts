@@ -7,6 +7,7 @@ const DATE_PATTERNS = {
   short: 'EEE d MMM',
   shortWithYear: 'EEE d MMM yyyy',
   dayAndMonth: 'd MMM',
+  dayOfMonth: 'd',
   weekday: 'EEEE',
   shortWeekday: 'EEE',
   monthAndYear: 'MMMM yyyy',

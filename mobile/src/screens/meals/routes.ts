@@ -1,7 +1,16 @@
+import { createLazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenDefinition } from '../../navigation/types';
 
 export type MealsParams = {
   Meals: undefined;
 };
 
-export const MEALS_SCREENS: ScreenDefinition[] = [];
+export const MEALS_SCREENS: ScreenDefinition[] = [
+  {
+    name: 'Meals',
+    path: 'meals',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./MealsScreen')).MealsScreen),
+    options: { title: 'Meals' },
+  },
+];

@@ -1,14 +1,13 @@
 import type { IsoDate } from '@fridgeside/shared/records';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { useHouseholdData } from '../../hooks/useHousehold';
-import { colours } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { colours, spacing } from '../../theme';
+import { DinnerField } from '../meals/DinnerField';
 import { TodayCard } from './TodayCard';
 
 export function DinnerCard({ today }: { today: IsoDate }): ReactElement {
   const navigation = useNavigation();
-  const dinner = useHouseholdData((data) => data.meals.get(today)?.dinner);
   return (
     <TodayCard
       title="Meals"
@@ -16,7 +15,17 @@ export function DinnerCard({ today }: { today: IsoDate }): ReactElement {
       accent={colours.food}
       onOpen={() => navigation.navigate('Meals')}
     >
-      <AppText isQuiet={!dinner}>{dinner || 'Dinner not planned — add it'}</AppText>
+      <View style={styles.field}>
+        <DinnerField
+          key={today}
+          date={today}
+          label="Dinner tonight"
+          emptyText="Dinner not planned — add it"
+        />
+      </View>
     </TodayCard>
   );
 }
+
+// Aligns the field's text, not its padding, with the card's heading.
+const styles = StyleSheet.create({ field: { marginHorizontal: -spacing.sm } });
