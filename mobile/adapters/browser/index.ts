@@ -6,6 +6,14 @@ import { describeBrowser } from './deviceName';
 import { saveFile } from './files';
 import { printHtml } from './print';
 
+function watchStorage(onChange: () => void): () => void {
+  const handleEvent = ({ newValue }: StorageEvent): void => {
+    if (newValue !== null) onChange();
+  };
+  window.addEventListener('storage', handleEvent);
+  return () => window.removeEventListener('storage', handleEvent);
+}
+
 export function createBrowserAdapters(): AppAdapters {
   return {
     defaultServerUrl: window.location.origin,
@@ -15,6 +23,7 @@ export function createBrowserAdapters(): AppAdapters {
     storage: AsyncStorage,
     // A browser has no keychain. The content security policy keeps other scripts away from its storage.
     secretStorage: AsyncStorage,
+    watchStorage,
     createId,
     hashText,
     saveFile,

@@ -14,11 +14,16 @@ export function createHttpBackend(connection: BackendConnection, fetchStream: St
   const getInvitePath = (code: string): string => `/invites/${encodeURIComponent(code)}`;
   let snapshotTimeoutMs = REQUEST_TIMEOUT_MS;
 
-  async function getSnapshot(householdId: string, cursor: string | null): Promise<Snapshot> {
+  async function getSnapshot(
+    householdId: string,
+    cursor: string | null,
+    signal: AbortSignal,
+  ): Promise<Snapshot> {
     const request = {
       url: `/households/${householdId}/snapshot`,
       params: { since: cursor },
       timeout: snapshotTimeoutMs,
+      signal,
     };
     try {
       const snapshot = await sendRequest<Snapshot>(request);
@@ -35,7 +40,8 @@ export function createHttpBackend(connection: BackendConnection, fetchStream: St
   return {
     ...createHolidayBackend(sendRequest),
     getSnapshot,
-    sendWrite: (householdId, stampedWrite) => sendRequest(buildWriteRequest(householdId, stampedWrite)),
+    sendWrite: (householdId, stampedWrite, signal) =>
+      sendRequest({ ...buildWriteRequest(householdId, stampedWrite), signal }),
     readStream: (householdId, handlers, signal) =>
       readEventStream(
         fetchStream,

@@ -30,6 +30,7 @@ export function createRequestSender({ serverUrl, token, onUnauthorized }: Backen
     const detail = (response.data as { error?: ErrorDetail } | null)?.error;
     if (!detail) throw new UnreachableError('network');
     if (response.status === 401) onUnauthorized?.();
-    throw new BackendError(response.status, detail);
+    const retryAfterSeconds = Number(response.headers['retry-after']) || 0;
+    throw new BackendError(response.status, detail, 1000 * retryAfterSeconds);
   };
 }

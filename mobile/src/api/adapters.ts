@@ -16,6 +16,14 @@ export interface SecretStorage {
   removeItem(key: string): Promise<void>;
 }
 
+export type CancelTimer = () => void;
+
+export interface Clock {
+  /** The device's time in epoch milliseconds. It can be wrong, and it can jump. */
+  getTimeMs(): number;
+  startTimer(callback: () => void, delayMs: number): CancelTimer;
+}
+
 export interface StoreAdapters {
   defaultServerUrl: string;
   /** Shown in the list of signed-in devices. */
@@ -25,6 +33,10 @@ export interface StoreAdapters {
   secretStorage: SecretStorage;
   /** Returns a random UUID. */
   createId: () => string;
+  /** Default: the system's clock and timers. */
+  clock?: Clock;
+  /** For storage that browser tabs share: reports values that another tab sets. Returns the unsubscriber. */
+  watchStorage?: (onChange: () => void) => () => void;
 }
 
 export interface TextFile {

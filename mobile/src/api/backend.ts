@@ -26,8 +26,8 @@ export interface StreamHandlers {
 }
 
 export interface SyncBackend {
-  getSnapshot(householdId: string, cursor: string | null): Promise<Snapshot>;
-  sendWrite(householdId: string, stampedWrite: StampedWrite): Promise<void>;
+  getSnapshot(householdId: string, cursor: string | null, signal: AbortSignal): Promise<Snapshot>;
+  sendWrite(householdId: string, stampedWrite: StampedWrite, signal: AbortSignal): Promise<void>;
   /** Settles when the stream ends or `signal` aborts. */
   readStream(householdId: string, handlers: StreamHandlers, signal: AbortSignal): Promise<void>;
 }

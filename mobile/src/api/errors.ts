@@ -11,6 +11,8 @@ export class BackendError extends Error {
   constructor(
     readonly status: number,
     detail: ErrorDetail,
+    /** From the Retry-After header; 0 without one. */
+    readonly retryAfterMs: number = 0,
   ) {
     super(detail.message);
     this.code = detail.code;

@@ -17,19 +17,19 @@ function joinLines(lines: string[]): string {
 }
 
 async function reviewRefusals(replica: Replica): Promise<void> {
-  const lines = replica.store
-    .getState()
-    .refusedWrites.map(({ label, refusalMessage }) => `${label}: ${refusalMessage}`);
-  if (
-    await confirmAction({
-      title: 'Not saved',
-      message: joinLines(lines),
-      confirmLabel: 'Got it',
-      cancelLabel: 'Later',
-    })
-  ) {
-    replica.dismissRefusals();
-  }
+  const { refusedWrites, corruptWriteCount } = replica.store.getState();
+  const lines = [...new Set(refusedWrites.map(({ label, refusalMessage }) => `${label}: ${refusalMessage}`))];
+  if (corruptWriteCount > 0)
+    lines.unshift(
+      `${formatCount(corruptWriteCount, 'change')} could not be read from this device’s storage.`,
+    );
+  const isConfirmed = await confirmAction({
+    title: 'Not saved',
+    message: joinLines(lines),
+    confirmLabel: 'Got it',
+    cancelLabel: 'Later',
+  });
+  if (isConfirmed) replica.dismissRefusals(refusedWrites);
 }
 
 async function reviewDisplacedWrites(replica: Replica): Promise<void> {
@@ -51,10 +51,15 @@ export function SyncNotices(): ReactElement {
   const { replica, sync } = useOpenHousehold();
   const isOffline = useStore(sync.status, (status) => status.isOffline);
   const isStorageFailing = useStore(replica.store, (state) => state.isStorageFailing);
-  const refusedWrites = useStore(replica.store, (state) => state.refusedWrites);
+  const isStoredCopyPartial = useStore(replica.store, (state) => state.isStoredCopyPartial);
+  const unsavedCount = useStore(
+    replica.store,
+    (state) => state.refusedWrites.length + state.corruptWriteCount,
+  );
+  const firstRefusedLabel = useStore(replica.store, (state) => state.refusedWrites[0]?.label);
   const displacedCount = useStore(replica.store, (state) => state.displacedWrites.length);
-  const refusedSummary =
-    refusedWrites.length === 1 ? refusedWrites[0]?.label : formatCount(refusedWrites.length, 'change');
+  const unsavedSummary =
+    unsavedCount === 1 && firstRefusedLabel ? firstRefusedLabel : formatCount(unsavedCount, 'change');
   return (
     <>
       {isOffline && <StatusStrip icon="cloud-offline" message="Offline — changes will sync" />}
@@ -64,11 +69,17 @@ export function SyncNotices(): ReactElement {
           message="This device’s storage is full. Keep the app open until changes have synced."
         />
       )}
-      {refusedWrites.length > 0 && (
+      {isStoredCopyPartial && !isStorageFailing && (
+        <StatusStrip
+          icon="warning"
+          message="This device’s storage is full. Some things will only show online."
+        />
+      )}
+      {unsavedCount > 0 && (
         <StatusStrip
           icon="alert-circle"
           fill={colours.error}
-          message={`Not saved: ${refusedSummary}`}
+          message={`Not saved: ${unsavedSummary}`}
           action={{ label: 'See why', onPress: () => void reviewRefusals(replica) }}
         />
       )}

@@ -1,7 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 import { dismissDialog } from '../components/dialogs';
 import { dismissToast } from '../components/toasts';
 import type { SessionManager } from '../store/sessionManager';
@@ -10,7 +11,12 @@ import type { SessionManager } from '../store/sessionManager';
 export function useAppLifecycle(sessionManager: SessionManager, queryClient: QueryClient): void {
   useEffect(() => {
     void sessionManager.start();
-    const networkSubscription = addNetworkStateListener(() => sessionManager.resume());
+    let previousNetwork: NetworkState = {};
+    const networkSubscription = addNetworkStateListener((network) => {
+      // Resuming restarts open requests, so a repeated report of the same state must not.
+      if (!shallow(network, previousNetwork)) sessionManager.resume();
+      previousNetwork = network;
+    });
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') sessionManager.resume();
     });

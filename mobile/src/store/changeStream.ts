@@ -1,4 +1,5 @@
-import type { SyncBackend } from '../api/backend';
+import type { Clock } from '../api/adapters';
+import type { StreamHandlers, SyncBackend } from '../api/backend';
 import { RetryingTask } from './retryingTask';
 
 // The server sends a heartbeat every 15 seconds. Longer silence means that the connection is dead.
@@ -7,22 +8,29 @@ const SILENCE_TIMEOUT_MS = 35_000;
 interface ChangeStreamHandlers {
   /** Called when the copy may be out of date: on a signal, and whenever the stream opens or ends. */
   onInvalidate: () => void;
+  /** Called when the stream opens after an attempt that could not reach the server. */
+  onRecover: () => void;
   onActivity: () => void;
 }
 
 /** Keeps the household's stream open. */
 export class ChangeStream {
-  private readonly connectTask = new RetryingTask(() => this.readUntilEnd());
+  private readonly connectTask: RetryingTask;
   private connection: AbortController | null = null;
+  private attemptsSinceOpen = 0;
 
   constructor(
     private readonly backend: SyncBackend,
     private readonly householdId: string,
+    private readonly clock: Clock,
     private readonly handlers: ChangeStreamHandlers,
-  ) {}
+  ) {
+    this.connectTask = new RetryingTask(clock, () => this.readUntilEnd());
+  }
 
   /** Replaces any open connection, which may have died unnoticed while the device slept. */
   reconnect(): void {
+    this.attemptsSinceOpen = 0;
     this.connection?.abort();
     void this.connectTask.run();
   }
@@ -34,24 +42,32 @@ export class ChangeStream {
 
   private async readUntilEnd(): Promise<void> {
     const connection = new AbortController();
+    const abortConnection = (): void => connection.abort();
     this.connection = connection;
-    let silenceTimer = setTimeout(() => connection.abort(), SILENCE_TIMEOUT_MS);
-    const handleActivity = (): void => {
-      clearTimeout(silenceTimer);
-      silenceTimer = setTimeout(() => connection.abort(), SILENCE_TIMEOUT_MS);
-      this.connectTask.resetBackoff();
-      this.handlers.onActivity();
+    this.attemptsSinceOpen++;
+    let cancelSilenceTimer = this.clock.startTimer(abortConnection, SILENCE_TIMEOUT_MS);
+    const streamHandlers: StreamHandlers = {
+      onOpen: () => {
+        if (this.attemptsSinceOpen > 1) this.handlers.onRecover();
+        this.attemptsSinceOpen = 0;
+        this.handlers.onInvalidate();
+      },
+      onChange: this.handlers.onInvalidate,
+      onActivity: () => {
+        cancelSilenceTimer();
+        cancelSilenceTimer = this.clock.startTimer(abortConnection, SILENCE_TIMEOUT_MS);
+        this.connectTask.resetBackoff();
+        this.handlers.onActivity();
+      },
     };
-    const { onInvalidate } = this.handlers;
     try {
-      const handlers = { onOpen: onInvalidate, onChange: onInvalidate, onActivity: handleActivity };
-      await this.backend.readStream(this.householdId, handlers, connection.signal);
+      await this.backend.readStream(this.householdId, streamHandlers, connection.signal);
       throw new Error('The change stream ended');
     } finally {
-      clearTimeout(silenceTimer);
-      connection.abort();
+      cancelSilenceTimer();
+      abortConnection();
       // The snapshot's response tells an outage from lost access.
-      onInvalidate();
+      this.handlers.onInvalidate();
     }
   }
 }

@@ -1,10 +1,11 @@
-import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
+import { getChildKey, RECORD_KINDS } from '@fridgeside/shared/recordKeys';
 import type { EventContent, IsoInstant, RecordByKind, RecordKind } from '@fridgeside/shared/records';
 import type { EditableKind, Write } from '../api/writes';
+import type { Author } from './applyWrites';
 import { pickChangedEventFields, pickChangedFields } from './changedFields';
 import type { HouseholdData, RecordMaps } from './householdData';
 
-export interface DisplacedWrite {
+interface DisplacedWrite {
   write: Write;
   /** The record's own stamp, so that the write loses to any edit made since. */
   editedAt: IsoInstant;
@@ -73,9 +74,59 @@ function listKindWrites<Kind extends RecordKind>(
   });
 }
 
+function isAllowedForKiosk({ write }: DisplacedWrite): boolean {
+  if (write.type === 'create') return write.kind === 'groceries';
+  if (write.type === 'update') return Object.keys(write.changes).every((field) => field === 'checked');
+  return write.type === 'setCompletion';
+}
+
 /** Lists the writes that put back what this device holds and a database restored from a backup lacks. */
-export function listDisplacedWrites(held: HouseholdData, restored: HouseholdData): DisplacedWrite[] {
-  return RECORD_KINDS.flatMap((kind) => listKindWrites(kind, held, restored));
+export function listDisplacedWrites(
+  held: HouseholdData,
+  restored: HouseholdData,
+  author: Author,
+): DisplacedWrite[] {
+  const writes = RECORD_KINDS.flatMap((kind) => listKindWrites(kind, held, restored));
+  return author.userId === null ? writes.filter(isAllowedForKiosk) : writes;
+}
+
+function lacksFields(record: object | undefined, fields: object): boolean {
+  return !record || Object.keys(pickChangedFields(record, fields)).length > 0;
+}
+
+/** False once `data` has what a displaced write would put back, as when another device has resent it. */
+export function isStillMissing(write: Write, data: HouseholdData): boolean {
+  switch (write.type) {
+    case 'create':
+      return lacksFields(data[write.kind].get(write.id), write.content);
+    case 'update':
+      return lacksFields(data[write.kind].get(write.id), write.changes);
+    case 'setException':
+      return !data.exceptions.has(getChildKey(write.eventId, write.date));
+    case 'setCompletion':
+      return !data.completions.has(getChildKey(write.choreId, write.date));
+    case 'setDinner':
+      return data.meals.get(write.date)?.dinner !== write.dinner;
+    default:
+      return true;
+  }
+}
+
+function listTargetIds(write: Write): string[] {
+  if ('id' in write) return [write.id];
+  if ('eventId' in write) return [write.eventId];
+  return 'choreId' in write ? [write.choreId] : [];
+}
+
+/** Lists the candidates that edit a record which one of displacedWrites creates. */
+export function listDependentWrites<Candidate extends DisplacedWrite>(
+  candidates: Candidate[],
+  displacedWrites: DisplacedWrite[],
+): Candidate[] {
+  const createdIds = new Set(
+    displacedWrites.flatMap(({ write }) => (write.type === 'create' ? [write.id] : [])),
+  );
+  return candidates.filter(({ write }) => listTargetIds(write).some((id) => createdIds.has(id)));
 }
 
 /** An event that the backup has as family must turn private again without waiting for a tap. */

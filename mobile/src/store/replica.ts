@@ -2,33 +2,32 @@ import { formatInstant } from '@fridgeside/shared/dates/zones';
 import type { IsoInstant } from '@fridgeside/shared/records';
 import type { Snapshot } from '@fridgeside/shared/wire';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { StoreAdapters } from '../api/adapters';
+import type { Clock, StoreAdapters } from '../api/adapters';
 import type { Write } from '../api/writes';
 import { applySnapshot } from './applySnapshot';
 import { applyWrites } from './applyWrites';
 import { describeWrite } from './describeWrite';
-import { listDisplacedWrites, restoresPrivacy } from './displacedWrites';
+import { isStillMissing, listDependentWrites, listDisplacedWrites, restoresPrivacy } from './displacedWrites';
+import { estimateClockOffset, getNextStampMs } from './editStamps';
 import { EMPTY_DATA, type HouseholdData } from './householdData';
+import { RetryingTask } from './retryingTask';
+import { SerialQueue } from './serialQueue';
 import { EMPTY_COPY, type StoredCopy } from './storage/copyStorage';
-import { ReplicaStorage } from './storage/replicaStorage';
+import { ReplicaStorage, type StorageStatus, type WriteLists } from './storage/replicaStorage';
 import type { StoreScope } from './storage/scopedStorage';
-import { compareWrites, type StoredWrite } from './storage/writeStorage';
+import { compareWrites, excludeWrites, type StoredWrite } from './storage/writeStorage';
+import { SYSTEM_CLOCK } from './systemClock';
 
-export interface ReplicaState {
+export interface ReplicaState extends WriteLists, StorageStatus {
   /** What screens show: the stored copy with pendingWrites laid on top. */
   data: HouseholdData;
-  /** Includes acknowledged writes, until a snapshot requested after them has arrived. */
-  pendingWrites: StoredWrite[];
-  refusedWrites: StoredWrite[];
-  /** What the server lost when it was restored from a backup, waiting for the user's decision. */
-  displacedWrites: StoredWrite[];
-  /** True while the latest attempt to write to the device's storage has failed. */
-  isStorageFailing: boolean;
 }
 
 /** What was known when a snapshot was requested. */
-export interface SnapshotRequest {
+interface SnapshotRequest {
   cursor: string | null;
+  needsFullSnapshot: boolean;
+  requestedAtMs: number;
   acknowledgedIds: ReadonlySet<string>;
 }
 
@@ -39,29 +38,51 @@ export class Replica {
     pendingWrites: [],
     refusedWrites: [],
     displacedWrites: [],
+    corruptWriteCount: 0,
     isStorageFailing: false,
+    isStoredCopyPartial: false,
   }));
-  readonly storage: ReplicaStorage;
+  readonly clock: Clock;
   readonly createId: () => string;
-  /** Called after writes join the queue. */
-  onEnqueue?: () => void;
+  /** Called after writes join the queue or return to it. */
+  onUnsentWrites?: () => void;
+  private readonly storage: ReplicaStorage;
+  private readonly storageOperations = new SerialQueue();
+  private readonly saveTask: RetryingTask;
   private copy: StoredCopy = EMPTY_COPY;
   private readonly acknowledgedIds = new Set<string>();
+  private areAcknowledgementsStale = false;
   private lastSequence = 0;
 
   constructor(
     readonly scope: StoreScope,
-    { storage, createId }: Pick<StoreAdapters, 'storage' | 'createId'>,
+    { storage, createId, clock = SYSTEM_CLOCK }: Pick<StoreAdapters, 'storage' | 'createId' | 'clock'>,
   ) {
     this.storage = new ReplicaStorage(storage, scope, createId);
+    this.saveTask = new RetryingTask(clock, () => this.storageOperations.run(() => this.saveState()));
     this.createId = createId;
+    this.clock = clock;
   }
 
   async load(): Promise<void> {
-    const { copy, pendingWrites, refusedWrites, displacedWrites } = await this.storage.load();
+    const { copy, ...writeLists } = await this.storage.load();
     this.copy = copy;
-    this.store.setState({ refusedWrites, displacedWrites });
-    this.replacePendingWrites(pendingWrites);
+    this.store.setState(writeLists);
+    this.replacePendingWrites(writeLists.pendingWrites);
+  }
+
+  /** Removes the stored copy. With keepsQueue, later writes are still stored; without it, nothing is. */
+  wipe({ keepsQueue }: { keepsQueue: boolean }): Promise<void> {
+    this.copy = EMPTY_COPY;
+    if (!keepsQueue) this.saveTask.stop();
+    return this.storageOperations.run(() =>
+      keepsQueue ? this.storage.removeCopy() : this.storage.removeAll(),
+    );
+  }
+
+  /** Runs a write to the device's storage, giving up parts of the stored copy if it does not fit. */
+  runWithEviction(writeValue: () => Promise<void>): Promise<void> {
+    return this.storageOperations.run(() => this.storage.runWithEviction(writeValue));
   }
 
   getData(): HouseholdData {
@@ -75,7 +96,11 @@ export class Replica {
 
   /** Shows the writes at once, then stores and sends them. */
   enqueue(...writes: Write[]): void {
-    const firstStampMs = this.getNextStampMs();
+    const firstStampMs = getNextStampMs(
+      this.clock.getTimeMs(),
+      this.copy,
+      this.store.getState().pendingWrites,
+    );
     this.appendWrites(
       writes.map((write, index) => this.buildStoredWrite(write, formatInstant(firstStampMs + index))),
     );
@@ -86,86 +111,126 @@ export class Replica {
   }
 
   countUnsentWrites(): number {
-    return this.store.getState().pendingWrites.length - this.acknowledgedIds.size;
+    return this.store.getState().pendingWrites.filter(({ id }) => !this.acknowledgedIds.has(id)).length;
   }
 
   acknowledgeWrite(write: StoredWrite): void {
     this.acknowledgedIds.add(write.id);
   }
 
-  refuseWrite(write: StoredWrite, refusalMessage: string): void {
-    const { pendingWrites, refusedWrites } = this.store.getState();
-    const refusedWrite = { ...write, refusalMessage };
-    this.store.setState({ refusedWrites: [...refusedWrites, refusedWrite] });
-    this.replacePendingWrites(pendingWrites.filter(({ id }) => id !== write.id));
-    void this.trackStorage(this.storage.saveRefusal(refusedWrite));
+  /**
+   * Call when contact with the server was interrupted. A backup that is older than the acknowledged writes,
+   * but not than the cursor, may have been restored meanwhile, so they are replayed after the next snapshot.
+   */
+  invalidateAcknowledgements(): void {
+    if (this.acknowledgedIds.size > 0) this.areAcknowledgementsStale = true;
   }
 
-  /** Takes over the writes that another browser tab queued and may have closed without sending. */
-  async adoptStoredWrites(): Promise<void> {
-    const writes = await this.storage.loadNewPendingWrites();
-    if (writes.length > 0)
-      this.replacePendingWrites([...this.store.getState().pendingWrites, ...writes].sort(compareWrites));
+  refuseWrite(write: StoredWrite, refusalMessage: string): void {
+    const { pendingWrites, refusedWrites } = this.store.getState();
+    this.store.setState({
+      refusedWrites: [...excludeWrites(refusedWrites, [write]), { ...write, refusalMessage }],
+    });
+    this.replacePendingWrites(excludeWrites(pendingWrites, [write]));
+    void this.saveTask.run();
+  }
+
+  /** Takes over the writes that another browser tab queued and may close without sending. */
+  adoptStoredWrites(): Promise<void> {
+    return this.storageOperations.run(async () => {
+      const storedWrites = await this.storage.loadNewPendingWrites();
+      if (storedWrites.length === 0) return;
+      const ownWrites = excludeWrites(this.store.getState().pendingWrites, storedWrites);
+      this.replacePendingWrites([...ownWrites, ...storedWrites].sort(compareWrites));
+      this.onUnsentWrites?.();
+    });
   }
 
   createSnapshotRequest(): SnapshotRequest {
-    return { cursor: this.copy.cursor, acknowledgedIds: new Set(this.acknowledgedIds) };
+    return {
+      cursor: this.copy.cursor,
+      needsFullSnapshot: !this.copy.isComplete,
+      requestedAtMs: this.clock.getTimeMs(),
+      acknowledgedIds: new Set(this.acknowledgedIds),
+    };
   }
 
-  async storeSnapshot(snapshot: Snapshot, { acknowledgedIds }: SnapshotRequest): Promise<void> {
-    const { pendingWrites, displacedWrites } = this.store.getState();
+  async storeSnapshot(
+    snapshot: Snapshot,
+    { requestedAtMs, acknowledgedIds }: SnapshotRequest,
+  ): Promise<void> {
     const data = applySnapshot(this.copy.data, snapshot);
-    const lostWrites = (snapshot.rolledBack ? listDisplacedWrites(this.copy.data, data) : []).map(
-      ({ write, editedAt }) => this.buildStoredWrite(write, editedAt),
-    );
-    const offeredWrites = lostWrites.filter((write) => !restoresPrivacy(write));
-    // A restored database may lack the acknowledged writes too, so they are sent again.
-    const confirmedIds = snapshot.rolledBack ? new Set<string>() : acknowledgedIds;
-    for (const id of acknowledgedIds) this.acknowledgedIds.delete(id);
+    if (snapshot.rolledBack) this.collectDisplacedWrites(data);
+    const sample = {
+      serverTimeMs: Date.parse(snapshot.serverTime),
+      requestedAtMs,
+      receivedAtMs: this.clock.getTimeMs(),
+    };
     this.copy = {
       data,
       cursor: snapshot.cursor,
-      serverTimeMs: Date.parse(snapshot.serverTime),
-      deviceTimeMs: Date.now(),
+      isComplete: true,
+      serverTimeMs: sample.serverTimeMs,
+      deviceTimeMs: sample.receivedAtMs,
+      clockOffsetMs: estimateClockOffset(this.copy.clockOffsetMs, sample),
     };
-    this.replacePendingWrites(pendingWrites.filter(({ id }) => !confirmedIds.has(id)));
-    if (snapshot.rolledBack) {
-      this.store.setState({ displacedWrites: [...displacedWrites, ...offeredWrites] });
-      this.appendWrites(lostWrites.filter(restoresPrivacy));
-    }
-    await this.trackStorage(this.storage.saveCopy(this.copy, [...confirmedIds], offeredWrites));
+    const needsReplay = snapshot.rolledBack || this.areAcknowledgementsStale;
+    this.areAcknowledgementsStale = false;
+    if (needsReplay) this.acknowledgedIds.clear();
+    this.removeSettledWrites(snapshot, needsReplay ? new Set() : acknowledgedIds);
+    if (needsReplay) this.onUnsentWrites?.();
+    await this.saveTask.run();
   }
 
-  dismissRefusals(): void {
-    this.store.setState({ refusedWrites: [] });
-    void this.trackStorage(this.storage.removeRefusedWrites());
+  /** Dismisses the refusals that the user has read, and the count of corrupt writes. */
+  dismissRefusals(readWrites: StoredWrite[] = this.store.getState().refusedWrites): void {
+    const refusedWrites = excludeWrites(this.store.getState().refusedWrites, readWrites);
+    this.store.setState({ refusedWrites, corruptWriteCount: 0 });
+    void this.saveTask.run();
   }
 
+  /** Also resends the edits that were refused because the restored database lacked their records. */
   resendDisplacedWrites(): void {
-    const { displacedWrites } = this.store.getState();
-    this.appendWrites(displacedWrites.map((write) => ({ ...write, sequence: this.getNextSequence() })));
-    this.discardDisplacedWrites();
+    const { displacedWrites, refusedWrites, pendingWrites } = this.store.getState();
+    const dependentWrites = listDependentWrites(refusedWrites, displacedWrites);
+    this.store.setState({
+      displacedWrites: [],
+      refusedWrites: excludeWrites(refusedWrites, dependentWrites),
+    });
+    const writes = excludeWrites([...displacedWrites, ...dependentWrites], pendingWrites);
+    this.appendWrites(writes.map((write) => ({ ...write, sequence: this.getNextSequence() })));
   }
 
   discardDisplacedWrites(): void {
     this.store.setState({ displacedWrites: [] });
-    void this.trackStorage(this.storage.removeDisplacedWrites());
+    void this.saveTask.run();
   }
 
-  /** The device's clock corrected to the server's, and later than everything that the user has seen. */
-  private getNextStampMs(): number {
-    const { serverTimeMs, deviceTimeMs } = this.copy;
-    const latestPendingStamp = this.store
-      .getState()
-      .pendingWrites.reduce(
-        (latest, { editedAt }) => (editedAt > latest ? editedAt : latest),
-        formatInstant(serverTimeMs),
-      );
-    return Math.max(serverTimeMs + Date.now() - deviceTimeMs, Date.parse(latestPendingStamp) + 1);
+  private collectDisplacedWrites(restoredData: HouseholdData): void {
+    const lostWrites = listDisplacedWrites(this.copy.data, restoredData, this.scope).map(
+      ({ write, editedAt }) => this.buildStoredWrite(write, editedAt),
+    );
+    const offeredWrites = lostWrites.filter((write) => !restoresPrivacy(write));
+    this.store.setState({ displacedWrites: [...this.store.getState().displacedWrites, ...offeredWrites] });
+    this.appendWrites(lostWrites.filter(restoresPrivacy));
+  }
+
+  /** Removes the writes that the server is now known to have. */
+  private removeSettledWrites(snapshot: Snapshot, confirmedIds: ReadonlySet<string>): void {
+    const { pendingWrites, displacedWrites } = this.store.getState();
+    const removedIds = new Set(snapshot.removed.map(({ id }) => id));
+    // A record's removal proves that its create arrived, even if the response did not.
+    const isSettled = ({ id, write }: StoredWrite): boolean =>
+      confirmedIds.has(id) || (write.type === 'create' && removedIds.has(write.id));
+    for (const id of confirmedIds) this.acknowledgedIds.delete(id);
+    this.replacePendingWrites(pendingWrites.filter((write) => !isSettled(write)));
+    const missingWrites = displacedWrites.filter(({ write }) => isStillMissing(write, this.copy.data));
+    if (missingWrites.length < displacedWrites.length)
+      this.store.setState({ displacedWrites: missingWrites });
   }
 
   private getNextSequence(): number {
-    this.lastSequence = Math.max(this.lastSequence + 1, Date.now());
+    this.lastSequence = Math.max(this.lastSequence + 1, this.clock.getTimeMs());
     return this.lastSequence;
   }
 
@@ -180,8 +245,8 @@ export class Replica {
       data: applyWrites(data, writes, this.scope),
       pendingWrites: [...pendingWrites, ...writes],
     });
-    void this.trackStorage(this.storage.savePendingWrites(writes));
-    this.onEnqueue?.();
+    void this.saveTask.run();
+    this.onUnsentWrites?.();
   }
 
   private replacePendingWrites(pendingWrites: StoredWrite[]): void {
@@ -189,13 +254,12 @@ export class Replica {
     this.store.setState({ data: applyWrites(this.copy.data, pendingWrites, this.scope), pendingWrites });
   }
 
-  /** A storage failure is shown to the user. The app keeps working from memory. */
-  private async trackStorage(operation: Promise<void>): Promise<void> {
-    const isStorageFailing = await operation.then(
-      () => false,
-      () => true,
-    );
-    if (isStorageFailing !== this.store.getState().isStorageFailing)
-      this.store.setState({ isStorageFailing });
+  /** A storage failure is shown to the user and retried. The app keeps working from memory. */
+  private async saveState(): Promise<void> {
+    const status = await this.storage.save({ ...this.store.getState(), copy: this.copy });
+    const { isStorageFailing, isStoredCopyPartial } = this.store.getState();
+    if (status.isStorageFailing !== isStorageFailing || status.isStoredCopyPartial !== isStoredCopyPartial)
+      this.store.setState(status);
+    if (status.isStorageFailing) throw new Error('The write queue was not stored');
   }
 }

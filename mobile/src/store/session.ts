@@ -34,6 +34,7 @@ export async function loadSession(storage: SecretStorage): Promise<Session | nul
   return session?.type && session.serverUrl ? (session as Session) : null;
 }
 
+/** If `session` does not fit, the previous one is removed, so that a restart cannot return to it. */
 export function saveSession(storage: SecretStorage, session: Session): Promise<void> {
-  return storage.setItem(SESSION_KEY, JSON.stringify(session));
+  return storage.setItem(SESSION_KEY, JSON.stringify(session)).catch(() => storage.removeItem(SESSION_KEY));
 }

@@ -68,8 +68,16 @@ export async function startKiosk(
   if (!household) throw new Error('startKiosk needs an open household');
   await flushWriteQueue(household);
   const { token } = await backend.startKiosk({ ...settings, deviceName: manager.adapters.deviceName });
-  await manager.kiosk.setPinHash(settings.pinHash);
   const { serverUrl, householdId } = household.replica.scope;
-  await manager.replaceSession(session, { type: 'kiosk', serverUrl, token, householdId });
+  const kioskSession: Session = { type: 'kiosk', serverUrl, token, householdId };
+  try {
+    // The owner can have made more edits while the request was open.
+    await flushWriteQueue(household);
+    await manager.kiosk.setPinHash(settings.pinHash);
+  } catch (error) {
+    void revokeToken(manager, kioskSession);
+    throw error;
+  }
+  await manager.replaceSession(session, kioskSession);
   await revokeToken(manager, session);
 }

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { StoreAdapters } from '../api/adapters';
+import type { SecretStorage, StoreAdapters } from '../api/adapters';
 import type { Backend } from '../api/backend';
 import { KioskStore } from './kioskState';
 import { Replica } from './replica';
 import { SerialQueue } from './serialQueue';
 import { createSignedOutSession, getStoreScope, loadSession, saveSession, type Session } from './session';
-import type { StoreScope } from './storage/scopedStorage';
+import { removeOtherScopes, type StoreScope } from './storage/scopedStorage';
 import { SyncLoop } from './syncLoop';
 
 export interface OpenHousehold {
@@ -28,6 +28,8 @@ interface TransitionOptions {
   /** Keeps the previous scope's queue, for when the same user signs in again. */
   keepsQueue?: boolean;
   endReason?: EndReason;
+  /** True when another browser tab has stored the next session. */
+  isStored?: boolean;
 }
 
 /** Owns the current session, and opens and wipes the household data that belongs to it. */
@@ -35,6 +37,12 @@ export class SessionManager {
   readonly store: StoreApi<SessionState>;
   readonly kiosk: KioskStore;
   private readonly transitions = new SerialQueue();
+  private readonly secretStorage: SecretStorage = {
+    getItem: (key) => this.adapters.secretStorage.getItem(key),
+    setItem: (key, value) => this.saveSecret(key, value),
+    removeItem: (key) => this.adapters.secretStorage.removeItem(key),
+  };
+  private unwatchStorage?: () => void;
 
   constructor(readonly adapters: StoreAdapters) {
     const session = createSignedOutSession(adapters.defaultServerUrl);
@@ -46,16 +54,17 @@ export class SessionManager {
       household: null,
       endReason: null,
     }));
-    this.kiosk = new KioskStore(adapters.secretStorage);
+    this.kiosk = new KioskStore(this.secretStorage);
   }
 
   /** Opens the stored session without waiting for the network. */
   async start(): Promise<void> {
     await this.transitions.run(async () => {
       await this.activateSession(
-        (await loadSession(this.adapters.secretStorage)) ?? this.store.getState().session,
+        (await loadSession(this.secretStorage)) ?? this.store.getState().session,
         null,
       );
+      this.unwatchStorage = this.adapters.watchStorage?.(() => void this.handleStorageChange());
     });
     if (!this.store.getState().household) this.resume();
   }
@@ -69,7 +78,10 @@ export class SessionManager {
   }
 
   stop(): Promise<void> {
-    return this.transitions.run(async () => this.store.getState().household?.sync.stop());
+    return this.transitions.run(async () => {
+      this.unwatchStorage?.();
+      this.store.getState().household?.sync.stop();
+    });
   }
 
   /** Asks the server which household the user is in, and opens it. */
@@ -86,17 +98,26 @@ export class SessionManager {
     return this.transitions.run(async () => {
       const { session, household } = this.store.getState();
       if (session !== previous) return;
-      await saveSession(this.adapters.secretStorage, next);
+      const { keepsQueue = false, endReason = null, isStored = false } = options;
+      // Failing storage must not prevent signing in or out. The session then lasts until the app closes.
+      if (!isStored) await saveSession(this.secretStorage, next).catch(() => undefined);
       household?.sync.stop();
-      try {
-        await (options.keepsQueue
-          ? household?.replica.storage.removeCopy()
-          : household?.replica.storage.removeAll());
-        if (previous.type === 'kiosk' && next.type !== 'kiosk') await this.kiosk.clear();
-      } finally {
-        await this.activateSession(next, options.endReason ?? null);
-      }
+      const endsKiosk = previous.type === 'kiosk' && next.type !== 'kiosk';
+      await Promise.allSettled([household?.replica.wipe({ keepsQueue }), endsKiosk && this.kiosk.clear()]);
+      await this.activateSession(next, endReason);
     });
+  }
+
+  /** In a browser, secrets share their quota with the stored copy. */
+  private async saveSecret(key: string, value: string): Promise<void> {
+    const writeSecret = (): Promise<void> => this.adapters.secretStorage.setItem(key, value);
+    try {
+      await writeSecret();
+    } catch (error) {
+      const { household } = this.store.getState();
+      if (!household) throw error;
+      await household.replica.runWithEviction(writeSecret);
+    }
   }
 
   private connectBackend(session: Session): Backend {
@@ -111,6 +132,8 @@ export class SessionManager {
   private async activateSession(session: Session, endReason: EndReason | null): Promise<void> {
     const backend = this.connectBackend(session);
     const scope = getStoreScope(session);
+    // Runs at every start, because the app can be killed between storing a session and the wipe.
+    await removeOtherScopes(this.adapters.storage, scope).catch(() => undefined);
     const household = scope && (await this.openHousehold(session, scope, backend));
     this.store.setState({ isLoaded: true, session, backend, household, endReason });
     household?.sync.start();
@@ -118,28 +141,38 @@ export class SessionManager {
 
   private async openHousehold(session: Session, scope: StoreScope, backend: Backend): Promise<OpenHousehold> {
     const replica = new Replica(scope, this.adapters);
-    if (session.type === 'kiosk') {
-      // Runs at every start, because the app can be killed between storing the kiosk token and this wipe.
-      await Promise.allSettled([replica.storage.removeOtherScopes(), this.kiosk.load()]);
-    }
+    if (session.type === 'kiosk') await this.kiosk.load();
     await replica.load();
     const sync = new SyncLoop(replica, backend, {
       onSnapshot: ({ household: { kioskPinHash } }) => {
-        if (kioskPinHash) void this.kiosk.setPinHash(kioskPinHash);
+        // If the hash cannot be stored, the first snapshot after a restart brings it again.
+        if (kioskPinHash) this.kiosk.setPinHash(kioskPinHash).catch(() => undefined);
       },
       onHouseholdGone: () => void this.handleHouseholdGone(session),
     });
     return { replica, sync };
   }
 
+  /** Follows a sign-in, sign-out or kiosk start in another browser tab. Returns false if there was none. */
+  private async adoptStoredSession(session: Session): Promise<boolean> {
+    const storedSession = await loadSession(this.secretStorage);
+    if (!storedSession || JSON.stringify(storedSession) === JSON.stringify(session)) return false;
+    await this.replaceSession(session, storedSession, {
+      keepsQueue: storedSession.type !== 'kiosk',
+      isStored: true,
+    });
+    return true;
+  }
+
+  private async handleStorageChange(): Promise<void> {
+    // Waits for any transition, which may have read the stored session before this change.
+    const { session, household } = await this.transitions.run(async () => this.store.getState());
+    if (!(await this.adoptStoredSession(session))) await household?.replica.adoptStoredWrites();
+  }
+
   private async handleUnauthorized(session: Session): Promise<void> {
-    if (session.type === 'signedOut') return;
+    if (session.type === 'signedOut' || (await this.adoptStoredSession(session))) return;
     const keepsQueue = session.type === 'user';
-    // Another browser tab may have stored a newer session, such as the kiosk's, which must survive.
-    const storedSession = await loadSession(this.adapters.secretStorage);
-    if (storedSession && storedSession.token !== session.token) {
-      return this.replaceSession(session, storedSession, { keepsQueue });
-    }
     const endReason = session.type === 'user' ? 'sessionExpired' : 'kioskRevoked';
     await this.replaceSession(session, createSignedOutSession(session.serverUrl), { keepsQueue, endReason });
   }

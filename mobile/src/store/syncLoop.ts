@@ -1,5 +1,6 @@
 import type { Snapshot } from '@fridgeside/shared/wire';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CancelTimer } from '../api/adapters';
 import type { SyncBackend } from '../api/backend';
 import { isHouseholdGone, isWriteRefusal } from '../api/errors';
 import { ChangeStream } from './changeStream';
@@ -31,11 +32,12 @@ export class SyncLoop {
     isOffline: false,
     lastCurrentAtMs: 0,
   }));
-  private readonly pushTask = new RetryingTask(() => this.pushWrites());
-  private readonly pullTask = new RetryingTask(() => this.pullSnapshot());
+  private readonly pushTask: RetryingTask;
+  private readonly pullTask: RetryingTask;
   private readonly stream: ChangeStream;
   private readonly failingDirections = new Set<Direction>();
-  private pollTimer: ReturnType<typeof setInterval> | undefined;
+  private readonly openRequests = new Set<AbortController>();
+  private cancelPoll?: CancelTimer;
   private lastHeartbeatAtMs = 0;
   private isStopped = false;
 
@@ -44,93 +46,143 @@ export class SyncLoop {
     private readonly backend: SyncBackend,
     private readonly handlers: SyncHandlers,
   ) {
-    this.stream = new ChangeStream(backend, replica.scope.householdId, {
+    const { clock, scope } = replica;
+    this.pushTask = new RetryingTask(clock, () => this.pushWrites());
+    this.pullTask = new RetryingTask(clock, () => this.pullSnapshot());
+    this.stream = new ChangeStream(backend, scope.householdId, clock, {
       onInvalidate: () => void this.pullTask.run(),
-      onActivity: () => (this.lastHeartbeatAtMs = Date.now()),
+      onRecover: () => this.restartRequests(),
+      onActivity: () => (this.lastHeartbeatAtMs = clock.getTimeMs()),
     });
   }
 
   start(): void {
-    this.replica.onEnqueue = () => void this.pushTask.run();
-    this.pollTimer = setInterval(() => void this.syncNow(), POLL_INTERVAL_MS);
+    this.replica.onUnsentWrites = () => void this.pushTask.run();
+    this.schedulePoll();
     this.resume();
   }
 
   /** Call when the network changes or the app returns to the foreground. */
   resume(): void {
+    this.replica.invalidateAcknowledgements();
     this.stream.reconnect();
-    void this.pullTask.run();
-    void this.pushStoredWrites();
+    this.restartRequests();
+    void this.replica.adoptStoredWrites();
   }
 
-  /** Makes one attempt to send the queue and then fetch a snapshot. Check countUnsentWrites for the result. */
+  /** Makes one attempt to send the queue and fetch a snapshot. Check countUnsentWrites for the result. */
   async syncNow(): Promise<void> {
-    await this.pushStoredWrites();
+    await this.replica.adoptStoredWrites();
+    await this.pushTask.run();
+    const wasQueueSent = this.replica.countUnsentWrites() === 0;
     await this.pullTask.run();
+    // A snapshot can return acknowledged writes to the queue.
+    if (wasQueueSent) await this.pushTask.run();
   }
 
-  /** Responses that arrive afterwards are ignored. */
   stop(): void {
     this.isStopped = true;
-    clearInterval(this.pollTimer);
+    this.cancelPoll?.();
     this.pushTask.stop();
     this.pullTask.stop();
     this.stream.stop();
+    this.abortRequests();
   }
 
-  private async pushStoredWrites(): Promise<void> {
-    await this.replica.adoptStoredWrites();
-    await this.pushTask.run();
+  private schedulePoll(): void {
+    this.cancelPoll = this.replica.clock.startTimer(() => {
+      this.schedulePoll();
+      void this.syncNow();
+    }, POLL_INTERVAL_MS);
+  }
+
+  private abortRequests(): void {
+    for (const request of this.openRequests) request.abort();
+  }
+
+  /** A request that was sent over the previous network would otherwise block its direction until its timeout. */
+  private restartRequests(): void {
+    this.abortRequests();
+    void this.pullTask.run();
+    void this.pushTask.run();
   }
 
   private async pushWrites(): Promise<void> {
-    for (let write = this.replica.findUnsentWrite(); write; write = this.replica.findUnsentWrite()) {
-      const refusalMessage = await this.trackRequest('push', this.sendWrite(write));
-      if (this.isStopped) return;
-      if (refusalMessage === null) this.replica.acknowledgeWrite(write);
-      else this.replica.refuseWrite(write, refusalMessage);
-      this.pushTask.resetBackoff();
-      if (!this.replica.findUnsentWrite()) void this.pullTask.run();
+    let answeredCount = 0;
+    try {
+      for (let write = this.replica.findUnsentWrite(); write; write = this.replica.findUnsentWrite()) {
+        const refusalMessage = await this.sendWrite(write);
+        if (this.isStopped) return;
+        if (refusalMessage === null) this.replica.acknowledgeWrite(write);
+        else this.replica.refuseWrite(write, refusalMessage);
+        this.pushTask.resetBackoff();
+        answeredCount++;
+      }
+      this.setFailing('push', false);
+    } finally {
+      if (answeredCount > 0) void this.pullTask.run();
     }
   }
 
   /** Resolves to the server's reason if it refuses the write, else to null. */
-  private async sendWrite(storedWrite: StoredWrite): Promise<string | null> {
-    try {
-      await this.backend.sendWrite(this.replica.scope.householdId, storedWrite);
-      return null;
-    } catch (error) {
-      if (!isWriteRefusal(error)) throw error;
-      const isAlreadyDeleted = storedWrite.write.type === 'delete' && error.status === 404;
-      return isAlreadyDeleted ? null : error.message;
-    }
+  private sendWrite(storedWrite: StoredWrite): Promise<string | null> {
+    return this.trackRequest('push', async (signal) => {
+      try {
+        await this.backend.sendWrite(this.replica.scope.householdId, storedWrite, signal);
+        return null;
+      } catch (error) {
+        if (!isWriteRefusal(error)) throw error;
+        const isAlreadyDeleted = storedWrite.write.type === 'delete' && error.status === 404;
+        return isAlreadyDeleted ? null : error.message;
+      }
+    });
   }
 
   private async pullSnapshot(): Promise<void> {
     const request = this.replica.createSnapshotRequest();
     const wasFailing = this.failingDirections.has('pull');
-    const snapshot = await this.trackRequest(
-      'pull',
-      this.backend.getSnapshot(this.replica.scope.householdId, request.cursor),
-    );
+    // An incomplete copy sends its cursor too, because only a cursor reveals a restored backup.
+    let snapshot = await this.fetchSnapshot(request.cursor);
+    if (request.needsFullSnapshot && !snapshot.full) snapshot = await this.fetchSnapshot(null);
     if (this.isStopped) return;
     this.handlers.onSnapshot(snapshot);
     await this.replica.storeSnapshot(snapshot, request);
-    if (wasFailing) void this.pushStoredWrites();
+    if (wasFailing) void this.pushTask.run();
   }
 
-  private async trackRequest<Result>(direction: Direction, request: Promise<Result>): Promise<Result> {
-    const slowTimer = setTimeout(() => this.setFailing(direction, true), SLOW_REQUEST_MS);
+  private async fetchSnapshot(cursor: string | null): Promise<Snapshot> {
+    const { householdId } = this.replica.scope;
     try {
-      const result = await request;
+      return await this.trackRequest('pull', (signal) =>
+        this.backend.getSnapshot(householdId, cursor, signal),
+      );
+    } catch (error) {
+      this.replica.invalidateAcknowledgements();
+      throw error;
+    }
+  }
+
+  private async trackRequest<Result>(
+    direction: Direction,
+    sendRequest: (signal: AbortSignal) => Promise<Result>,
+  ): Promise<Result> {
+    const request = new AbortController();
+    this.openRequests.add(request);
+    const cancelSlowTimer = this.replica.clock.startTimer(
+      () => this.setFailing(direction, true),
+      SLOW_REQUEST_MS,
+    );
+    try {
+      const result = await sendRequest(request.signal);
       this.setFailing(direction, false);
       return result;
     } catch (error) {
       if (isHouseholdGone(error) && !this.isStopped) this.handlers.onHouseholdGone();
-      else this.setFailing(direction, true);
+      else if (!request.signal.aborted) this.setFailing(direction, true);
       throw error;
     } finally {
-      clearTimeout(slowTimer);
+      cancelSlowTimer();
+      this.openRequests.delete(request);
     }
   }
 

@@ -1,28 +1,36 @@
 import type { KeyValueStorage } from '../../api/adapters';
-import { SerialQueue } from '../serialQueue';
 import { CopyStorage, EMPTY_COPY, type StoredCopy } from './copyStorage';
 import { ScopedStorage, type StoreScope } from './scopedStorage';
-import { WriteStorage, type StoredWrite } from './writeStorage';
+import { excludeWrites, WriteStorage, type StoredWrite } from './writeStorage';
 
-export interface StoredReplica {
-  copy: StoredCopy;
+export interface WriteLists {
+  /** Includes acknowledged writes, until a snapshot requested after them has arrived. */
   pendingWrites: StoredWrite[];
   refusedWrites: StoredWrite[];
+  /** What the server lost when it was restored from a backup, waiting for the user's decision. */
   displacedWrites: StoredWrite[];
+  /** The number of stored pending writes that could not be parsed. */
+  corruptWriteCount: number;
 }
 
-/** Everything that one scope keeps on the device. Operations run in the order of their calls. */
+export interface StorageStatus {
+  /** True while some writes exist in memory only. */
+  isStorageFailing: boolean;
+  /** True while the copy does not fit in the device's storage. */
+  isStoredCopyPartial: boolean;
+}
+
+interface StoredReplica extends WriteLists {
+  copy: StoredCopy;
+}
+
+/** Everything that one scope keeps on the device. Calls must not overlap. */
 export class ReplicaStorage {
-  private readonly operations = new SerialQueue();
   private readonly scoped: ScopedStorage;
   private readonly copy: CopyStorage;
   private readonly pending: WriteStorage;
   private readonly refused: WriteStorage;
   private readonly displaced: WriteStorage;
-  /** The ids of the stored pending writes that this instance has saved or loaded. */
-  private readonly knownWriteIds = new Set<string>();
-  /** Writes that a snapshot holds. They stay stored until a copy that holds them is saved. */
-  private confirmedWriteIds: string[] = [];
 
   constructor(storage: KeyValueStorage, scope: StoreScope, createId: () => string) {
     this.scoped = new ScopedStorage(storage, scope);
@@ -32,80 +40,66 @@ export class ReplicaStorage {
     this.displaced = new WriteStorage(this.scoped, 'displaced');
   }
 
-  /** An unreadable part is treated as empty: the server has the copy, and the queue is read again on each retry. */
+  /** An unreadable part is treated as empty: the server has the copy, and the queue is read again on resume. */
   async load(): Promise<StoredReplica> {
     const [copy, pendingWrites, refusedWrites, displacedWrites] = await Promise.all([
       this.copy.load().catch(() => EMPTY_COPY),
       this.loadNewPendingWrites(),
-      this.refused.loadWrites().catch(() => []),
-      this.displaced.loadWrites().catch(() => []),
+      this.refused.loadNewWrites().catch(() => []),
+      this.displaced.loadNewWrites().catch(() => []),
     ]);
-    return { copy, pendingWrites, refusedWrites, displacedWrites };
+    return {
+      copy,
+      pendingWrites,
+      // An interrupted move between lists leaves a write in both.
+      refusedWrites: excludeWrites(refusedWrites, pendingWrites),
+      displacedWrites: excludeWrites(displacedWrites, pendingWrites),
+      corruptWriteCount: this.pending.corruptIds.size,
+    };
   }
 
   /** Returns the stored pending writes that this instance has not seen, such as another tab's. */
   loadNewPendingWrites(): Promise<StoredWrite[]> {
-    return this.operations.run(async () => {
-      const writes = await this.pending.loadWrites(this.knownWriteIds).catch(() => []);
-      for (const { id } of writes) this.knownWriteIds.add(id);
-      return writes;
-    });
+    return this.pending.loadNewWrites().catch(() => []);
   }
 
-  savePendingWrites(writes: StoredWrite[]): Promise<void> {
-    for (const { id } of writes) this.knownWriteIds.add(id);
-    return this.operations.run(() => this.saveWithEviction(this.pending, writes));
+  /**
+   * Stores whatever differs from the previous save. Writes are added before the copy is saved and removed
+   * after it, so that an interruption at any point loses nothing.
+   */
+  async save(replica: StoredReplica): Promise<StorageStatus> {
+    const areWritesSaved = await this.runWithEviction(() => this.saveNewWrites(replica)).then(
+      () => true,
+      () => false,
+    );
+    if (areWritesSaved) await this.copy.save(replica.copy);
+    // A key that stays is removed by the next save, or replayed harmlessly after a restart.
+    await this.removeOtherWrites(replica).catch(() => undefined);
+    return { isStorageFailing: !areWritesSaved, isStoredCopyPartial: this.copy.isPartial };
   }
 
-  saveRefusal(write: StoredWrite): Promise<void> {
-    return this.operations.run(async () => {
-      await this.refused.saveWrites([write]);
-      await this.removePendingWrites([write.id]);
-    });
-  }
-
-  /** Saves displacedWrites first, because the new copy overwrites their only other source. */
-  saveCopy(copy: StoredCopy, confirmedWriteIds: string[], displacedWrites: StoredWrite[]): Promise<void> {
-    return this.operations.run(async () => {
-      this.confirmedWriteIds = this.confirmedWriteIds.concat(confirmedWriteIds);
-      await this.saveWithEviction(this.displaced, displacedWrites);
-      await this.copy.save(copy);
-      await this.removePendingWrites(this.confirmedWriteIds);
-      this.confirmedWriteIds = [];
-    });
-  }
-
-  removeRefusedWrites(): Promise<void> {
-    return this.operations.run(() => this.refused.removeAll());
-  }
-
-  removeDisplacedWrites(): Promise<void> {
-    return this.operations.run(() => this.displaced.removeAll());
+  runWithEviction(writeValue: () => Promise<void>): Promise<void> {
+    return this.copy.runWithEviction(writeValue);
   }
 
   removeCopy(): Promise<void> {
-    return this.operations.run(() => this.copy.removeAll());
+    return this.copy.removeAll();
   }
 
   removeAll(): Promise<void> {
-    return this.operations.run(() => this.scoped.removeByPrefix(''));
+    return this.scoped.removeByPrefix('');
   }
 
-  removeOtherScopes(): Promise<void> {
-    return this.operations.run(() => this.scoped.removeOtherScopes());
+  private async saveNewWrites(lists: WriteLists): Promise<void> {
+    await this.pending.saveNewWrites(lists.pendingWrites);
+    await this.refused.saveNewWrites(lists.refusedWrites);
+    await this.displaced.saveNewWrites(lists.displacedWrites);
   }
 
-  private async removePendingWrites(ids: string[]): Promise<void> {
-    await this.pending.removeWrites(ids);
-    for (const id of ids) this.knownWriteIds.delete(id);
-  }
-
-  private async saveWithEviction(list: WriteStorage, writes: StoredWrite[]): Promise<void> {
-    try {
-      await list.saveWrites(writes);
-    } catch {
-      await this.copy.evictKind('events');
-      await list.saveWrites(writes);
-    }
+  private async removeOtherWrites(lists: WriteLists): Promise<void> {
+    await this.pending.removeOtherWrites(lists.pendingWrites);
+    await this.refused.removeOtherWrites(lists.refusedWrites);
+    await this.displaced.removeOtherWrites(lists.displacedWrites);
+    if (lists.corruptWriteCount === 0) await this.pending.removeCorruptWrites();
   }
 }

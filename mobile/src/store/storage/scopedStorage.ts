@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '../../api/adapters';
 /** Part of every key. A release that changes a stored shape raises it and migrates the older keys. */
 const FORMAT_VERSION = 1;
 const ROOT_PREFIX = `fridgeside/v${FORMAT_VERSION}/`;
+export const COPY_KEY_PREFIX = 'copy/';
 
 /** Whose data a store holds. It is shown to, and replayed for, nobody else. */
 export interface StoreScope {
@@ -12,9 +13,24 @@ export interface StoreScope {
   userId: string | null;
 }
 
+function getScopePrefix({ serverUrl, householdId, userId }: StoreScope): string {
+  return `${ROOT_PREFIX}${encodeURIComponent(serverUrl)}/${householdId}/${userId ?? 'kiosk'}/`;
+}
+
+/** Removes every other scope's copy. A kiosk removes their queues too, because those can hold private events. */
+export async function removeOtherScopes(storage: KeyValueStorage, scope: StoreScope | null): Promise<void> {
+  const ownPrefix = scope && getScopePrefix(scope);
+  const otherKeys = (await storage.getAllKeys()).filter(
+    (key) => key.startsWith(ROOT_PREFIX) && !(ownPrefix && key.startsWith(ownPrefix)),
+  );
+  const isKiosk = scope?.userId === null;
+  const keys = isKiosk ? otherKeys : otherKeys.filter((key) => key.includes(`/${COPY_KEY_PREFIX}`));
+  if (keys.length > 0) await storage.multiRemove(keys);
+}
+
 function parseValue(json: string | null): unknown {
   try {
-    return JSON.parse(json ?? 'null');
+    return json === null ? undefined : JSON.parse(json);
   } catch {
     return null;
   }
@@ -26,9 +42,9 @@ export class ScopedStorage {
 
   constructor(
     private readonly storage: KeyValueStorage,
-    { serverUrl, householdId, userId }: StoreScope,
+    scope: StoreScope,
   ) {
-    this.prefix = `${ROOT_PREFIX}${encodeURIComponent(serverUrl)}/${householdId}/${userId ?? 'kiosk'}/`;
+    this.prefix = getScopePrefix(scope);
   }
 
   async listKeys(keyPrefix: string): Promise<string[]> {
@@ -38,7 +54,7 @@ export class ScopedStorage {
       .map((key) => key.slice(this.prefix.length));
   }
 
-  /** A missing or corrupt value is null. */
+  /** A missing value is undefined, and a corrupt one is null. */
   async readValues(keys: string[]): Promise<unknown[]> {
     if (keys.length === 0) return [];
     const jsonByKey = new Map(await this.storage.multiGet(keys.map((key) => this.prefix + key)));
@@ -56,11 +72,5 @@ export class ScopedStorage {
 
   async removeByPrefix(keyPrefix: string): Promise<void> {
     await this.removeKeys(await this.listKeys(keyPrefix));
-  }
-
-  async removeOtherScopes(): Promise<void> {
-    const keys = await this.storage.getAllKeys();
-    const otherKeys = keys.filter((key) => key.startsWith(ROOT_PREFIX) && !key.startsWith(this.prefix));
-    if (otherKeys.length > 0) await this.storage.multiRemove(otherKeys);
   }
 }

@@ -1,5 +1,7 @@
 import { compareStrings } from '@fridgeside/shared/text';
 import type { StampedWrite } from '../../api/writes';
+import { describeWrite } from '../describeWrite';
+import { EMPTY_DATA } from '../householdData';
 import type { ScopedStorage } from './scopedStorage';
 
 export interface StoredWrite extends StampedWrite {
@@ -15,14 +17,28 @@ export function compareWrites(left: StoredWrite, right: StoredWrite): number {
   return left.sequence - right.sequence || compareStrings(left.id, right.id);
 }
 
-function isStoredWrite(value: unknown): value is StoredWrite {
-  const { id, editedAt, sequence, write } = (value ?? {}) as Partial<StoredWrite>;
-  return Boolean(id && editedAt && sequence && write?.type);
+export function excludeWrites(writes: StoredWrite[], excludedWrites: StoredWrite[]): StoredWrite[] {
+  const excludedIds = new Set(excludedWrites.map(({ id }) => id));
+  return writes.filter(({ id }) => !excludedIds.has(id));
 }
 
-/** A list of writes with one key each, so that two browser tabs never overwrite each other's. */
+/** A malformed write would stop the app from starting, or block the queue. */
+function isStoredWrite(value: unknown): value is StoredWrite {
+  try {
+    const { id, editedAt, sequence, write } = value as StoredWrite;
+    // describeWrite throws, or returns undefined, for a type or kind that it does not know.
+    return Boolean(id && Date.parse(editedAt) && sequence) && describeWrite(write, EMPTY_DATA) !== undefined;
+  } catch {
+    return false;
+  }
+}
+
+/** A list of writes with one key each. It removes only keys that it knows, so another tab's are safe. */
 export class WriteStorage {
+  readonly corruptIds = new Set<string>();
   private readonly keyPrefix: string;
+  /** False marks a write whose save failed, and whose key may or may not exist. */
+  private readonly isSavedById = new Map<string, boolean>();
 
   constructor(
     private readonly storage: ScopedStorage,
@@ -31,25 +47,39 @@ export class WriteStorage {
     this.keyPrefix = `${listName}/`;
   }
 
-  async loadWrites(excludedIds: ReadonlySet<string> = new Set()): Promise<StoredWrite[]> {
+  /** Returns the stored writes that this instance has neither saved nor loaded. */
+  async loadNewWrites(): Promise<StoredWrite[]> {
     const keys = await this.storage.listKeys(this.keyPrefix);
-    const values = await this.storage.readValues(
-      keys.filter((key) => !excludedIds.has(key.slice(this.keyPrefix.length))),
+    const ids = keys.map((key) => key.slice(this.keyPrefix.length)).filter((id) => !this.isSavedById.has(id));
+    const values = await this.storage.readValues(ids.map((id) => this.keyPrefix + id));
+    const writes: StoredWrite[] = [];
+    ids.forEach((id, index) => {
+      const value = values[index];
+      if (isStoredWrite(value) && value.id === id) writes.push(value);
+      else if (value !== undefined) this.corruptIds.add(id);
+    });
+    for (const { id } of writes) this.isSavedById.set(id, true);
+    return writes.sort(compareWrites);
+  }
+
+  async saveNewWrites(writes: StoredWrite[]): Promise<void> {
+    const newWrites = writes.filter(({ id }) => !this.isSavedById.get(id));
+    for (const { id } of newWrites) this.isSavedById.set(id, false);
+    await this.storage.writeEntries(
+      newWrites.map((write) => [this.keyPrefix + write.id, JSON.stringify(write)]),
     );
-    return values.filter(isStoredWrite).sort(compareWrites);
+    for (const { id } of newWrites) this.isSavedById.set(id, true);
   }
 
-  saveWrites(writes: StoredWrite[]): Promise<void> {
-    return this.storage.writeEntries(
-      writes.map((write) => [this.keyPrefix + write.id, JSON.stringify(write)]),
-    );
+  async removeOtherWrites(keptWrites: StoredWrite[]): Promise<void> {
+    const keptIds = new Set(keptWrites.map(({ id }) => id));
+    const ids = [...this.isSavedById.keys()].filter((id) => !keptIds.has(id));
+    await this.storage.removeKeys(ids.map((id) => this.keyPrefix + id));
+    for (const id of ids) this.isSavedById.delete(id);
   }
 
-  removeWrites(ids: string[]): Promise<void> {
-    return this.storage.removeKeys(ids.map((id) => this.keyPrefix + id));
-  }
-
-  removeAll(): Promise<void> {
-    return this.storage.removeByPrefix(this.keyPrefix);
+  async removeCorruptWrites(): Promise<void> {
+    await this.storage.removeKeys([...this.corruptIds].map((id) => this.keyPrefix + id));
+    this.corruptIds.clear();
   }
 }
