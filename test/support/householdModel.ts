@@ -1,0 +1,233 @@
+import { RECORD_DEFAULTS } from '@fridgeside/shared/recordDefaults';
+import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
+
+const DAY_MS = 86_400_000;
+const TIMING_FIELDS = ['allDay', 'start', 'end', 'rrule', 'recurrenceEnd', 'timeZone'];
+const AUTHOR_FIELDS = { events: 'createdBy', chores: 'createdBy', groceries: 'addedBy' };
+
+export class Refusal extends Error {
+  constructor(public status) {
+    super(status === 404 ? 'It is no longer there.' : 'You cannot change this.');
+  }
+}
+
+function isAllowedForKiosk({ type, kind, changes }) {
+  if (type === 'update') return kind === 'groceries' && Object.keys(changes).join() === 'checked';
+  return type === 'setCompletion' || (type === 'create' && kind === 'groceries');
+}
+
+function isLatest(row, stampName, stamp) {
+  return stamp >= (row.stamps[stampName] ?? 0);
+}
+
+function assignFields(row, fields) {
+  row.record = { ...row.record, ...fields };
+}
+
+function setStamp(row, stampName, stamp) {
+  row.stamps = { ...row.stamps, [stampName]: stamp };
+  assignFields(row, { updatedAt: new Date(Math.max(...Object.values(row.stamps))).toISOString() });
+}
+
+function mergeExistence(row, exists, stamp) {
+  if (!isLatest(row, 'existence', stamp)) return;
+  row.exists = exists;
+  setStamp(row, 'existence', stamp);
+}
+
+function mergeFields(row, fields, stamp) {
+  for (const [field, value] of Object.entries(fields)) {
+    const stampName = row.kind === 'events' && TIMING_FIELDS.includes(field) ? 'timing' : field;
+    if (!isLatest(row, stampName, stamp)) continue;
+    assignFields(row, { [field]: value });
+    setStamp(row, stampName, stamp);
+  }
+}
+
+function requireExistence(row) {
+  if (!row.exists) throw new Refusal(404);
+}
+
+/** Whether the user may know of the row, deleted or not. A kiosk's userId is null. */
+export function isPermitted({ kind, record }, userId) {
+  if (kind === 'events') return record.visibility === 'family' || record.createdBy === userId;
+  return kind !== 'contacts' || record.kind === 'place' || userId !== null;
+}
+
+/**
+ * The documented merge and privacy rules, sharing no logic with the server or the app.
+ * It is the in-memory server's database and the simulation's oracle.
+ */
+export class HouseholdModel {
+  rows = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new Map()]));
+
+  constructor(public householdId) {}
+
+  clone() {
+    const model = new HouseholdModel(this.householdId);
+    for (const kind of RECORD_KINDS) this.rows[kind].forEach((row, key) => model.rows[kind].set(key, { ...row }));
+    return model;
+  }
+
+  insertRow(kind, key, fields) {
+    const row = { kind, record: { ...fields, householdId: this.householdId }, stamps: {}, exists: true };
+    this.rows[kind].set(key, row);
+    return row;
+  }
+
+  /** Returns, for each kind, a map from key to record. An unchanged record keeps its identity. */
+  getVisibleRecords(userId) {
+    const isVisible = (row) => row.exists && isPermitted(row, userId);
+    const listEntries = (kind) =>
+      [...this.rows[kind]]
+        .filter(([, row]) => isVisible(row) && isVisible(this.#findParent(row.record) ?? row))
+        .map(([key, row]) => [key, row.record]);
+    return Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new Map(listEntries(kind))]));
+  }
+
+  /** `edit` holds the author's userId and role, and the stamp. A Refusal leaves the model unchanged. */
+  applyWrite(write, edit) {
+    if (edit.role === 'kiosk' && !isAllowedForKiosk(write)) throw new Refusal(403);
+    const { eventId, choreId, date } = write;
+    switch (write.type) {
+      case 'create':
+        return this.#createRecord(write, edit);
+      case 'update':
+        return this.#updateRecord(write, edit);
+      case 'delete':
+        return this.#deleteRecord(write, edit);
+      case 'restore':
+        return this.#restoreRecord(write, edit);
+      case 'splitEvent':
+        return this.#splitEvent(write, edit);
+      case 'setException':
+        return this.#setChild('exceptions', { eventId, date, kind: 'skip' }, write.isSkipped, edit);
+      case 'setCompletion':
+        return this.#setChild('completions', { choreId, date, ...write.completion }, Boolean(write.completion), edit);
+      case 'setDinner':
+        return this.#setDinner(write, edit);
+      case 'clearGroceries':
+        return write.ids.forEach((id) => this.#clearGrocery(id, edit));
+    }
+  }
+
+  #findParent({ eventId, choreId }) {
+    return this.rows.events.get(eventId) ?? this.rows.chores.get(choreId);
+  }
+
+  #getRow(kind, id, { userId }) {
+    const row = this.rows[kind].get(id);
+    if (!row || !isPermitted(row, userId)) throw new Refusal(404);
+    return row;
+  }
+
+  #listParts(seriesId) {
+    const parts = [...this.rows.events.values()].filter(({ record }) => record.seriesId === seriesId);
+    return parts.flatMap((part) => [part, ...this.#listParts(part.record.id)]);
+  }
+
+  #resolvePlace(fields) {
+    const place = this.rows.contacts.get(fields.placeId);
+    const isResolved = !fields.placeId || (place?.exists && place.record.kind === 'place');
+    return isResolved ? fields : { ...fields, placeId: null };
+  }
+
+  /** Returns the changes that the author may make to the row. */
+  #authorizeChanges({ kind, record }, changes, { userId, role }) {
+    if (kind === 'members' && role !== 'owner' && record.userId !== userId) throw new Refusal(403);
+    if (kind !== 'events' || record.createdBy === userId) return this.#resolvePlace(changes);
+    const { visibility = record.visibility, ...otherChanges } = changes;
+    if (visibility !== record.visibility) throw new Refusal(403);
+    return this.#resolvePlace(otherChanges);
+  }
+
+  #createRecord({ kind, id, content }, edit) {
+    if (kind === 'members' && edit.role !== 'owner') throw new Refusal(403);
+    if (this.rows[kind].has(id)) return this.#updateRecord({ kind, id, changes: content }, edit);
+    const author = kind in AUTHOR_FIELDS ? { [AUTHOR_FIELDS[kind]]: edit.userId } : {};
+    const row = this.insertRow(kind, id, { ...RECORD_DEFAULTS[kind], ...author, id });
+    mergeExistence(row, true, edit.stamp);
+    mergeFields(row, this.#resolvePlace(content), edit.stamp);
+  }
+
+  #updateRecord({ kind, id, changes }, edit) {
+    const row = this.#getRow(kind, id, edit);
+    const previousVisibility = row.record.visibility;
+    const fields = this.#authorizeChanges(row, changes, edit);
+    const isMoveOrCheck = kind === 'groceries' && !('text' in fields) && fields.checked !== false;
+    if (!isMoveOrCheck) mergeExistence(row, true, edit.stamp);
+    requireExistence(row);
+    mergeFields(row, fields, edit.stamp);
+    const { visibility } = row.record;
+    if (visibility === previousVisibility) return;
+    assignFields(row, { seriesId: null });
+    for (const part of this.#listParts(id)) assignFields(part, { visibility });
+  }
+
+  #deleteRecord({ kind, id }, edit) {
+    const row = this.#getRow(kind, id, edit);
+    mergeExistence(row, false, edit.stamp);
+    const parts = row.exists ? [] : this.#listParts(id).filter((part) => part.exists);
+    for (const part of parts) mergeExistence(part, false, edit.stamp);
+  }
+
+  #restoreRecord({ kind, id }, edit) {
+    const row = this.#getRow(kind, id, edit);
+    if (!row.exists && !isLatest(row, 'existence', edit.stamp)) throw new Refusal(404);
+    const wasDeletedWithRow = (part) => !row.exists && !part.exists && part.stamps.existence === row.stamps.existence;
+    for (const restoredRow of [...this.#listParts(id).filter(wasDeletedWithRow), row])
+      mergeExistence(restoredRow, true, edit.stamp);
+  }
+
+  #splitEvent({ id, date, scope, part: { id: partId, ...changes } }, edit) {
+    const series = this.#getRow('events', id, edit);
+    const fields = this.#authorizeChanges(series, changes, edit);
+    mergeExistence(series, true, edit.stamp);
+    requireExistence(series);
+    const visibility = fields.visibility === 'private' ? 'private' : series.record.visibility;
+    const seriesId = visibility === series.record.visibility ? id : null;
+    const part = this.insertRow('events', partId, { ...series.record, id: partId, seriesId });
+    mergeExistence(part, true, edit.stamp);
+    mergeFields(part, { ...fields, visibility }, edit.stamp);
+    if (scope === 'one') this.#setChild('exceptions', { eventId: id, date, kind: 'skip' }, true, edit);
+    else this.#endSeries(series, partId, date, edit);
+  }
+
+  #endSeries(series, partId, date, { stamp }) {
+    const dayBefore = new Date(Date.parse(date) - DAY_MS).toISOString().slice(0, 10);
+    const [recurrenceEnd] = [series.record.recurrenceEnd ?? dayBefore, dayBefore].sort();
+    mergeFields(series, { recurrenceEnd }, stamp);
+    // Even against a later timing, because the series would otherwise overlap its part.
+    assignFields(series, { recurrenceEnd });
+    for (const row of [...this.rows.exceptions.values()]) {
+      if (row.record.eventId !== series.record.id || row.record.date < date) continue;
+      this.rows.exceptions.set(`${partId}:${row.record.date}`, { ...row, record: { ...row.record, eventId: partId } });
+    }
+  }
+
+  #setChild(kind, fields, exists, edit) {
+    const parentId = fields.eventId ?? fields.choreId;
+    requireExistence(this.#getRow(kind === 'exceptions' ? 'events' : 'chores', parentId, edit));
+    const key = `${parentId}:${fields.date}`;
+    const row = this.rows[kind].get(key) ?? this.insertRow(kind, key, fields);
+    if (isLatest(row, 'existence', edit.stamp)) assignFields(row, fields);
+    mergeExistence(row, exists, edit.stamp);
+  }
+
+  #setDinner({ date, dinner }, { userId, stamp }) {
+    const row = this.rows.meals.get(date) ?? this.insertRow('meals', date, { date });
+    mergeFields(row, { dinner, updatedBy: userId }, stamp);
+  }
+
+  /** A purchase's id is its text here. */
+  #clearGrocery(id, { stamp }) {
+    const row = this.rows.groceries.get(id);
+    if (!row?.record.checked) return;
+    const existed = row.exists;
+    mergeExistence(row, false, stamp);
+    if (!existed || row.exists) return;
+    const { text } = row.record;
+    const purchaseCount = (this.rows.purchases.get(text)?.record.purchaseCount ?? 0) + 1;
+    mergeExistence(this.insertRow('purchases', text, { id: text, text, purchaseCount }), true, stamp);
+  }
+}
