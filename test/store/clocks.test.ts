@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildCreate, buildDinner, buildUpdate, getDinner, listGroceryTexts } from '../support/writes';
-import { DAY_MS, disconnectDevice, HOUR_MS, MINUTE_MS, reconnectDevice, restartOffline, startFamily } from './helpers';
+import {
+  DAY_MS,
+  disconnectDevice,
+  HOUR_MS,
+  MINUTE_MS,
+  reconnectDevice,
+  restartOffline,
+  startFamily,
+} from './helpers';
 
 test('Monday’s dinner, sent on Friday, does not overwrite Wednesday’s', async () => {
   const { alex, sam, clock } = await startFamily();
@@ -14,7 +22,10 @@ test('Monday’s dinner, sent on Friday, does not overwrite Wednesday’s', asyn
   assert.equal(getDinner(alex), 'Tacos');
 });
 
-for (const [direction, clockSkewMs] of [['ahead', 400 * DAY_MS], ['behind', -400 * DAY_MS]]) {
+for (const [direction, clockSkewMs] of [
+  ['ahead', 400 * DAY_MS],
+  ['behind', -400 * DAY_MS],
+]) {
   test(`a clock that is a year ${direction} stamps the true time, also after an offline restart`, async () => {
     const { alex, clock } = await startFamily();
     alex.clockSkewMs = clockSkewMs;
@@ -55,7 +66,11 @@ test('the queue keeps its order when the clock moves back between restarts', asy
   const { alex, sam, clock } = await startFamily();
   const item = buildCreate('groceries');
   await disconnectDevice(alex);
-  for (const write of [item, buildUpdate(item, { text: 'oat milk' }), buildUpdate(item, { text: 'soy milk' })]) {
+  for (const write of [
+    item,
+    buildUpdate(item, { text: 'oat milk' }),
+    buildUpdate(item, { text: 'soy milk' }),
+  ]) {
     await alex.enqueue(write);
     alex.clockSkewMs -= HOUR_MS;
     await alex.restart();

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { pickChangedEventFields } from '../../mobile/src/store/changedFields';
-import { addGroceries, clearCheckedGroceries, moveGrocery, toggleGrocery } from '../../mobile/src/store/groceryActions';
+import {
+  addGroceries,
+  clearCheckedGroceries,
+  moveGrocery,
+  toggleGrocery,
+} from '../../mobile/src/store/groceryActions';
 import { deleteRecord } from '../../mobile/src/store/recordActions';
 import { buildCompletion, buildCreate, buildUpdate, listGroceryTexts } from '../support/writes';
 import { disconnectDevice, MINUTE_MS, reconnectDevice, startFamily } from './helpers';

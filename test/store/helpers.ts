@@ -21,7 +21,14 @@ export async function startFamily() {
     return device;
   }
 
-  return { clock, server, household, startDevice, alex: await startDevice(OWNER_EMAIL), sam: await startDevice(PARTNER_EMAIL) };
+  return {
+    clock,
+    server,
+    household,
+    startDevice,
+    alex: await startDevice(OWNER_EMAIL),
+    sam: await startDevice(PARTNER_EMAIL),
+  };
 }
 
 export async function openSecondTab({ network, clock, storage }) {

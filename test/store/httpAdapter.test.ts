@@ -5,11 +5,15 @@ import { createServer } from 'node:http';
 import { mock, test } from 'node:test';
 import { API_MARKER_HEADER } from '@fridgeside/shared/wire';
 import { createHttpBackend } from '../../mobile/adapters/http/backend';
-import { UnreachableError } from '../support/appErrors.cts';
+import { UnreachableError } from '../support/commonjs/appErrors';
 import { buildCreate } from '../support/writes';
 
 const HOUSEHOLD_ID = randomUUID();
-const STAMPED_WRITE = { id: randomUUID(), editedAt: '2027-03-10T15:00:00.000Z', write: buildCreate('groceries') };
+const STAMPED_WRITE = {
+  id: randomUUID(),
+  editedAt: '2027-03-10T15:00:00.000Z',
+  write: buildCreate('groceries'),
+};
 const LOGIN_PAGE = '<!doctype html><title>Guest Wi-Fi</title>';
 const ERROR_JSON = JSON.stringify({ error: { code: 'household_not_found', message: 'Not now.' } });
 
@@ -20,7 +24,11 @@ async function connectToServer(context, handleRequest) {
   context.after(() => server.close().closeAllConnections());
   const onUnauthorized = mock.fn();
   const serverUrl = `http://127.0.0.1:${server.address().port}`;
-  return { server, onUnauthorized, backend: createHttpBackend({ serverUrl, token: 'token', onUnauthorized }, fetch) };
+  return {
+    server,
+    onUnauthorized,
+    backend: createHttpBackend({ serverUrl, token: 'token', onUnauthorized }, fetch),
+  };
 }
 
 function createResponder(status, body, headers = {}) {
@@ -32,7 +40,9 @@ const FOREIGN_RESPONDERS = {
   'a Wi-Fi login page sent with 401': createResponder(401, LOGIN_PAGE),
   'a Wi-Fi login page sent with 511': createResponder(511, LOGIN_PAGE),
   'a redirect to a Wi-Fi login page': (request, response) =>
-    request.url === '/login' ? response.end(LOGIN_PAGE) : response.writeHead(302, { Location: '/login' }).end(),
+    request.url === '/login'
+      ? response.end(LOGIN_PAGE)
+      : response.writeHead(302, { Location: '/login' }).end(),
   'an empty 204 from a hotspot': createResponder(204),
   'a proxy’s 404 in the shape of an API error': createResponder(404, ERROR_JSON),
   'a proxy’s 502': createResponder(502, 'Bad Gateway'),
@@ -49,12 +59,18 @@ for (const [description, handleRequest] of Object.entries(FOREIGN_RESPONDERS)) {
 }
 
 test('a snapshot that a proxy cuts short counts as being offline', async (context) => {
-  const { backend } = await connectToServer(context, createResponder(200, '{"cursor":"1', { [API_MARKER_HEADER]: '1' }));
+  const { backend } = await connectToServer(
+    context,
+    createResponder(200, '{"cursor":"1', { [API_MARKER_HEADER]: '1' }),
+  );
   await assert.rejects(backend.getSnapshot(HOUSEHOLD_ID, null), UnreachableError);
 });
 
 test('the API’s own 401 is reported', async (context) => {
-  const { backend, onUnauthorized } = await connectToServer(context, createResponder(401, ERROR_JSON, { [API_MARKER_HEADER]: '1' }));
+  const { backend, onUnauthorized } = await connectToServer(
+    context,
+    createResponder(401, ERROR_JSON, { [API_MARKER_HEADER]: '1' }),
+  );
   await assert.rejects(backend.getAccount(), { status: 401 });
   assert.equal(onUnauthorized.mock.callCount(), 1);
 });
@@ -69,5 +85,7 @@ test('aborting ends a hung request', async (context) => {
   const { backend, server } = await connectToServer(context, () => undefined);
   const controller = new AbortController();
   server.on('request', () => controller.abort());
-  await assert.rejects(backend.sendWrite(HOUSEHOLD_ID, STAMPED_WRITE, controller.signal), { reason: 'network' });
+  await assert.rejects(backend.sendWrite(HOUSEHOLD_ID, STAMPED_WRITE, controller.signal), {
+    reason: 'network',
+  });
 });

@@ -73,7 +73,10 @@ test('2,000 queued writes replay in order after a restart', async () => {
   await alex.restart();
   alex.network.requests = [];
   await reconnectDevice(alex);
-  assert.deepEqual(alex.network.listSentWrites().map(({ write }) => write), [item, ...renames]);
+  assert.deepEqual(
+    alex.network.listSentWrites().map(({ write }) => write),
+    [item, ...renames],
+  );
   assert.deepEqual(listGroceryTexts(sam), ['milk 1999']);
 });
 

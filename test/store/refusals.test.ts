@@ -57,7 +57,10 @@ test('nothing is sent before Retry-After has passed, whatever the user does', as
 });
 
 test('a refused write does not hold up the writes behind it', async () => {
-  const { alex, sam } = await writeToHiddenEvent((event) => [buildUpdate(event, { notes: 'Towel' }), buildCreate('groceries')]);
+  const { alex, sam } = await writeToHiddenEvent((event) => [
+    buildUpdate(event, { notes: 'Towel' }),
+    buildCreate('groceries'),
+  ]);
   assert.deepEqual(listRefusals(sam), [['Swimming', 'It is no longer there.']]);
   assert.deepEqual(listGroceryTexts(alex), ['milk']);
 });

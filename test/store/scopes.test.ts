@@ -1,11 +1,27 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { UnreachableError } from '../support/appErrors.cts';
+import { UnreachableError } from '../support/commonjs/appErrors';
 import { acceptInvite, signOut, startKiosk } from '../../mobile/src/store/sessionActions';
 import { flushPromises } from '../support/fakeClock';
 import { OWNER_EMAIL, PARTNER_EMAIL } from '../support/memoryServer/memoryFamily';
-import { buildCreate, buildCreates, buildDinner, buildUpdate, getDinner, listGroceryTexts } from '../support/writes';
-import { countChecked, disconnectDevice, expireSession, KIOSK_SETTINGS, reconnectDevice, restartOffline, signInAs, startFamily } from './helpers';
+import {
+  buildCreate,
+  buildCreates,
+  buildDinner,
+  buildUpdate,
+  getDinner,
+  listGroceryTexts,
+} from '../support/writes';
+import {
+  countChecked,
+  disconnectDevice,
+  expireSession,
+  KIOSK_SETTINGS,
+  reconnectDevice,
+  restartOffline,
+  signInAs,
+  startFamily,
+} from './helpers';
 
 const PROFILE = { displayName: 'Kim', colour: '#FFD54F' };
 
@@ -138,7 +154,10 @@ test('the PIN hash stays out of the kiosk’s stored copy', async () => {
   const { alex: kiosk } = await startFamily();
   await startKiosk(kiosk.manager, KIOSK_SETTINGS);
   await flushPromises();
-  const copyText = kiosk.storage.listKeys('/copy/').map((key) => kiosk.storage.values.get(key)).join();
+  const copyText = kiosk.storage
+    .listKeys('/copy/')
+    .map((key) => kiosk.storage.values.get(key))
+    .join();
   assert.match(copyText, /The Riveras/);
   assert.ok(!copyText.includes(KIOSK_SETTINGS.pinHash));
 });

@@ -2,8 +2,23 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { signOut, startKiosk } from '../../mobile/src/store/sessionActions';
 import { OWNER_EMAIL } from '../support/memoryServer/memoryFamily';
-import { buildCreate, buildCreates, buildDelete, buildDinner, buildUpdate, getDinner, listGroceryTexts } from '../support/writes';
-import { disconnectDevice, KIOSK_SETTINGS, reconnectDevice, restartOffline, signInAs, startFamily } from './helpers';
+import {
+  buildCreate,
+  buildCreates,
+  buildDelete,
+  buildDinner,
+  buildUpdate,
+  getDinner,
+  listGroceryTexts,
+} from '../support/writes';
+import {
+  disconnectDevice,
+  KIOSK_SETTINGS,
+  reconnectDevice,
+  restartOffline,
+  signInAs,
+  startFamily,
+} from './helpers';
 
 const CORRUPTIONS = {
   truncated: (json) => json.slice(0, json.length / 2),
@@ -102,7 +117,10 @@ test('full storage gives up stored events to keep a new write', async () => {
   await disconnectDevice(alex);
   fillStorage(alex);
   await alex.enqueue(buildDinner('Tacos'));
-  assert.deepEqual([alex.replicaState.isStorageFailing, alex.replicaState.isStoredCopyPartial], [false, true]);
+  assert.deepEqual(
+    [alex.replicaState.isStorageFailing, alex.replicaState.isStoredCopyPartial],
+    [false, true],
+  );
   await alex.restart();
   assert.deepEqual([getDinner(alex), listGroceryTexts(alex)], ['Tacos', ['milk']]);
   await reconnectDevice(alex);

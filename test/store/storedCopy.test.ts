@@ -41,10 +41,15 @@ test('a tick keeps the identity of every other record', async () => {
 test('parts stay under 1 MB with the longest notes', async () => {
   const { alex, sam } = await startFamily();
   await sam.kill();
-  await enqueueBatch(alex, buildCreates('events', 60, () => ({ notes: '牛'.repeat(10_000) })));
+  await enqueueBatch(
+    alex,
+    buildCreates('events', 60, () => ({ notes: '牛'.repeat(10_000) })),
+  );
   await restartOffline(alex);
   assert.equal(alex.data.events.size, 60);
-  assert.ok(Math.max(...[...alex.storage.values.values()].map((value) => Buffer.byteLength(value))) < MEGABYTE);
+  assert.ok(
+    Math.max(...[...alex.storage.values.values()].map((value) => Buffer.byteLength(value))) < MEGABYTE,
+  );
 });
 
 test('a restart continues from the stored cursor', async () => {
@@ -68,7 +73,10 @@ test('15 daily chores ticked for three years open whole offline, within the stor
     const dates = Array.from({ length: 92 }, (_, index) => addDays(lastDate, index + 1));
     lastDate = dates.at(-1);
     clock.timeMs += dates.length * DAY_MS;
-    await enqueueBatch(alex, dates.flatMap((date) => chores.map(({ id }) => buildCompletion(id, date))));
+    await enqueueBatch(
+      alex,
+      dates.flatMap((date) => chores.map(({ id }) => buildCompletion(id, date))),
+    );
   }
   const dataBefore = alex.data;
   await restartOffline(alex);

@@ -3,7 +3,14 @@ import { test } from 'node:test';
 import { signOut, startKiosk } from '../../mobile/src/store/sessionActions';
 import { flushPromises } from '../support/fakeClock';
 import { buildCreate, buildCreates, buildUpdate, listGroceryTexts } from '../support/writes';
-import { disconnectDevice, KIOSK_SETTINGS, openSecondTab, reconnectDevice, restartOffline, startFamily } from './helpers';
+import {
+  disconnectDevice,
+  KIOSK_SETTINGS,
+  openSecondTab,
+  reconnectDevice,
+  restartOffline,
+  startFamily,
+} from './helpers';
 
 async function startTwoTabs() {
   const family = await startFamily();

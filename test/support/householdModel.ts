@@ -65,7 +65,8 @@ export class HouseholdModel {
 
   clone() {
     const model = new HouseholdModel(this.householdId);
-    for (const kind of RECORD_KINDS) this.rows[kind].forEach((row, key) => model.rows[kind].set(key, { ...row }));
+    for (const kind of RECORD_KINDS)
+      this.rows[kind].forEach((row, key) => model.rows[kind].set(key, { ...row }));
     return model;
   }
 
@@ -103,7 +104,12 @@ export class HouseholdModel {
       case 'setException':
         return this.#setChild('exceptions', { eventId, date, kind: 'skip' }, write.isSkipped, edit);
       case 'setCompletion':
-        return this.#setChild('completions', { choreId, date, ...write.completion }, Boolean(write.completion), edit);
+        return this.#setChild(
+          'completions',
+          { choreId, date, ...write.completion },
+          Boolean(write.completion),
+          edit,
+        );
       case 'setDinner':
         return this.#setDinner(write, edit);
       case 'clearGroceries':
@@ -174,7 +180,8 @@ export class HouseholdModel {
   #restoreRecord({ kind, id }, edit) {
     const row = this.#getRow(kind, id, edit);
     if (!row.exists && !isLatest(row, 'existence', edit.stamp)) throw new Refusal(404);
-    const wasDeletedWithRow = (part) => !row.exists && !part.exists && part.stamps.existence === row.stamps.existence;
+    const wasDeletedWithRow = (part) =>
+      !row.exists && !part.exists && part.stamps.existence === row.stamps.existence;
     for (const restoredRow of [...this.#listParts(id).filter(wasDeletedWithRow), row])
       mergeExistence(restoredRow, true, edit.stamp);
   }
@@ -201,7 +208,10 @@ export class HouseholdModel {
     assignFields(series, { recurrenceEnd });
     for (const row of [...this.rows.exceptions.values()]) {
       if (row.record.eventId !== series.record.id || row.record.date < date) continue;
-      this.rows.exceptions.set(`${partId}:${row.record.date}`, { ...row, record: { ...row.record, eventId: partId } });
+      this.rows.exceptions.set(`${partId}:${row.record.date}`, {
+        ...row,
+        record: { ...row.record, eventId: partId },
+      });
     }
   }
 

@@ -36,7 +36,12 @@ export function buildDinner(dinner, date = '2027-03-12') {
 }
 
 export function buildCompletion(choreId, date) {
-  return { type: 'setCompletion', choreId, date, completion: { doneBy: null, doneAt: `${date}T12:00:00.000Z` } };
+  return {
+    type: 'setCompletion',
+    choreId,
+    date,
+    completion: { doneBy: null, doneAt: `${date}T12:00:00.000Z` },
+  };
 }
 
 export function listGroceryTexts(device) {

@@ -16,7 +16,8 @@ export function createRequestSender({ serverUrl, token, onUnauthorized }: Backen
     baseURL: serverUrl,
     headers: getAuthorizationHeaders(token),
     timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
+    responseType: 'json',
+    transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
     validateStatus: null,
   });
 

@@ -90,6 +90,10 @@ export function listDisplacedWrites(
   return author.userId === null ? writes.filter(isAllowedForKiosk) : writes;
 }
 
+export function removeDuplicateWrites<Item extends DisplacedWrite>(items: Item[]): Item[] {
+  return [...new Map(items.map((item) => [JSON.stringify(item.write), item])).values()];
+}
+
 function lacksFields(record: object | undefined, fields: object): boolean {
   return !record || Object.keys(pickChangedFields(record, fields)).length > 0;
 }

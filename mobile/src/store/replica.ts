@@ -7,7 +7,13 @@ import type { Write } from '../api/writes';
 import { applySnapshot } from './applySnapshot';
 import { applyWrites } from './applyWrites';
 import { describeWrite } from './describeWrite';
-import { isStillMissing, listDependentWrites, listDisplacedWrites, restoresPrivacy } from './displacedWrites';
+import {
+  isStillMissing,
+  listDependentWrites,
+  listDisplacedWrites,
+  removeDuplicateWrites,
+  restoresPrivacy,
+} from './displacedWrites';
 import { estimateClockOffset, getNextStampMs } from './editStamps';
 import { EMPTY_DATA, type HouseholdData } from './householdData';
 import { RetryingTask } from './retryingTask';
@@ -211,7 +217,12 @@ export class Replica {
       ({ write, editedAt }) => this.buildStoredWrite(write, editedAt),
     );
     const offeredWrites = lostWrites.filter((write) => !restoresPrivacy(write));
-    this.store.setState({ displacedWrites: [...this.store.getState().displacedWrites, ...offeredWrites] });
+    // The same restore is noticed twice if the app was killed before it saved the new copy.
+    const displacedWrites = removeDuplicateWrites([
+      ...this.store.getState().displacedWrites,
+      ...offeredWrites,
+    ]);
+    this.store.setState({ displacedWrites });
     this.appendWrites(lostWrites.filter(restoresPrivacy));
   }
 

@@ -52,7 +52,14 @@ export class MemoryHousehold {
     const records = this.model.getVisibleRecords(userId);
     this.#viewsByCursor.set(cursor, { commitId: this.#lastCommitId, records });
     const household = { ...this.getRecord(), ...(userId === null && { kioskPinHash: this.kioskPinHash }) };
-    const snapshot = { cursor, full, rolledBack, serverTime: new Date(nowMs).toISOString(), household, removed: [] };
+    const snapshot = {
+      cursor,
+      full,
+      rolledBack,
+      serverTime: new Date(nowMs).toISOString(),
+      household,
+      removed: [],
+    };
     for (const kind of RECORD_KINDS) {
       const knownRecords = full ? new Map() : previousView.records[kind];
       const changedEntries = [...records[kind]].filter(([key, record]) => knownRecords.get(key) !== record);

@@ -1,4 +1,4 @@
-import { UnreachableError } from '../appErrors.cts';
+import { UnreachableError } from '../commonjs/appErrors';
 import { createApiError } from './memoryServer';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -57,7 +57,9 @@ export class MemoryNetwork {
   }
 
   listSentWrites() {
-    return this.requests.filter(({ methodName }) => methodName === 'sendWrite').map(({ parameters }) => parameters[1]);
+    return this.requests
+      .filter(({ methodName }) => methodName === 'sendWrite')
+      .map(({ parameters }) => parameters[1]);
   }
 
   connectBackend({ token, onUnauthorized }) {
@@ -73,7 +75,11 @@ export class MemoryNetwork {
     return {
       ...Object.fromEntries(methods),
       readStream: (householdId, streamHandlers, signal) =>
-        this.#sendRequest('readStream', readStream, [householdId, this.#muteDuringFaults(streamHandlers), signal]),
+        this.#sendRequest('readStream', readStream, [
+          householdId,
+          this.#muteDuringFaults(streamHandlers),
+          signal,
+        ]),
     };
   }
 
@@ -94,7 +100,11 @@ export class MemoryNetwork {
     const signal = parameters.find((parameter) => parameter?.aborted !== undefined);
     let cancelTimeout;
     return new Promise((resolve, reject) => {
-      if (timeoutMs) cancelTimeout = this.server.clock.startTimer(() => reject(new UnreachableError('timeout')), timeoutMs);
+      if (timeoutMs)
+        cancelTimeout = this.server.clock.startTimer(
+          () => reject(new UnreachableError('timeout')),
+          timeoutMs,
+        );
       signal?.addEventListener('abort', () => reject(new UnreachableError('network')));
       (interceptor ? interceptor(deliver) : deliver()).then(resolve, reject);
     }).finally(() => cancelTimeout?.());

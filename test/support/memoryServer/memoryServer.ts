@@ -1,13 +1,16 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { HOUSEHOLD_NOT_FOUND_CODE } from '@fridgeside/shared/wire';
-import { BackendError } from '../appErrors.cts';
+import { BackendError } from '../commonjs/appErrors';
 import { Refusal } from '../householdModel';
 import { MemoryHousehold } from './memoryHousehold';
 
 const HEARTBEAT_INTERVAL_MS = 15_000;
 const INVITE_LIFETIME_MS = 48 * 3_600_000;
 
-export function createApiError(status, { code = 'error', message = `Error ${status}`, retryAfterMs = 0 } = {}) {
+export function createApiError(
+  status,
+  { code = 'error', message = `Error ${status}`, retryAfterMs = 0 } = {},
+) {
   return new BackendError(status, { code, message }, retryAfterMs);
 }
 
@@ -25,7 +28,12 @@ export class MemoryServer {
   /** Signs the user in without a code. */
   createSession(email, name = 'Test phone') {
     if (!this.#usersByEmail.has(email))
-      this.#usersByEmail.set(email, { id: randomUUID(), email, displayName: '', createdAt: this.#getInstant() });
+      this.#usersByEmail.set(email, {
+        id: randomUUID(),
+        email,
+        displayName: '',
+        createdAt: this.#getInstant(),
+      });
     const user = this.#usersByEmail.get(email);
     return { token: this.#addSession({ user, name }), ...this.#getAccount(user) };
   }
@@ -38,7 +46,9 @@ export class MemoryServer {
     };
     const getHousehold = (householdId) => {
       const session = getSession();
-      const household = this.households.get(session.householdId ?? this.#getAccount(session.user).householdId);
+      const household = this.households.get(
+        session.householdId ?? this.#getAccount(session.user).householdId,
+      );
       if (!household || household.id !== (householdId ?? household.id))
         throw createApiError(404, { code: HOUSEHOLD_NOT_FOUND_CODE });
       return household;
@@ -64,19 +74,24 @@ export class MemoryServer {
           throw error instanceof Refusal ? createApiError(error.status, { message: error.message }) : error;
         }
       },
-      readStream: (householdId, handlers, signal) => this.#openStream(getHousehold(householdId), handlers, signal),
+      readStream: (householdId, handlers, signal) =>
+        this.#openStream(getHousehold(householdId), handlers, signal),
     };
   }
 
   #createAccountHandlers({ token, getUser }) {
     const listOwnSessions = () => {
       const { user, householdId } = this.#getAccount(getUser());
-      return [...this.sessions].filter(([, session]) => session.user === user || session.householdId === householdId);
+      return [...this.sessions].filter(
+        ([, session]) => session.user === user || session.householdId === householdId,
+      );
     };
     return {
-      requestCode: (email) => void this.codesByEmail.set(email, String(100_000 + randomBytes(2).readUInt16BE())),
+      requestCode: (email) =>
+        void this.codesByEmail.set(email, String(100_000 + randomBytes(2).readUInt16BE())),
       verifyCode: ({ email, code, deviceName }) => {
-        if (this.codesByEmail.get(email) !== code) throw createApiError(400, { message: 'That code is wrong.' });
+        if (this.codesByEmail.get(email) !== code)
+          throw createApiError(400, { message: 'That code is wrong.' });
         this.codesByEmail.delete(email);
         return this.createSession(email, deviceName);
       },
@@ -94,7 +109,8 @@ export class MemoryServer {
           lastSeenAt: this.#getInstant(),
           current: ownToken === token,
         })),
-      revokeDevice: (deviceId) => void this.sessions.delete(listOwnSessions().find(([, { id }]) => id === deviceId)?.[0]),
+      revokeDevice: (deviceId) =>
+        void this.sessions.delete(listOwnSessions().find(([, { id }]) => id === deviceId)?.[0]),
     };
   }
 
@@ -117,7 +133,8 @@ export class MemoryServer {
       },
       updateHousehold,
       deleteHousehold: (householdId) => void this.households.delete(getHousehold(householdId).id),
-      exportHousehold: (householdId) => getHousehold(householdId).getSnapshot(getUser().id, null, this.clock.getTimeMs()),
+      exportHousehold: (householdId) =>
+        getHousehold(householdId).getSnapshot(getUser().id, null, this.clock.getTimeMs()),
       removeMember: (memberId) => {
         const household = getHousehold();
         household.saveMember({ ...household.model.rows.members.get(memberId).record, active: false });
@@ -160,14 +177,18 @@ export class MemoryServer {
 
   #getInvitingHousehold(code) {
     const invite = this.#invitesByCode.get(code);
-    if (!invite || invite.expiresAt < this.#getInstant()) throw createApiError(410, { message: 'Invite no longer valid' });
+    if (!invite || invite.expiresAt < this.#getInstant())
+      throw createApiError(410, { message: 'Invite no longer valid' });
     return invite.household;
   }
 
   #addAdult(household, user, { displayName, colour }, role) {
     user.displayName = displayName;
     const fields = { id: randomUUID(), userId: user.id, name: displayName, colour, role, active: true };
-    return { household: household.getRecord(), member: household.saveMember({ ...fields, updatedAt: this.#getInstant() }) };
+    return {
+      household: household.getRecord(),
+      member: household.saveMember({ ...fields, updatedAt: this.#getInstant() }),
+    };
   }
 
   async #openStream(household, handlers, signal) {

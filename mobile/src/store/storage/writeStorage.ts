@@ -1,3 +1,4 @@
+import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
 import { compareStrings } from '@fridgeside/shared/text';
 import type { StampedWrite } from '../../api/writes';
 import { describeWrite } from '../describeWrite';
@@ -26,7 +27,8 @@ export function excludeWrites(writes: StoredWrite[], excludedWrites: StoredWrite
 function isStoredWrite(value: unknown): value is StoredWrite {
   try {
     const { id, editedAt, sequence, write } = value as StoredWrite;
-    // describeWrite throws, or returns undefined, for a type or kind that it does not know.
+    if ('kind' in write && !RECORD_KINDS.includes(write.kind)) return false;
+    // describeWrite returns undefined for an unknown type, and throws for missing content.
     return Boolean(id && Date.parse(editedAt) && sequence) && describeWrite(write, EMPTY_DATA) !== undefined;
   } catch {
     return false;
