@@ -10,6 +10,7 @@ const DATE_PATTERNS = {
   dayOfMonth: 'd',
   weekday: 'EEEE',
   shortWeekday: 'EEE',
+  month: 'MMMM',
   monthAndYear: 'MMMM yyyy',
 };
 

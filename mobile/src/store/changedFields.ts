@@ -10,6 +10,10 @@ export function pickChangedFields<Content extends object>(before: Content, after
   return Object.fromEntries(entries) as Partial<Content>;
 }
 
+export function hasChangedFields<Content extends object>(before: Content, after: Content): boolean {
+  return Object.keys(pickChangedFields(before, after)).length > 0;
+}
+
 /** Includes the whole timing if any part of it changed, because the timing merges as one value. */
 export function pickChangedEventFields(before: EventContent, after: EventContent): Partial<EventContent> {
   const changes = pickChangedFields(before, after);

@@ -1,12 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { formatOccurrenceRange, getOccurrence } from '@fridgeside/shared/calendar/occurrences';
-import { getRemainingRule } from '@fridgeside/shared/calendar/series';
-import {
-  endSeriesBefore,
-  findTimingError,
-  getInheritedFields,
-  pickTiming,
-} from '@fridgeside/shared/calendar/timing';
+import { getPartTiming } from '@fridgeside/shared/calendar/occurrences';
+import { endSeriesBefore, findTimingError, getInheritedFields } from '@fridgeside/shared/calendar/timing';
 import { isValidDate } from '@fridgeside/shared/dates/days';
 import { RECORD_DEFAULTS } from '@fridgeside/shared/recordDefaults';
 import type {
@@ -145,21 +139,6 @@ export async function setException(
   return toggleChildRecord(write, 'exceptions', { eventId, date, kind: 'skip' }, isSkipped);
 }
 
-/** The timing that a part has when the request does not change it. */
-async function getPartTiming(
-  write: UserWrite,
-  series: HouseholdEvent,
-  split: EventSplit,
-): Promise<EventTiming> {
-  const { timeZone } = await getHousehold(write.client, write.householdId);
-  const timing = {
-    ...pickTiming(series),
-    ...formatOccurrenceRange(getOccurrence(series, timeZone, split.date)),
-  };
-  if (split.scope === 'one') return { ...timing, rrule: null, recurrenceEnd: null };
-  return { ...timing, rrule: getRemainingRule(series, timeZone, split.date) };
-}
-
 /** Keeps the occurrences that were deleted or moved from reappearing in the part. */
 async function copyExceptions(
   write: UserWrite,
@@ -181,7 +160,8 @@ export async function splitEvent(write: UserWrite, id: string, split: EventSplit
   let seriesRow = mergeExistence(storedRow, true, write.stamp);
   const series = seriesRow.record;
   const changes = await normalizeChanges(write, authorizeVisibility(write, series, requestedChanges));
-  const content = { ...series, ...(await getPartTiming(write, series, split)), ...changes };
+  const { timeZone } = await getHousehold(write.client, write.householdId);
+  const content = { ...series, ...getPartTiming(series, timeZone, split.date, split.scope), ...changes };
   const part = { ...content, ...getInheritedFields(series, changes.visibility), id: partId };
   parseInput(newEventSchema, part);
   requireValidTiming(part);

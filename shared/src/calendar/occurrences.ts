@@ -2,7 +2,15 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { formatDay, MAX_DATE, MIN_DATE, parseDay, type EpochDay } from '../dates/days';
 import { convertFromWallMs, convertToWallMs, formatInstant } from '../dates/zones';
 import type { EventException, EventTiming, HouseholdEvent, IsoDate } from '../records';
-import { getOccurrenceEnd, getOccurrenceStart, getSeries, listStartDays, type Series } from './series';
+import {
+  getOccurrenceEnd,
+  getOccurrenceStart,
+  getRemainingRule,
+  getSeries,
+  listStartDays,
+  type Series,
+} from './series';
+import { pickTiming, type SplitScope } from './timing';
 
 // The dates of one instant in two zones differ by at most this many days.
 const ZONE_MARGIN_DAYS = 2;
@@ -14,8 +22,8 @@ export interface EventSource {
   timeZone: string;
 }
 
-export interface Occurrence {
-  event: HouseholdEvent;
+export interface Occurrence<Event extends EventTiming = HouseholdEvent> {
+  event: Event;
   /** The start day in the series' zone, which identifies the occurrence for exceptions and splits. */
   seriesDay: EpochDay;
   /** For an all-day occurrence, startMs and endMs are the household's midnights around it. */
@@ -26,12 +34,12 @@ export interface Occurrence {
   lastDay: EpochDay;
 }
 
-function createOccurrence(
-  event: HouseholdEvent,
+function createOccurrence<Event extends EventTiming>(
+  event: Event,
   series: Series,
   seriesDay: EpochDay,
   timeZone: string,
-): Occurrence {
+): Occurrence<Event> {
   if (series.allDay) {
     const lastDay = seriesDay + series.extraDayCount;
     const startMs = convertFromWallMs(seriesDay * millisecondsInDay, timeZone);
@@ -47,7 +55,11 @@ function createOccurrence(
 }
 
 /** The occurrence that starts on seriesDate, or the event's own timing when seriesDate is omitted. */
-export function getOccurrence(event: HouseholdEvent, timeZone: string, seriesDate?: IsoDate): Occurrence {
+export function getOccurrence<Event extends EventTiming>(
+  event: Event,
+  timeZone: string,
+  seriesDate?: IsoDate,
+): Occurrence<Event> {
   const series = getSeries(event, timeZone);
   const seriesDay = series.pattern && seriesDate ? parseDay(seriesDate) : series.startDay;
   return createOccurrence(event, series, seriesDay, timeZone);
@@ -90,4 +102,16 @@ export function formatOccurrenceRange(occurrence: Occurrence): Pick<EventTiming,
   return occurrence.event.allDay
     ? { start: formatDay(occurrence.firstDay), end: formatDay(occurrence.lastDay) }
     : { start: formatInstant(occurrence.startMs), end: formatInstant(occurrence.endMs) };
+}
+
+/** The timing of a part that is split from `series` at `date`, when the split does not change it. */
+export function getPartTiming(
+  series: HouseholdEvent,
+  timeZone: string,
+  date: IsoDate,
+  scope: SplitScope,
+): EventTiming {
+  const timing = { ...pickTiming(series), ...formatOccurrenceRange(getOccurrence(series, timeZone, date)) };
+  if (scope === 'one') return { ...timing, rrule: null, recurrenceEnd: null };
+  return { ...timing, rrule: getRemainingRule(series, timeZone, date) };
 }

@@ -147,3 +147,11 @@ export function findRuleError(rrule: string): string | null {
     throw error;
   }
 }
+
+/** The normalized rrule without its COUNT and UNTIL. */
+export function removeRuleBounds(rrule: string): string {
+  return rrule
+    .split(';')
+    .filter((part) => !/^(COUNT|UNTIL)=/.test(part))
+    .join(';');
+}

@@ -9,7 +9,7 @@ import {
 import type { RecurrenceRule, RuleWeekday } from './rule';
 
 // COUNT forces a scan from the series' start. A counted series ends after 100 years to bound that scan.
-const MAX_COUNTED_DAYS = 36_525;
+export const MAX_COUNTED_DAYS = 36_525;
 
 /** A rule bound to its first day. A period is one day, week, month or year that the rule's INTERVAL selects. */
 export interface DayPattern {
@@ -185,4 +185,15 @@ export function countPatternDays(pattern: DayPattern, toDay: EpochDay): number {
   const periodIndex = getPeriodIndex(pattern, lastDay);
   const lastPeriodCount = listPeriodDays(pattern, periodIndex).filter((day) => day <= lastDay).length;
   return Math.min(countEarlierDays(pattern, periodIndex, maxCount) + lastPeriodCount, maxCount);
+}
+
+/** The first day from fromDay on that fits the pattern. fromDay may precede its start. Ignores COUNT and UNTIL. */
+export function findPatternDay(pattern: DayPattern, fromDay: EpochDay): EpochDay | undefined {
+  const extendedPattern = { ...pattern, startDay: fromDay };
+  const lastPeriod = getPeriodIndex(pattern, fromDay + MAX_COUNTED_DAYS);
+  for (let periodIndex = getPeriodIndex(pattern, fromDay); periodIndex <= lastPeriod; periodIndex++) {
+    const day = listPeriodDays(extendedPattern, periodIndex).find((candidate) => candidate >= fromDay);
+    if (day !== undefined) return day;
+  }
+  return undefined;
 }

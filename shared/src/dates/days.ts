@@ -70,3 +70,22 @@ export function getWeekday(epochDay: EpochDay): number {
 export function getWeekStart(epochDay: EpochDay, firstWeekday: number): EpochDay {
   return epochDay - ((getWeekday(epochDay) - firstWeekday + 7) % 7);
 }
+
+/** A valid date at least a year inside MIN_DATE and MAX_DATE, so that nearby dates keep four-digit years. */
+export function isSupportedDate(text: unknown): text is IsoDate {
+  return typeof text === 'string' && isValidDate(text) && text >= '1001' && text < '9999';
+}
+
+/** The first day of the month that is monthCount months after the month of `date`. */
+export function getFirstOfMonth(date: IsoDate, monthCount = 0): IsoDate {
+  const { year, month } = getDateParts(parseDay(date));
+  return formatDay(getEpochDay(year, month + monthCount, 1));
+}
+
+/** The first and last date of the whole weeks that cover the month of `date`. */
+export function getMonthWeeksRange(date: IsoDate, firstWeekday: number): { from: IsoDate; to: IsoDate } {
+  return {
+    from: formatDay(getWeekStart(parseDay(getFirstOfMonth(date)), firstWeekday)),
+    to: formatDay(getWeekStart(parseDay(getFirstOfMonth(date, 1)) - 1, firstWeekday) + 6),
+  };
+}

@@ -1,0 +1,187 @@
+import {
+  addDays,
+  formatDay,
+  getDateParts,
+  getMonthLength,
+  getWeekday,
+  isSupportedDate,
+  parseDay,
+} from '../dates/days';
+import type { EventTiming, IsoDate } from '../records';
+import { parseRule, removeRuleBounds, WEEKDAY_CODES, type RecurrenceRule } from './rule';
+import { createDayPattern, findPatternDay } from './ruleDays';
+import type { Series } from './series';
+import { getEffectiveEnd } from './seriesExtent';
+import { moveStart, resolveTimeFields, type TimeFields } from './timeFields';
+
+export type MonthlyMode = 'date' | 'weekday' | 'lastWeekday' | 'lastDay';
+
+/** A repeat as a person chooses it. */
+export interface RepeatFields {
+  frequency: 'none' | 'daily' | 'weekly' | 'monthly' | 'yearly' | 'custom';
+  intervalWeeks: number;
+  /** 0 (Sunday) to 6. Null follows the weekday of the start. */
+  weekdays: number[] | null;
+  /** Decides which weekdays share a week when intervalWeeks is over 1. */
+  firstWeekday: number;
+  monthlyMode: MonthlyMode;
+  /** A stored rule that the other fields cannot express, without its COUNT and UNTIL. */
+  customRule: string | null;
+  /** A number is a count of weeks from the start. */
+  end: 'never' | 'onDate' | number;
+  /** Applies while `end` is onDate. */
+  lastDate: IsoDate | null;
+}
+
+export interface TimingFields {
+  times: TimeFields;
+  repeat: RepeatFields;
+  /** The event's own zone; null is the household's. */
+  timeZone: string | null;
+}
+
+export function createRepeatFields(firstWeekday: number): RepeatFields {
+  return {
+    frequency: 'none',
+    intervalWeeks: 1,
+    weekdays: null,
+    firstWeekday,
+    monthlyMode: 'date',
+    customRule: null,
+    end: 'never',
+    lastDate: null,
+  };
+}
+
+/** The ways in which a monthly repeat can include `date`. */
+export function listMonthlyModes(date: IsoDate): MonthlyMode[] {
+  const { year, month, day } = getDateParts(parseDay(date));
+  const remainingDayCount = getMonthLength(year, month) - day;
+  const modes: MonthlyMode[] = ['date'];
+  if (day <= 28) modes.push('weekday');
+  if (remainingDayCount < 7) modes.push('lastWeekday');
+  if (remainingDayCount === 0 && day < 31) modes.push('lastDay');
+  return modes;
+}
+
+/** The closest mode to `mode` that can include `date`. */
+export function resolveMonthlyMode(mode: MonthlyMode, date: IsoDate): MonthlyMode {
+  if (listMonthlyModes(date).includes(mode)) return mode;
+  if (mode === 'lastDay') return 'date';
+  return mode === 'weekday' ? 'lastWeekday' : 'weekday';
+}
+
+export function buildMonthlyRule(mode: MonthlyMode, date: IsoDate): string {
+  const { day } = getDateParts(parseDay(date));
+  const weekdayCode = WEEKDAY_CODES[getWeekday(parseDay(date))];
+  if (mode === 'weekday') return `FREQ=MONTHLY;BYDAY=${Math.ceil(day / 7)}${weekdayCode}`;
+  if (mode === 'lastWeekday') return `FREQ=MONTHLY;BYDAY=-1${weekdayCode}`;
+  if (mode === 'lastDay' || day === 31) return 'FREQ=MONTHLY;BYMONTHDAY=-1';
+  // RFC 5545 skips a month that lacks the day. These rules take its last day instead.
+  if (day === 30) return 'FREQ=MONTHLY;BYMONTHDAY=28,29,30;BYSETPOS=-1';
+  if (day === 29) return 'FREQ=MONTHLY;BYMONTHDAY=28,29;BYSETPOS=-1';
+  return `FREQ=MONTHLY;BYMONTHDAY=${day}`;
+}
+
+export function getRepeatWeekdays({ weekdays }: RepeatFields, startDate: IsoDate): number[] {
+  return weekdays ?? [getWeekday(parseDay(startDate))];
+}
+
+function buildWeeklyRule(repeat: RepeatFields, startDate: IsoDate): string {
+  const codes = getRepeatWeekdays(repeat, startDate).map((weekday) => WEEKDAY_CODES[weekday]);
+  const parts = ['FREQ=WEEKLY'];
+  if (repeat.intervalWeeks > 1) parts.push(`INTERVAL=${repeat.intervalWeeks}`);
+  if (codes.length > 0) parts.push(`BYDAY=${codes.join(',')}`);
+  if (repeat.intervalWeeks > 1 && codes.length > 1) parts.push(`WKST=${WEEKDAY_CODES[repeat.firstWeekday]}`);
+  return parts.join(';');
+}
+
+function buildRepeatRule(repeat: RepeatFields, startDate: IsoDate): string | null {
+  switch (repeat.frequency) {
+    case 'none':
+      return null;
+    case 'daily':
+      return 'FREQ=DAILY';
+    case 'weekly':
+      return buildWeeklyRule(repeat, startDate);
+    case 'monthly':
+      return buildMonthlyRule(resolveMonthlyMode(repeat.monthlyMode, startDate), startDate);
+    case 'yearly':
+      return startDate.endsWith('-02-29') ? 'FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=-1' : 'FREQ=YEARLY';
+    case 'custom':
+      return repeat.customRule;
+  }
+}
+
+/** Equal for two rules that differ only in spelling, COUNT or UNTIL. */
+function getPatternKey({
+  frequency,
+  interval,
+  byDay,
+  byMonth,
+  byMonthDay,
+  bySetPos,
+}: RecurrenceRule): string {
+  const weekdays = byDay.map(({ ordinal, weekday }) => `${ordinal}:${weekday}`);
+  const lists = [weekdays, byMonth, byMonthDay, bySetPos].map((list) => [...list].sort());
+  return JSON.stringify([frequency, interval, lists]);
+}
+
+/** The fields that give the series' rule again when the start is its occurrence on `date`. */
+export function readRepeatFields(
+  series: Series,
+  rrule: string | null,
+  date: IsoDate,
+  firstWeekday: number,
+): RepeatFields {
+  if (rrule === null || !series.pattern) return createRepeatFields(firstWeekday);
+  const { rule } = series.pattern;
+  const lastDate = getEffectiveEnd(series);
+  const base: RepeatFields = {
+    ...createRepeatFields(firstWeekday),
+    end: lastDate ? 'onDate' : 'never',
+    lastDate,
+  };
+  const candidates: RepeatFields[] = [
+    { ...base, frequency: 'daily' },
+    {
+      ...base,
+      frequency: 'weekly',
+      intervalWeeks: rule.interval,
+      weekdays: rule.byDay.length > 1 ? rule.byDay.map(({ weekday }) => weekday).sort() : null,
+      firstWeekday: rule.interval > 1 && rule.byDay.length > 1 ? rule.weekStart : firstWeekday,
+    },
+    ...listMonthlyModes(date).map((monthlyMode): RepeatFields => ({
+      ...base,
+      frequency: 'monthly',
+      monthlyMode,
+    })),
+    { ...base, frequency: 'yearly' },
+  ];
+  const match = candidates.find((candidate) => {
+    const pattern = createDayPattern(parseRule(buildRepeatRule(candidate, date) ?? ''), parseDay(date));
+    return getPatternKey(pattern.rule) === getPatternKey(rule);
+  });
+  return match ?? { ...base, frequency: 'custom', customRule: removeRuleBounds(rrule) };
+}
+
+/** INTERVAL counts from the first occurrence, so it plays no part in finding that occurrence. */
+function findFirstDate(rrule: string, date: IsoDate): IsoDate {
+  const day = parseDay(date);
+  const firstDay = findPatternDay(createDayPattern({ ...parseRule(rrule), interval: 1 }, day), day);
+  const firstDate = formatDay(firstDay ?? day);
+  return isSupportedDate(firstDate) ? firstDate : date;
+}
+
+/** A start that the repeat does not include moves to the first day that it does. */
+export function buildTiming(
+  { times, repeat, timeZone }: TimingFields,
+  householdTimeZone: string,
+): EventTiming {
+  const rrule = buildRepeatRule(repeat, times.startDate);
+  const startDate = rrule === null ? times.startDate : findFirstDate(rrule, times.startDate);
+  const range = resolveTimeFields(moveStart(times, startDate), timeZone ?? householdTimeZone);
+  if (rrule === null || repeat.end === 'never') return { ...range, rrule, recurrenceEnd: null, timeZone };
+  const recurrenceEnd = repeat.end === 'onDate' ? repeat.lastDate : addDays(startDate, 7 * repeat.end - 1);
+  return { ...range, rrule, recurrenceEnd, timeZone };
+}
