@@ -42,6 +42,7 @@ export const sizes = {
   formRow: 46,
   contentWidth: 640,
   narrowContentWidth: 440,
+  columnsWidth: 1100,
   wideBreakpoint: 700,
   kioskTarget: 64,
   kioskText: 24,

@@ -1,3 +1,4 @@
+import { getZoneOffset } from '@fridgeside/shared/dates/zoneOffsets';
 import { getZonedDate } from '@fridgeside/shared/dates/zones';
 import type { IsoDate } from '@fridgeside/shared/records';
 import { millisecondsInMinute } from 'date-fns/constants';
@@ -47,4 +48,13 @@ export function useCurrentMinuteMs(): number {
 export function useToday(): IsoDate {
   const { timeZone } = useHousehold();
   return useSyncExternalStore(subscribeToClock, () => getZonedDate(Date.now(), timeZone));
+}
+
+/** True while the device's wall clock differs from the household's. */
+export function useIsAwayFromHome(): boolean {
+  const { timeZone } = useHousehold();
+  return useSyncExternalStore(
+    subscribeToClock,
+    () => getZoneOffset(timeZone, Date.now()) !== -millisecondsInMinute * new Date().getTimezoneOffset(),
+  );
 }

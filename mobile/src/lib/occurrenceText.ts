@@ -1,9 +1,9 @@
 import type { Observance } from '@fridgeside/shared/calendar/observances';
 import type { Occurrence } from '@fridgeside/shared/calendar/occurrences';
-import { parseDay } from '@fridgeside/shared/dates/days';
+import { formatDay, parseDay } from '@fridgeside/shared/dates/days';
 import { getZonedDateTime } from '@fridgeside/shared/dates/zones';
-import type { Contact, EventContent, IsoDate } from '@fridgeside/shared/records';
-import { formatClockTime } from './dateFormats';
+import type { Contact, EventContent, EventTiming, IsoDate } from '@fridgeside/shared/records';
+import { formatClockTime, formatNearDate } from './dateFormats';
 
 export interface ClockOptions {
   /** The household's zone. */
@@ -13,7 +13,7 @@ export interface ClockOptions {
 
 /** The occurrence's time as seen on `date`: "All day", "16:00 – 16:45", "from 19:00" or "until 07:00". */
 export function formatOccurrenceTime(
-  { event, startMs, endMs, firstDay, lastDay }: Occurrence,
+  { event, startMs, endMs, firstDay, lastDay }: Occurrence<EventTiming>,
   date: IsoDate,
   { timeZone, uses24HourClock }: ClockOptions,
 ): string {
@@ -25,6 +25,27 @@ export function formatOccurrenceTime(
   const startText = formatClockTime(getZonedDateTime(startMs, timeZone).time, uses24HourClock);
   if (day < lastDay) return `from ${startText}`;
   return startMs === endMs ? startText : `${startText} – ${endText}`;
+}
+
+/** The occurrence's whole extent with its dates, such as "Tue 16 Mar, 16:00 – 16:45". */
+export function formatOccurrenceSpan(
+  occurrence: Occurrence<EventTiming>,
+  today: IsoDate,
+  options: ClockOptions,
+): string {
+  const { event, firstDay, lastDay, startMs, endMs } = occurrence;
+  if (firstDay === lastDay) {
+    const date = formatDay(firstDay);
+    return `${formatNearDate(date, today)}, ${event.allDay ? 'all day' : formatOccurrenceTime(occurrence, date, options)}`;
+  }
+  if (event.allDay)
+    return [firstDay, lastDay].map((day) => formatNearDate(formatDay(day), today)).join(' – ');
+  return [startMs, endMs]
+    .map((epochMs) => getZonedDateTime(epochMs, options.timeZone))
+    .map(
+      ({ date, time }) => `${formatNearDate(date, today)}, ${formatClockTime(time, options.uses24HourClock)}`,
+    )
+    .join(' – ');
 }
 
 export function formatObservance(observance: Observance): string {

@@ -1,11 +1,13 @@
 import type { IsoDate } from '@fridgeside/shared/records';
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
-import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { useToday } from '../../hooks/useClock';
 import { useDisplaySettings } from '../../hooks/useDisplaySettings';
-import { convertToDeviceDate, formatDate } from '../../lib/dateFormats';
-import { Pill } from '../Pill';
+import { convertToDeviceDate, formatNearDate } from '../../lib/dateFormats';
+import { DateSheet } from '../month/DateSheet';
+import { ValueButton } from './ValueButton';
 
 export interface DateInputProps {
   label: string;
@@ -13,16 +15,28 @@ export interface DateInputProps {
   onChange: (date: IsoDate) => void;
 }
 
+/** Android's picker takes the app's week start. The one of iOS cannot, so iOS gets the app's own month. */
 export function DateInput({ label, value, onChange }: DateInputProps): ReactElement {
   const { firstWeekday } = useDisplaySettings();
-  const text = formatDate(value, 'shortWithYear');
-  const pickerProps = {
-    value: convertToDeviceDate(value),
-    onValueChange: (_event: unknown, date: Date) => onChange(format(date, 'yyyy-MM-dd')),
-  };
-  if (Platform.OS === 'ios')
-    return <DateTimePicker {...pickerProps} accessibilityLabel={label} themeVariant="dark" />;
-  const openPicker = (): void =>
-    DateTimePickerAndroid.open({ ...pickerProps, firstDayOfWeek: firstWeekday as 0 });
-  return <Pill label={text} accessibilityLabel={`${label}, ${text}`} onPress={openPicker} />;
+  const today = useToday();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function showPicker(): void {
+    Keyboard.dismiss();
+    if (Platform.OS !== 'android') return setIsSheetOpen(true);
+    DateTimePickerAndroid.open({
+      value: convertToDeviceDate(value),
+      firstDayOfWeek: firstWeekday as 0,
+      onValueChange: (_event, date) => onChange(format(date, 'yyyy-MM-dd')),
+    });
+  }
+
+  return (
+    <>
+      <ValueButton label={label} text={formatNearDate(value, today)} onPress={showPicker} />
+      {isSheetOpen && (
+        <DateSheet title={label} value={value} onSelect={onChange} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
 }

@@ -48,7 +48,7 @@ export function TextRow<Values extends FieldValues, Output>({
           value={value ?? ''}
           onChangeText={handleChangeText}
           onBlur={onBlur}
-          style={props.multiline ? styles.multilineInput : styles.inlineInput}
+          style={[props.multiline ? styles.multilineInput : styles.inlineInput, props.style]}
         />
       </Pressable>
       <ErrorText message={fieldState.error?.message} style={rowStyles.error} />

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { colours, radii, sizes, spacing } from '../../theme';
 
 export const rowStyles = StyleSheet.create({
   row: {
@@ -12,5 +12,13 @@ export const rowStyles = StyleSheet.create({
   /** A label above its content. */
   stackedRow: { paddingHorizontal: spacing.md, paddingTop: 12, paddingBottom: spacing.sm, gap: spacing.xs },
   wrappingContent: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  /** A compact value in an InputsRow, such as a date. */
+  valueBox: {
+    minHeight: sizes.target,
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    borderRadius: radii.segment,
+    backgroundColor: colours.border,
+  },
   error: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });

@@ -1,11 +1,45 @@
+import { createLazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenDefinition } from '../../navigation/types';
 
 export type CalendarParams = {
-  Calendar: { date?: string; focus?: 'quickAdd' } | undefined;
-  /** With eventId, date is the occurrence's start date in its series' zone. Without, it is the new event's date. */
-  EventEditor: { eventId?: string; date?: string } | undefined;
+  Calendar: { date?: string } | undefined;
+  /**
+   * With eventId, date is the occurrence's start date in its series' zone.
+   * Without, date and memberId are the new event's.
+   */
+  EventEditor: { eventId?: string; date?: string; memberId?: string } | undefined;
   Search: undefined;
   DisplaySettings: undefined;
 };
 
-export const CALENDAR_SCREENS: ScreenDefinition[] = [];
+export const CALENDAR_SCREENS: ScreenDefinition[] = [
+  {
+    name: 'Calendar',
+    path: 'calendar',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./MonthScreen')).MonthScreen),
+    // Three header buttons leave no room for a centred title on a small phone.
+    options: { title: 'Calendar', headerTitleAlign: 'left' },
+  },
+  {
+    name: 'EventEditor',
+    path: 'event',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./editor/EventEditorScreen')).EventEditorScreen),
+    options: { title: 'Event' },
+  },
+  {
+    name: 'Search',
+    path: 'search',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./search/SearchScreen')).SearchScreen),
+    options: { title: 'Search' },
+  },
+  {
+    name: 'DisplaySettings',
+    path: 'display',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./DisplaySettingsScreen')).DisplaySettingsScreen),
+    options: { title: 'Week and clock' },
+  },
+];

@@ -1,12 +1,12 @@
-import { getZoneOffset } from '@fridgeside/shared/dates/zoneOffsets';
 import { getZonedDateTime } from '@fridgeside/shared/dates/zones';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
-import { useCurrentMinuteMs, useToday } from '../../hooks/useClock';
+import { useCurrentMinuteMs, useIsAwayFromHome, useToday } from '../../hooks/useClock';
 import { useDisplaySettings } from '../../hooks/useDisplaySettings';
+import { useHasColumns } from '../../hooks/useHasColumns';
 import { useHeaderActions } from '../../hooks/useHeaderActions';
 import { useHousehold } from '../../hooks/useHousehold';
 import { formatClockTime, formatDate } from '../../lib/dateFormats';
@@ -17,22 +17,19 @@ import { DinnerCard } from './DinnerCard';
 import { EventsCard } from './EventsCard';
 import { GroceriesCard } from './GroceriesCard';
 
-const MAX_COLUMNS_WIDTH = 1100;
-
 /** Adds the household's clock when the device's differs. */
 function HouseholdLine(): ReactElement {
   const { name, timeZone } = useHousehold();
   const { uses24HourClock } = useDisplaySettings();
   const nowMs = useCurrentMinuteMs();
-  const isAway = getZoneOffset(timeZone, nowMs) !== -60_000 * new Date(nowMs).getTimezoneOffset();
+  const isAway = useIsAwayFromHome();
   const homeTime = formatClockTime(getZonedDateTime(nowMs, timeZone).time, uses24HourClock);
   return <AppText isQuiet>{isAway ? `${name} · ${homeTime} home time` : name}</AppText>;
 }
 
 export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement {
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
-  const hasColumns = width / fontScale >= sizes.wideBreakpoint;
+  const hasColumns = useHasColumns();
 
   useHeaderActions(
     useMemo(
@@ -56,7 +53,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
 
   // One tree for both layouts, so that turning a tablet keeps the dinner field's text and focus.
   return (
-    <Page maxWidth={hasColumns ? MAX_COLUMNS_WIDTH : sizes.contentWidth}>
+    <Page maxWidth={hasColumns ? sizes.columnsWidth : sizes.contentWidth}>
       <View>
         <AppText variant="title" headingLevel={2}>
           {formatDate(today, 'long')}

@@ -1,0 +1,91 @@
+import type { DayPlan } from '@fridgeside/shared/calendar/dayPlans';
+import type { Member } from '@fridgeside/shared/records';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { EmptyNotice } from '../../components/EmptyNotice';
+import { KeyboardScrollView } from '../../components/keyboard';
+import { ObservanceRow } from '../../components/ObservanceRow';
+import { OccurrenceRow } from '../../components/OccurrenceRow';
+import { usePageContentStyle } from '../../components/Page';
+import { useIsAwayFromHome, useToday } from '../../hooks/useClock';
+import { formatDate } from '../../lib/dateFormats';
+import { getOccurrenceKey } from '../../lib/occurrenceText';
+import { spacing } from '../../theme';
+
+interface DayPlanListProps {
+  plan: DayPlan;
+  /** The member whose events are shown, if the list is filtered. */
+  member: Member | undefined;
+  /** Scrolls with the list, above its heading. */
+  header: ReactNode;
+  quickLine: ReactNode;
+  onAdd: () => void;
+}
+
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardScrollView {...props} />;
+}
+
+export function DayPlanList({ plan, member, header, quickLine, onAdd }: DayPlanListProps): ReactElement {
+  const contentStyle = usePageContentStyle();
+  const today = useToday();
+  const isAway = useIsAwayFromHome();
+  const notes = [plan.date === today && 'Today', isAway && 'home time'].filter(Boolean);
+  return (
+    <FlatList
+      data={plan.occurrences}
+      keyExtractor={getOccurrenceKey}
+      renderScrollComponent={renderScrollView}
+      keyboardShouldPersistTaps="handled"
+      // Android would detach the focused quick line when it scrolls out of view.
+      removeClippedSubviews={false}
+      style={styles.list}
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <View style={styles.heading}>
+            <AppText variant="header" headingLevel={2}>
+              {formatDate(plan.date, 'long')}
+            </AppText>
+            <AppText isQuiet>{notes.join(' · ')}</AppText>
+          </View>
+          {quickLine}
+          {plan.observances.map((observance, index) => (
+            <Card key={index} style={styles.card}>
+              <ObservanceRow observance={observance} />
+            </Card>
+          ))}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyNotice
+          icon="calendar-clear-outline"
+          title={member ? `Nothing scheduled for ${member.name}` : 'Nothing scheduled'}
+          action={{ label: 'Plan something', onPress: onAdd }}
+        />
+      }
+      renderItem={({ item }) => (
+        <Card style={[styles.card, styles.item]}>
+          <OccurrenceRow occurrence={item} date={plan.date} />
+        </Card>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { gap: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+  card: { paddingVertical: spacing.xs, paddingLeft: 12 },
+  item: { marginTop: spacing.sm },
+});

@@ -1,0 +1,69 @@
+import { getOccurrence, type Occurrence } from '@fridgeside/shared/calendar/occurrences';
+import { formatDay } from '@fridgeside/shared/dates/days';
+import type { EventTiming } from '@fridgeside/shared/records';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { useDayPlans } from '../../../hooks/useDayPlans';
+import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
+import { useActiveMembers, useHousehold } from '../../../hooks/useHousehold';
+import { formatDate } from '../../../lib/dateFormats';
+import { formatOccurrenceTime } from '../../../lib/occurrenceText';
+import { colours, spacing } from '../../../theme';
+
+const MAX_CHECKED_DAYS = 31;
+
+interface BusyNoteProps {
+  /** Only its first occurrence is checked. */
+  timing: EventTiming;
+  memberIds: string[];
+  /** The event being edited, which cannot clash with itself. */
+  eventId: string | undefined;
+}
+
+function areOverlapping(left: Occurrence<EventTiming>, right: Occurrence<EventTiming>): boolean {
+  return left.startMs === right.startMs || (left.startMs < right.endMs && right.startMs < left.endMs);
+}
+
+/** Names the chosen members' other events at that time. The device holds only events that its user may see. */
+export function BusyNote({ timing, memberIds, eventId }: BusyNoteProps): ReactElement {
+  const { timeZone } = useHousehold();
+  const { uses24HourClock } = useDisplaySettings();
+  const members = useActiveMembers().filter(({ id }) => memberIds.includes(id));
+  const edited = getOccurrence(timing, timeZone);
+  const lastDay = Math.min(Math.max(edited.firstDay, edited.lastDay), edited.firstDay + MAX_CHECKED_DAYS);
+  const clashes = useDayPlans(formatDay(edited.firstDay), formatDay(lastDay)).flatMap(
+    ({ date, occurrences }) =>
+      occurrences
+        .filter((occurrence) => occurrence.event.id !== eventId && areOverlapping(occurrence, edited))
+        .map((occurrence) => ({ date, occurrence })),
+  );
+
+  return (
+    <View aria-live="polite">
+      {members.map(({ id, name }) => {
+        const clash = clashes.find(({ occurrence }) => occurrence.event.memberIds.includes(id));
+        if (!clash) return null;
+        const details = [
+          clash.occurrence.event.title,
+          lastDay > edited.firstDay && formatDate(clash.date, 'short'),
+          formatOccurrenceTime(clash.occurrence, clash.date, { timeZone, uses24HourClock }),
+        ];
+        return (
+          <View key={id} style={styles.note}>
+            <Icon name="alert-circle" size={16} colour={colours.warning} />
+            <AppText variant="detail" colour={colours.warning} style={styles.text}>
+              {name} is already busy: {details.filter(Boolean).join(', ')}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.md, paddingBottom: 12 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,146 @@
+import { getOccurrence } from '@fridgeside/shared/calendar/occurrences';
+import { buildTiming } from '@fridgeside/shared/calendar/repeatFields';
+import { formatDay } from '@fridgeside/shared/dates/days';
+import type { HouseholdEvent } from '@fridgeside/shared/records';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm, type FieldErrors } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ErrorText } from '../../../components/form/ErrorText';
+import { FormGroup } from '../../../components/form/FormGroup';
+import { TextRow } from '../../../components/form/TextRow';
+import { Page } from '../../../components/Page';
+import { showToast } from '../../../components/toasts';
+import { useToday } from '../../../hooks/useClock';
+import { useEditorHeader } from '../../../hooks/useEditorHeader';
+import { useHousehold, useHouseholdData, useReplica } from '../../../hooks/useHousehold';
+import { formatNearDate } from '../../../lib/dateFormats';
+import { colours } from '../../../theme';
+import { deleteOccurrences } from './deleteOccurrences';
+import { createEditorSchema } from './editorSchema';
+import type { EditorValues } from './editorValues';
+import { buildEditWrites } from './editWrites';
+import { LocationGroup } from './LocationGroup';
+import { MembersGroup } from './MembersGroup';
+import { MissingEventNotice } from './MissingEventNotice';
+import { saveNewPlace } from './newPlace';
+import { NotesGroup } from './NotesGroup';
+import { RepeatGroup } from './RepeatGroup';
+import { requestDeleteScope, requestEditScope } from './scopeDialogs';
+import type { OpenOccurrence } from './seriesEvents';
+import { TimesGroup } from './TimesGroup';
+
+export interface EventEditorFormProps {
+  initialValues: EditorValues;
+  /** The event as it was when the editor opened. Undefined for a new event. */
+  event: HouseholdEvent | undefined;
+}
+
+/** A text field with an error takes the focus. These rows cannot, and may be scrolled out of view. */
+function announceTimingError({ times, repeat }: FieldErrors<EditorValues>): void {
+  if (times ?? repeat) showToast(`Not saved. Check the ${times ? 'start and end' : 'repeat'}.`);
+}
+
+export function EventEditorForm({ initialValues, event }: EventEditorFormProps): ReactElement {
+  const replica = useReplica();
+  const { timeZone } = useHousehold();
+  const today = useToday();
+  // One id for the life of the editor, so that saving twice cannot add two events.
+  const [newEventId] = useState(replica.createId);
+  const [isDeletedHere, setIsDeletedHere] = useState(false);
+  const isMissing =
+    useHouseholdData((data) => event !== undefined && !data.events.has(event.id)) && !isDeletedHere;
+  const form = useForm<EditorValues>({
+    defaultValues: initialValues,
+    resolver: zodResolver(createEditorSchema(initialValues.repeat, timeZone)),
+  });
+  const {
+    control,
+    formState: { isDirty },
+  } = form;
+  const submitForm = (): void => void form.handleSubmit(saveValues, announceTimingError)();
+  const closeEditor = useEditorHeader({
+    title: event ? 'Edit event' : 'New event',
+    isDirty,
+    onSave: submitForm,
+  });
+
+  function readOpenOccurrence(openedEvent: HouseholdEvent): OpenOccurrence {
+    const { events, exceptions } = replica.getData();
+    const date = initialValues.times.startDate;
+    return { events, exceptions, event: events.get(openedEvent.id) ?? openedEvent, date, timeZone };
+  }
+
+  function createEvent(values: EditorValues): void {
+    const content = { ...saveNewPlace(replica, values).details, ...buildTiming(values, timeZone) };
+    replica.enqueue({ type: 'create', kind: 'events', id: newEventId, content });
+    const date = formatDay(getOccurrence(content, timeZone).firstDay);
+    // The list behind the editor shows the initial date, so it cannot confirm an event on another.
+    if (date !== initialValues.times.startDate) showToast(`Added for ${formatNearDate(date, today)}`);
+    closeEditor();
+  }
+
+  async function saveValues(values: EditorValues): Promise<void> {
+    if (!event) return createEvent(values);
+    Keyboard.dismiss();
+    const scope = await requestEditScope({
+      ...readOpenOccurrence(event),
+      before: initialValues,
+      after: values,
+    });
+    if (scope === null) return;
+    const edit = {
+      ...readOpenOccurrence(event),
+      before: initialValues,
+      after: saveNewPlace(replica, values),
+    };
+    const writes = buildEditWrites(edit, scope, newEventId);
+    if (writes.length > 0) replica.enqueue(...writes);
+    closeEditor();
+  }
+
+  async function handleDelete(openedEvent: HouseholdEvent): Promise<void> {
+    const scope = await requestDeleteScope(readOpenOccurrence(openedEvent));
+    if (scope === null) return;
+    setIsDeletedHere(true);
+    showToast(
+      `Deleted “${openedEvent.title}”`,
+      deleteOccurrences(replica, readOpenOccurrence(openedEvent), scope),
+    );
+    closeEditor();
+  }
+
+  if (isMissing && !isDirty) return <MissingEventNotice />;
+  return (
+    <Page>
+      {isMissing && (
+        <ErrorText message="This event was removed on another device. Saving tries to bring it back." />
+      )}
+      <FormGroup>
+        <TextRow
+          control={control}
+          name="details.title"
+          label="Title"
+          placeholder="What is happening?"
+          autoFocus={!event}
+          enterKeyHint="done"
+        />
+      </FormGroup>
+      <TimesGroup control={control} />
+      <RepeatGroup control={control} initialValues={initialValues} event={event} />
+      <MembersGroup control={control} event={event} />
+      <LocationGroup form={form} />
+      <NotesGroup control={control} />
+      {event && !isMissing && (
+        <Button
+          label="Delete event"
+          variant="outlined"
+          accent={colours.error}
+          isDisabled={isDeletedHere}
+          onPress={() => handleDelete(event)}
+        />
+      )}
+    </Page>
+  );
+}

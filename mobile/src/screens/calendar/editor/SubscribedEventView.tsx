@@ -1,0 +1,70 @@
+import { getOccurrence } from '@fridgeside/shared/calendar/occurrences';
+import { getSeries } from '@fridgeside/shared/calendar/series';
+import type { IsoDate } from '@fridgeside/shared/records';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ActionRow } from '../../../components/form/ActionRow';
+import { FormGroup } from '../../../components/form/FormGroup';
+import { Page } from '../../../components/Page';
+import { useToday } from '../../../hooks/useClock';
+import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
+import { useActiveMembers, useHousehold, useHouseholdData } from '../../../hooks/useHousehold';
+import { buildEventMapsUrl } from '../../../lib/eventMaps';
+import { formatOccurrenceSpan } from '../../../lib/occurrenceText';
+import { spacing } from '../../../theme';
+import { describeSeries } from '../repeatText';
+import { MapsRow } from './MapsRow';
+import { MissingEventNotice } from './MissingEventNotice';
+
+/** An event of a subscribed calendar, which only its publisher can change. */
+export function SubscribedEventView({ eventId, date }: { eventId: string; date: IsoDate }): ReactElement {
+  const { timeZone } = useHousehold();
+  const { uses24HourClock } = useDisplaySettings();
+  const today = useToday();
+  const event = useHouseholdData((data) => data.events.get(eventId));
+  const subscription = useHouseholdData((data) => data.subscriptions.get(event?.subscriptionId ?? ''));
+  const members = useActiveMembers().filter(({ id }) => event?.memberIds.includes(id));
+  if (!event) return <MissingEventNotice />;
+  const mapsUrl = buildEventMapsUrl(event.locationText, undefined);
+
+  return (
+    <Page>
+      <View style={styles.summary}>
+        <AppText variant="title" headingLevel={2} selectable>
+          {event.title}
+        </AppText>
+        <AppText>
+          {formatOccurrenceSpan(getOccurrence(event, timeZone, date), today, { timeZone, uses24HourClock })}
+        </AppText>
+        {event.rrule !== null && (
+          <AppText isQuiet>{describeSeries(getSeries(event, timeZone), today)}</AppText>
+        )}
+      </View>
+      {mapsUrl !== null && (
+        <FormGroup title="Location">
+          <AppText selectable style={styles.text}>
+            {event.locationText}
+          </AppText>
+          <MapsRow url={mapsUrl} />
+        </FormGroup>
+      )}
+      {event.notes !== '' && (
+        <FormGroup title="Notes">
+          <AppText selectable style={styles.text}>
+            {event.notes}
+          </AppText>
+        </FormGroup>
+      )}
+      <FormGroup footer="This event comes from a subscribed calendar, so it cannot be changed here.">
+        <ActionRow label="Calendar" value={subscription?.name} />
+        {members.length > 0 && (
+          <ActionRow label="Members" value={members.map(({ name }) => name).join(', ')} />
+        )}
+        <ActionRow label="Visibility" value={event.visibility === 'private' ? 'Private' : 'Family'} />
+      </FormGroup>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: spacing.xs }, text: { padding: spacing.md } });

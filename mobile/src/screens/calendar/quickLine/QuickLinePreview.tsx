@@ -1,0 +1,42 @@
+import { getOccurrence } from '@fridgeside/shared/calendar/occurrences';
+import { getSeries } from '@fridgeside/shared/calendar/series';
+import type { EventContent } from '@fridgeside/shared/records';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { useToday } from '../../../hooks/useClock';
+import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
+import { useActiveMembers, useHousehold } from '../../../hooks/useHousehold';
+import { formatOccurrenceSpan } from '../../../lib/occurrenceText';
+import { colours, spacing } from '../../../theme';
+import { describeSeries } from '../repeatText';
+
+/** Shows what the quick line understood, before it is saved. */
+export function QuickLinePreview({ content }: { content: EventContent }): ReactElement {
+  const { timeZone } = useHousehold();
+  const { uses24HourClock } = useDisplaySettings();
+  const today = useToday();
+  const members = useActiveMembers().filter(({ id }) => content.memberIds.includes(id));
+  const details = [
+    formatOccurrenceSpan(getOccurrence(content, timeZone), today, { timeZone, uses24HourClock }),
+    members.map(({ name }) => name).join(', '),
+    describeSeries(getSeries(content, timeZone), today),
+  ];
+  return (
+    <View role="group" aria-label="Event to add" style={styles.preview}>
+      <Icon name="return-down-forward" size={18} colour={colours.primary} />
+      <View style={styles.texts}>
+        <AppText variant="row">{content.title}</AppText>
+        <AppText variant="detail" colour={colours.primary}>
+          {details.filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  texts: { flex: 1, gap: 2 },
+});
