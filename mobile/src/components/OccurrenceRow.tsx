@@ -3,7 +3,7 @@ import { formatDay } from '@fridgeside/shared/dates/days';
 import type { IsoDate } from '@fridgeside/shared/records';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useDisplaySettings } from '../hooks/useDisplaySettings';
 import { useActiveMembers, useHousehold, useHouseholdData } from '../hooks/useHousehold';
 import { buildEventMapsUrl } from '../lib/eventMaps';
@@ -16,7 +16,10 @@ import { IconButton } from './IconButton';
 import { MemberDisc } from './MemberDisc';
 import { Touchable } from './Touchable';
 
-const MAX_DISC_COUNT = 6;
+const MAX_DISC_COUNT = 7;
+const DISCS_PER_LINE = 4;
+const DISC_SIZE = 20;
+const DISC_GAP = 2;
 
 interface OccurrenceRowProps {
   occurrence: Occurrence;
@@ -57,14 +60,12 @@ export const OccurrenceRow = memo(function OccurrenceRow({
     formatEventLocation(event, place),
   ].filter(Boolean);
   const labelParts = [event.title, ...details, ...members.map(({ name }) => name), isPrivate && 'Private'];
+  const openEditor = (): void =>
+    navigation.navigate('EventEditor', { eventId: event.id, date: formatDay(seriesDay) });
 
   return (
     <View style={styles.row}>
-      <Touchable
-        aria-label={labelParts.filter(Boolean).join(', ')}
-        onPress={() => navigation.navigate('EventEditor', { eventId: event.id, date: formatDay(seriesDay) })}
-        style={styles.main}
-      >
+      <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={openEditor} style={styles.main}>
         <View style={styles.edge}>
           {members.map(({ id, colour }) => (
             <View key={id} style={[styles.edgeSegment, { backgroundColor: colour }]} />
@@ -76,22 +77,23 @@ export const OccurrenceRow = memo(function OccurrenceRow({
               {event.title}
             </AppText>
             {isPrivate && <Icon name="lock-closed" size={14} colour={colours.quietText} />}
-            <View style={styles.discs}>
-              {members.slice(0, MAX_DISC_COUNT).map((member) => (
-                <MemberDisc key={member.id} member={member} size={20} />
-              ))}
-              {members.length > MAX_DISC_COUNT && (
-                <AppText variant="detail" isQuiet>
-                  +{members.length - MAX_DISC_COUNT}
-                </AppText>
-              )}
-            </View>
           </View>
           <AppText variant="detail" isQuiet numberOfLines={2}>
             {details.join(' · ')}
           </AppText>
         </View>
       </Touchable>
+      {/* Outside the button, whose label has the names, so that the initials are not part of its text. */}
+      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={openEditor} style={styles.discs}>
+        {members.slice(0, MAX_DISC_COUNT).map((member) => (
+          <MemberDisc key={member.id} member={member} size={DISC_SIZE} />
+        ))}
+        {members.length > MAX_DISC_COUNT && (
+          <AppText variant="detail" isQuiet>
+            +{members.length - MAX_DISC_COUNT}
+          </AppText>
+        )}
+      </Pressable>
       {mapsUrl !== null && (
         <View style={styles.mapsButton}>
           <IconButton
@@ -119,14 +121,16 @@ const styles = StyleSheet.create({
   edge: { width: 4, borderRadius: radii.round, overflow: 'hidden', backgroundColor: colours.quietText },
   edgeSegment: { flex: 1 },
   texts: { flex: 1, gap: 2 },
-  titleLine: {
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+  discs: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: 2,
+    gap: DISC_GAP,
+    maxWidth: DISCS_PER_LINE * (DISC_SIZE + DISC_GAP),
+    marginLeft: spacing.sm,
   },
-  title: { flexShrink: 1, maxWidth: '100%' },
-  discs: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   mapsButton: { marginRight: -spacing.sm },
 });

@@ -22,8 +22,8 @@ export interface RepeatFields {
   intervalWeeks: number;
   /** 0 (Sunday) to 6. Null follows the weekday of the start. */
   weekdays: number[] | null;
-  /** Decides which weekdays share a week when intervalWeeks is over 1. */
-  firstWeekday: number;
+  /** WKST, which decides the weekdays that share a week when intervalWeeks is over 1. */
+  weekStart: number;
   monthlyMode: MonthlyMode;
   /** A stored rule that the other fields cannot express, without its COUNT and UNTIL. */
   customRule: string | null;
@@ -40,18 +40,17 @@ export interface TimingFields {
   timeZone: string | null;
 }
 
-export function createRepeatFields(firstWeekday: number): RepeatFields {
-  return {
-    frequency: 'none',
-    intervalWeeks: 1,
-    weekdays: null,
-    firstWeekday,
-    monthlyMode: 'date',
-    customRule: null,
-    end: 'never',
-    lastDate: null,
-  };
-}
+export const NO_REPEAT: RepeatFields = {
+  frequency: 'none',
+  intervalWeeks: 1,
+  weekdays: null,
+  // Monday, whatever the calendar displays, so that "every other weekend" keeps its two days together.
+  weekStart: 1,
+  monthlyMode: 'date',
+  customRule: null,
+  end: 'never',
+  lastDate: null,
+};
 
 /** The ways in which a monthly repeat can include `date`. */
 export function listMonthlyModes(date: IsoDate): MonthlyMode[] {
@@ -92,7 +91,7 @@ function buildWeeklyRule(repeat: RepeatFields, startDate: IsoDate): string {
   const parts = ['FREQ=WEEKLY'];
   if (repeat.intervalWeeks > 1) parts.push(`INTERVAL=${repeat.intervalWeeks}`);
   if (codes.length > 0) parts.push(`BYDAY=${codes.join(',')}`);
-  if (repeat.intervalWeeks > 1 && codes.length > 1) parts.push(`WKST=${WEEKDAY_CODES[repeat.firstWeekday]}`);
+  if (repeat.intervalWeeks > 1 && codes.length > 1) parts.push(`WKST=${WEEKDAY_CODES[repeat.weekStart]}`);
   return parts.join(';');
 }
 
@@ -128,17 +127,12 @@ function getPatternKey({
 }
 
 /** The fields that give the series' rule again when the start is its occurrence on `date`. */
-export function readRepeatFields(
-  series: Series,
-  rrule: string | null,
-  date: IsoDate,
-  firstWeekday: number,
-): RepeatFields {
-  if (rrule === null || !series.pattern) return createRepeatFields(firstWeekday);
+export function readRepeatFields(series: Series, rrule: string | null, date: IsoDate): RepeatFields {
+  if (rrule === null || !series.pattern) return NO_REPEAT;
   const { rule } = series.pattern;
   const lastDate = getEffectiveEnd(series);
   const base: RepeatFields = {
-    ...createRepeatFields(firstWeekday),
+    ...NO_REPEAT,
     end: lastDate ? 'onDate' : 'never',
     lastDate,
   };
@@ -149,7 +143,7 @@ export function readRepeatFields(
       frequency: 'weekly',
       intervalWeeks: rule.interval,
       weekdays: rule.byDay.length > 1 ? rule.byDay.map(({ weekday }) => weekday).sort() : null,
-      firstWeekday: rule.interval > 1 && rule.byDay.length > 1 ? rule.weekStart : firstWeekday,
+      weekStart: rule.weekStart,
     },
     ...listMonthlyModes(date).map((monthlyMode): RepeatFields => ({
       ...base,

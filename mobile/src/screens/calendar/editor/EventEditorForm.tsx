@@ -31,7 +31,7 @@ import { requestDeleteScope, requestEditScope } from './scopeDialogs';
 import type { OpenOccurrence } from './seriesEvents';
 import { TimesGroup } from './TimesGroup';
 
-export interface EventEditorFormProps {
+interface EventEditorFormProps {
   initialValues: EditorValues;
   /** The event as it was when the editor opened. Undefined for a new event. */
   event: HouseholdEvent | undefined;

@@ -4,7 +4,6 @@ import { formatDay, isSupportedDate, parseDay } from '@fridgeside/shared/dates/d
 import { getZonedDateTime } from '@fridgeside/shared/dates/zones';
 import type { HouseholdEvent } from '@fridgeside/shared/records';
 import { useState, type ReactElement } from 'react';
-import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
 import { useHousehold, useReplica } from '../../../hooks/useHousehold';
 import { useOpenedRecord } from '../../../hooks/useOpenedRecord';
 import type { ScreenProps } from '../../../navigation/types';
@@ -27,28 +26,26 @@ function readInitialValues(
   { event, params }: EventEditorProps,
   data: HouseholdData,
   timeZone: string,
-  firstWeekday: number,
 ): EditorValues {
   const now = getZonedDateTime(Date.now(), timeZone);
   const date = isSupportedDate(params.date) ? params.date : now.date;
   if (!event) {
     const member = data.members.get(params.memberId ?? '');
-    return createEditorValues({ date, memberIds: member?.active ? [member.id] : [] }, now, firstWeekday);
+    return createEditorValues({ date, memberIds: member?.active ? [member.id] : [] }, now);
   }
   const series = getSeries(event, timeZone);
   const startDay = findNearestStartDay(series, parseDay(date), (day) =>
     isDaySkipped(data.exceptions, event.id, day),
   );
-  return readEditorValues(event, formatDay(startDay ?? series.startDay), timeZone, firstWeekday);
+  return readEditorValues(event, formatDay(startDay ?? series.startDay), timeZone);
 }
 
 function EventEditor(props: EventEditorProps): ReactElement {
   const { event } = props;
   const replica = useReplica();
   const { timeZone } = useHousehold();
-  const { firstWeekday } = useDisplaySettings();
   // Read once: a save sends only what differs from these values, so that other people's edits survive.
-  const [initialValues] = useState(() => readInitialValues(props, replica.getData(), timeZone, firstWeekday));
+  const [initialValues] = useState(() => readInitialValues(props, replica.getData(), timeZone));
   if (event?.subscriptionId)
     return <SubscribedEventView eventId={event.id} date={initialValues.times.startDate} />;
   return <EventEditorForm event={event} initialValues={initialValues} />;

@@ -56,7 +56,7 @@ export function LocationGroup({ form }: { form: UseFormReturn<EditorValues> }): 
 
   return (
     <View>
-      <FormGroup>
+      <FormGroup title={place && 'Location'}>
         {place ? (
           <View style={styles.placeRow}>
             <View style={styles.place}>

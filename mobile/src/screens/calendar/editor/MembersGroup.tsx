@@ -14,7 +14,7 @@ import { BusyNote } from './BusyNote';
 import type { EditorValues } from './editorValues';
 
 const VISIBILITY_CHOICES = [
-  { value: 'family', label: 'Family', explanation: 'The whole household sees it, on the wall too.' },
+  { value: 'family', label: 'Family', explanation: 'Everyone at home sees it, on the wall too.' },
   { value: 'private', label: 'Private', explanation: 'Only you see it. It never shows on the wall.' },
 ];
 

@@ -24,7 +24,12 @@ function pickScopedChanges({ before, after }: EventEdit): Partial<EventContent> 
 /** The scopes that make sense for the edit. There is always at least one. */
 export function listEditScopes(edit: EventEdit): SeriesScope[] {
   const { event, before, after, timeZone } = edit;
-  if (!hasTimingChanged(edit) && Object.keys(pickScopedChanges(edit)).length === 0) return ['all'];
+  const { end, lastDate } = before.repeat;
+  const afterWithSameEnd = { ...after, repeat: { ...after.repeat, end, lastDate } };
+  // The visibility and the end of the repeat belong to the series, so they leave nothing to choose.
+  const hasScopedChanges =
+    hasTimingChanged({ before, after: afterWithSameEnd }) || Object.keys(pickScopedChanges(edit)).length > 0;
+  if (!hasScopedChanges) return ['all'];
   if (event.rrule === null || !hasAnyOccurrence(after, timeZone)) return ['one'];
   if (!hasChangedFields(before.repeat, after.repeat)) return listSeriesScopes(edit);
   // Turning the repeat off keeps the occurrences that came before.

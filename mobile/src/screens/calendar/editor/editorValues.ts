@@ -1,7 +1,7 @@
 import { getOccurrence } from '@fridgeside/shared/calendar/occurrences';
 import {
   buildTiming,
-  createRepeatFields,
+  NO_REPEAT,
   readRepeatFields,
   type TimingFields,
 } from '@fridgeside/shared/calendar/repeatFields';
@@ -44,7 +44,6 @@ const INITIAL_FORM_STATE = { newPlaceName: null, unreadableTimes: { start: false
 export function createEditorValues(
   { date, memberIds }: { date: IsoDate; memberIds: string[] },
   now: ZonedDateTime,
-  firstWeekday: number,
 ): EditorValues {
   const nextHour = Math.min(Number(now.time.slice(0, 2)) + 1, MAX_DEFAULT_START_HOUR);
   const time = `${padTwoDigits(date === now.date ? nextHour : DEFAULT_START_HOUR)}:00`;
@@ -52,7 +51,7 @@ export function createEditorValues(
     ...INITIAL_FORM_STATE,
     details: { ...EMPTY_DETAILS, memberIds },
     times: createTimedFields({ date, time }, DEFAULT_DURATION_MINUTES),
-    repeat: createRepeatFields(firstWeekday),
+    repeat: NO_REPEAT,
     timeZone: null,
   };
 }
@@ -62,14 +61,13 @@ export function readEditorValues(
   event: HouseholdEvent,
   date: IsoDate,
   householdTimeZone: string,
-  firstWeekday: number,
 ): EditorValues {
   const { title, memberIds, placeId, locationText, visibility, notes, reminderMinutes } = event;
   return {
     ...INITIAL_FORM_STATE,
     details: { title, memberIds, placeId, locationText, visibility, notes, reminderMinutes },
     times: readTimeFields(getOccurrence(event, householdTimeZone, date), householdTimeZone),
-    repeat: readRepeatFields(getSeries(event, householdTimeZone), event.rrule, date, firstWeekday),
+    repeat: readRepeatFields(getSeries(event, householdTimeZone), event.rrule, date),
     timeZone: event.timeZone,
   };
 }

@@ -9,6 +9,7 @@ import {
   countDaysBetween,
   formatDay,
   getFirstOfMonth,
+  getWeekStart,
   parseDay,
   type EpochDay,
 } from '@fridgeside/shared/dates/days';
@@ -76,16 +77,25 @@ export function carryTiming(
   };
 }
 
+/** The days by which the open occurrence moves. Choosing another weekday moves it within its own week. */
+function getDayShift({ after, date, timeZone }: EventEdit): number {
+  const { startDay } = getSeries(buildTiming(after, timeZone), timeZone);
+  const { frequency, weekStart } = after.repeat;
+  const isInLaterWeek =
+    frequency === 'weekly' && getWeekStart(startDay, weekStart) > parseDay(after.times.startDate);
+  return startDay - parseDay(date) - (isInLaterWeek ? 7 : 0);
+}
+
 /** The dates to which newTiming moves the skipped occurrences of `source`, where they would otherwise reappear. */
 export function listMovedSkipDates(
   source: HouseholdEvent,
   newTiming: EventTiming,
   edit: EventEdit,
 ): IsoDate[] {
-  const { exceptions, after, date, timeZone } = edit;
+  const { exceptions, timeZone } = edit;
   const series = getSeries(newTiming, timeZone);
   if (!series.pattern) return [];
-  const dayShift = getSeries(buildTiming(after, timeZone), timeZone).startDay - parseDay(date);
+  const dayShift = getDayShift(edit);
   return [...exceptions.values()]
     .filter(({ eventId }) => eventId === source.id)
     .map((exception) => parseDay(exception.date))

@@ -9,7 +9,6 @@ import { IconButton } from '../../../components/IconButton';
 import { TextBox } from '../../../components/TextBox';
 import { showToast } from '../../../components/toasts';
 import { useToday } from '../../../hooks/useClock';
-import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
 import { useActiveMembers, useHousehold, useReplica } from '../../../hooks/useHousehold';
 import { useUnloadWarning } from '../../../hooks/useUnloadWarning';
 import { getDeviceCountryCode } from '../../../lib/deviceLocale';
@@ -40,14 +39,13 @@ export function QuickLine({ selectedDate, defaultMemberId, onAdded }: QuickLineP
   const replica = useReplica();
   const queryClient = useQueryClient();
   const { timeZone } = useHousehold();
-  const { firstWeekday } = useDisplaySettings();
   const members = useActiveMembers();
   const today = useToday();
   const [text, setText] = useState('');
   const [submitError, setSubmitError] = useState<string>();
   const hasText = text.trim() !== '';
   const { data: loadedParser } = useQuery({ ...parserQuery, enabled: hasText });
-  const context = { today, selectedDate, isMonthFirst, timeZone, firstWeekday, members, defaultMemberId };
+  const context = { today, selectedDate, isMonthFirst, timeZone, members, defaultMemberId };
   const preview = hasText ? loadedParser?.parseQuickLine(text, context).content : undefined;
   useUnloadWarning(hasText);
 

@@ -5,7 +5,7 @@ import { fillSpans, getMatchSpan, MASK, type Span } from './spans';
 
 export type NamedMember = Pick<Member, 'id' | 'name'>;
 
-export interface Mention extends Span {
+interface Mention extends Span {
   memberId: string;
 }
 
@@ -15,6 +15,9 @@ const TOKEN = new RegExp(`${MASK}+|[^\\s${MASK},&+/@().]+|\\S`, 'g');
 // After these words a name is the object of the title, as in "Pick up Mia".
 const WORD_BEFORE_OBJECT =
   /^(up|off|to|from|of|about|at|call|ring|text|ask|collect|fetch|get|meet|see|visit|pay)$/i;
+
+// In lower case and before a verb these are not the names Will and May.
+const AUXILIARY_VERB = /^(will|may) (?!and |at |on |to)[a-z]/;
 
 function listWordKeys(text: string): string[] {
   return (text.match(WORD) ?? []).map(getSearchKey);
@@ -42,7 +45,7 @@ export function findMentions(text: string, members: NamedMember[]): Mention[] {
       start,
       end: words[index + name.keys.length - 1]?.end ?? start,
     };
-    if (!isMonthOfDate(text, mention)) mentions.push(mention);
+    if (!isMonthOfDate(text, mention) && !AUXILIARY_VERB.test(text.slice(start))) mentions.push(mention);
   });
   return mentions;
 }

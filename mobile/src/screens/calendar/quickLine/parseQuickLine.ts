@@ -1,4 +1,4 @@
-import { buildTiming, createRepeatFields } from '@fridgeside/shared/calendar/repeatFields';
+import { buildTiming, NO_REPEAT } from '@fridgeside/shared/calendar/repeatFields';
 import type { EventContent } from '@fridgeside/shared/records';
 import { eventSchema } from '@fridgeside/shared/schemas/events';
 import { collapseWhitespace } from '@fridgeside/shared/text';
@@ -13,7 +13,6 @@ const MAX_LINE_LENGTH = 600;
 
 interface QuickLineContext extends DateContext {
   timeZone: string;
-  firstWeekday: number;
   members: NamedMember[];
   /** The member of an event whose line names none. */
   defaultMemberId?: string;
@@ -43,7 +42,7 @@ export function parseQuickLine(text: string, context: QuickLineContext): QuickLi
     ' ',
   );
   const memberIds = mentions.map(({ memberId }) => memberId);
-  const repeat = { ...createRepeatFields(context.firstWeekday), ...repeatPhrase?.repeat };
+  const repeat = { ...NO_REPEAT, ...repeatPhrase?.repeat };
   const result = eventSchema.safeParse({
     ...EMPTY_DETAILS,
     ...buildTiming({ times, repeat, timeZone: null }, context.timeZone),

@@ -5,7 +5,7 @@ export interface Span {
 }
 
 /** Stands in for hidden text. It is neither a word character nor white space, so no pattern reads across it. */
-export const MASK = '\ufffc';
+export const MASK = '\x7f';
 
 export function getMatchSpan(match: RegExpMatchArray): Span {
   const start = match.index ?? 0;

@@ -3,14 +3,22 @@ import {
   createTimedFields,
   type TimeFields,
 } from '@fridgeside/shared/calendar/timeFields';
-import { addDays, formatDay, getEpochDay, padTwoDigits, type EpochDay } from '@fridgeside/shared/dates/days';
+import {
+  addDays,
+  formatDay,
+  getEpochDay,
+  isSupportedDate,
+  listDates,
+  padTwoDigits,
+  type EpochDay,
+} from '@fridgeside/shared/dates/days';
 import type { IsoDate } from '@fridgeside/shared/records';
 import { casual, GB, type ParsedResult } from 'chrono-node/en';
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { convertToDeviceDate } from '../../../lib/dateFormats';
 import { DEFAULT_DURATION_MINUTES } from '../editor/editorValues';
 import { maskOtherWords } from './dateWords';
-import { fillSpans, getMatchSpan, MASK, type Span } from './spans';
+import { fillSpans, getMatchSpan, type Span } from './spans';
 
 const HALF_DAY_MINUTES = minutesInDay / 2;
 // Without am or pm, a family means the afternoon or evening by "at 1" to "at 7".
@@ -19,8 +27,15 @@ const MORNING_WORD = /\b(morning|breakfast)\b/i;
 const EVENING_WORD = /\b(evening|night|dinner|supper)\b/i;
 const CLOCK_DURATION = /\bfor (an|\d{1,3}(?:\.\d)?) ?(hours?|hrs?|h|minutes?|mins?)\b/i;
 const DAYS_DURATION = /\bfor (a|[1-9]\d?) (day|week)s?\b/i;
+// chrono reads the end of "18:00-07:00" as 19:00.
+const OVERNIGHT_RANGE = /\b(?:1[3-9]|2\d)[:.]\d\d ?(?:[-–]|to|till|until) ?(0\d|1[01])[:.](\d\d)(?! ?p)/i;
 // chrono skips "4-5". It is a time unless a word follows, as in "Year 3-4 play".
 const BARE_HOUR_RANGE = /(?<=\s)\d{1,2} ?(?:-|–|to) ?\d{1,2}(?=[\s,]*$)/i;
+
+// chrono skips "the 15th" too. It is a date unless a word follows, as in "the 2nd floor".
+const BARE_DAY_OF_MONTH = /\b(?:on|the) ([1-9]|[12]\d|3[01])(?:st|nd|rd|th)(?=[\s,]*$)/i;
+// Every day of the month recurs within this many days.
+const DAY_OF_MONTH_CYCLE = 62;
 
 export interface DateContext {
   today: IsoDate;
@@ -31,7 +46,12 @@ export interface DateContext {
 }
 
 function parseDates(text: string, { today, isMonthFirst }: DateContext): ParsedResult[] {
-  return (isMonthFirst ? casual : GB).parse(text, convertToDeviceDate(today, '00:00'), { forwardDate: true });
+  const results = (isMonthFirst ? casual : GB).parse(text, convertToDeviceDate(today, '00:00'), {
+    forwardDate: true,
+  });
+  return results.filter(({ start, end }) =>
+    [start, end ?? start].every((components) => isSupportedDate(formatDay(getDay(components)))),
+  );
 }
 
 function getResultSpan({ index, text }: ParsedResult): Span {
@@ -66,6 +86,9 @@ function getStartMinute(result: ParsedResult, line: string): number {
 function getRangeMinutes(result: ParsedResult): number | undefined {
   const { start, end } = result;
   if (!end) return undefined;
+  const [, endHour, endMinute] = OVERNIGHT_RANGE.exec(result.text) ?? [];
+  if (endHour)
+    return minutesInDay - getMinuteOfDay(start) + Number(endHour) * minutesInHour + Number(endMinute);
   const minutes = getExtraDayCount(result) * minutesInDay + getMinuteOfDay(end) - getMinuteOfDay(start);
   const forwardMinutes = minutes < 0 ? minutes + minutesInDay : minutes;
   // "11-1" ends two hours later, not fourteen.
@@ -74,6 +97,38 @@ function getRangeMinutes(result: ParsedResult): number | undefined {
   return isEndAmbiguous && forwardMinutes > HALF_DAY_MINUTES
     ? forwardMinutes - HALF_DAY_MINUTES
     : forwardMinutes;
+}
+
+/** The last one wins, because a title such as "Sunday school" comes before the date. */
+function findDateResult(results: ParsedResult[]): ParsedResult | undefined {
+  return (
+    results.filter(({ start }) => start.isCertain('day')).pop() ??
+    results.filter(({ start }) => start.isCertain('weekday')).pop()
+  );
+}
+
+function buildAllDayFields(
+  date: IsoDate,
+  result: ParsedResult | undefined,
+  duration: RegExpMatchArray | null,
+): TimeFields {
+  if (!duration) return createAllDayFields(date, addDays(date, result ? getExtraDayCount(result) : 0));
+  const dayCount = (Number(duration[1]) || 1) * (/week/i.test(duration[0]) ? 7 : 1);
+  return createAllDayFields(date, addDays(date, dayCount - 1));
+}
+
+function buildTimedFields(
+  date: IsoDate,
+  result: ParsedResult,
+  duration: RegExpMatchArray | null,
+  line: string,
+): TimeFields {
+  const minute = getStartMinute(result, line) % minutesInDay;
+  const time = `${padTwoDigits(Math.floor(minute / minutesInHour))}:${padTwoDigits(minute % minutesInHour)}`;
+  const durationMinutes = duration
+    ? (Number(duration[1]) || 1) * (/^h/i.test(duration[2] ?? '') ? minutesInHour : 1)
+    : getRangeMinutes(result);
+  return createTimedFields({ date, time }, durationMinutes ?? DEFAULT_DURATION_MINUTES);
 }
 
 /**
@@ -85,34 +140,32 @@ export function findTimePhrases(
   context: DateContext,
   removeNames: (text: string) => string,
 ): { times: TimeFields; spans: Span[] } {
-  const clockDuration = CLOCK_DURATION.exec(line);
-  const daysDuration = DAYS_DURATION.exec(line);
-  const durationSpans = [clockDuration, daysDuration].filter((match) => match !== null).map(getMatchSpan);
-  const results = parseDates(maskOtherWords(fillSpans(line, durationSpans, MASK)), context);
-  const dateResult = results.find(({ start }) => start.isCertain('day') || start.isCertain('weekday'));
+  const results = parseDates(maskOtherWords(line), context);
+  const dateResult = findDateResult(results);
   let timeResult = results.find(({ start }) => start.isCertain('hour'));
+  let date = dateResult ? formatDay(getDay(dateResult.start)) : context.selectedDate;
   const spans = [dateResult, timeResult].filter((result) => result !== undefined).map(getResultSpan);
-  const date = dateResult ? formatDay(getDay(dateResult.start)) : context.selectedDate;
+  const matchRemainder = (pattern: RegExp): RegExpMatchArray | null =>
+    pattern.exec(removeNames(fillSpans(line, spans, ' ')));
 
-  const bareRange = timeResult ? null : BARE_HOUR_RANGE.exec(removeNames(fillSpans(line, spans, ' ')));
-  if (bareRange) timeResult = parseDates(`at ${bareRange[0]}`, context).find(({ end }) => end);
-  if (bareRange && timeResult) spans.push(getMatchSpan(bareRange));
+  const hourRange = timeResult ? null : matchRemainder(BARE_HOUR_RANGE);
+  if (hourRange) {
+    timeResult = parseDates(`at ${hourRange[0]}`, context).find(({ end }) => end);
+    if (timeResult) spans.push(getMatchSpan(hourRange));
+  }
 
-  if (!timeResult) {
-    let extraDayCount = dateResult ? getExtraDayCount(dateResult) : 0;
-    if (daysDuration) {
-      extraDayCount = (Number(daysDuration[1]) || 1) * (/week/i.test(daysDuration[0]) ? 7 : 1) - 1;
-      spans.push(getMatchSpan(daysDuration));
-    }
-    return { times: createAllDayFields(date, addDays(date, extraDayCount)), spans };
+  const dayOfMonth = dateResult?.start.isCertain('day') ? null : matchRemainder(BARE_DAY_OF_MONTH);
+  if (dayOfMonth) {
+    const suffix = padTwoDigits(Number(dayOfMonth[1]));
+    date =
+      listDates(context.today, DAY_OF_MONTH_CYCLE).find((candidate) => candidate.endsWith(suffix)) ?? date;
+    spans.push(getMatchSpan(dayOfMonth));
   }
-  let durationMinutes = getRangeMinutes(timeResult) ?? DEFAULT_DURATION_MINUTES;
-  if (clockDuration) {
-    durationMinutes =
-      (Number(clockDuration[1]) || 1) * (/^h/i.test(clockDuration[2] ?? '') ? minutesInHour : 1);
-    spans.push(getMatchSpan(clockDuration));
-  }
-  const minute = getStartMinute(timeResult, line) % minutesInDay;
-  const time = `${padTwoDigits(Math.floor(minute / minutesInHour))}:${padTwoDigits(minute % minutesInHour)}`;
-  return { times: createTimedFields({ date, time }, durationMinutes), spans };
+
+  const duration = matchRemainder(timeResult ? CLOCK_DURATION : DAYS_DURATION);
+  if (duration) spans.push(getMatchSpan(duration));
+  const times = timeResult
+    ? buildTimedFields(date, timeResult, duration, line)
+    : buildAllDayFields(date, dateResult, duration);
+  return { times, spans };
 }
