@@ -214,3 +214,20 @@ test('Undo brings a deleted event back', async ({ family, openDevice }) => {
   await getButton(page, 'Undo').click();
   await expect(getEventRow(page, 'Dentist')).toBeVisible();
 });
+
+test('an event from a subscribed calendar opens read-only', async ({ server, family, openDevice }) => {
+  const { id } = await addEvent(family.owner, { ...DENTIST, notes: 'Bring the form' });
+  await server.database.query(
+    `WITH subscription AS (
+       INSERT INTO subscriptions
+         (household_id, id, name, member_ids, visibility, created_by, refreshed_at, omitted_count, updated_at, revision, stamps)
+       SELECT household_id, $2, 'School', '{}', 'family', created_by, now(), 0, now(), revision, '{}' FROM events WHERE id = $1)
+     UPDATE events SET subscription_id = $2 WHERE id = $1`,
+    [id, randomUUID()],
+  );
+  const page = await openDevice(family.owner, { now: NOW });
+  await getEventRow(page, 'Dentist').click();
+  await expect(page.getByText('Bring the form')).toBeVisible();
+  await expect(page.getByText('School')).toBeVisible();
+  await expect(getButton(page, /^(Save|Delete event)$/)).toHaveCount(0);
+});

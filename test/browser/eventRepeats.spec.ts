@@ -59,7 +59,7 @@ test('a repeat that ends before its first day is refused with its reason', async
   await chooseOption(page, 'End repeat', 'On a date');
   await getField(page, 'Last day').fill('2027-03-01');
   await getButton(page, 'Save').click();
-  await expect(page.getByText('The repeat cannot end before its first day.')).toBeVisible();
+  await expect(page.getByText('The repeat cannot end before this event starts.')).toBeVisible();
 });
 
 test('a new time for this and following events leaves the earlier ones', async ({ family, openDevice }) => {

@@ -36,12 +36,12 @@ test('yearly from 29 February takes 28 February in a common year', () => {
 });
 
 test('monthly by weekday keeps the second Tuesday', () => {
-  const event = buildRepeatingEvent('2027-03-09', { frequency: 'monthly', monthlyMode: 'weekday' });
+  const event = buildRepeatingEvent('2027-03-09', { frequency: 'monthly', monthlyAnchor: 'weekday' });
   assert.deepEqual(listStarts(event, '2027-04-01', '2027-06-30'), ['2027-04-13', '2027-05-11', '2027-06-08']);
 });
 
 test('monthly by weekday from a fifth Tuesday keeps the last Tuesday', () => {
-  const event = buildRepeatingEvent('2027-03-30', { frequency: 'monthly', monthlyMode: 'weekday' });
+  const event = buildRepeatingEvent('2027-03-30', { frequency: 'monthly', monthlyAnchor: 'weekday' });
   assert.deepEqual(listStarts(event, '2027-04-01', '2027-04-30'), ['2027-04-27']);
 });
 

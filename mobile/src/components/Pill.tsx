@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colours, fonts, radii, sizes, spacing } from '../theme';
+import { colours, fonts, radii, sizes, spacing, typography } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -15,6 +15,8 @@ interface PillProps {
   accessibilityLabel?: string;
   /** The kiosk's size. */
   isLarge?: boolean;
+  /** As narrow as a touch target, so that seven fit one line. */
+  isCompact?: boolean;
 }
 
 export function Pill({
@@ -26,6 +28,7 @@ export function Pill({
   leading,
   accessibilityLabel = label,
   isLarge = false,
+  isCompact = false,
 }: PillProps): ReactElement {
   return (
     <Touchable
@@ -39,6 +42,7 @@ export function Pill({
         style={[
           styles.pill,
           isLarge && styles.largePill,
+          isCompact && styles.compactPill,
           Boolean(leading) && styles.withLeading,
           isSelected && { backgroundColor: accent },
         ]}
@@ -47,7 +51,7 @@ export function Pill({
         <AppText
           numberOfLines={1}
           colour={isSelected ? colours.onFill : colours.text}
-          style={[styles.label, isLarge && styles.largeLabel]}
+          style={[styles.label, isLarge && styles.largeLabel, isCompact && styles.compactLabel]}
         >
           {label}
         </AppText>
@@ -77,6 +81,8 @@ const styles = StyleSheet.create({
   },
   largePill: { minHeight: sizes.kioskTarget, paddingHorizontal: spacing.lg },
   largeLabel: { fontSize: sizes.kioskText },
+  compactPill: { marginHorizontal: 2, paddingHorizontal: spacing.xs, minHeight: 40 },
+  compactLabel: { fontSize: typography.detail.fontSize },
   withLeading: { paddingLeft: 6 },
   label: { flexShrink: 1, fontFamily: fonts.semiBold },
 });

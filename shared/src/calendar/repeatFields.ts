@@ -14,7 +14,7 @@ import type { Series } from './series';
 import { getEffectiveEnd } from './seriesExtent';
 import { moveStart, resolveTimeFields, type TimeFields } from './timeFields';
 
-export type MonthlyMode = 'date' | 'weekday' | 'lastWeekday' | 'lastDay';
+export type MonthlyAnchor = 'date' | 'weekday' | 'lastWeekday' | 'lastDay';
 
 /** A repeat as a person chooses it. */
 export interface RepeatFields {
@@ -24,7 +24,7 @@ export interface RepeatFields {
   weekdays: number[] | null;
   /** WKST, which decides the weekdays that share a week when intervalWeeks is over 1. */
   weekStart: number;
-  monthlyMode: MonthlyMode;
+  monthlyAnchor: MonthlyAnchor;
   /** A stored rule that the other fields cannot express, without its COUNT and UNTIL. */
   customRule: string | null;
   /** A number is a count of weeks from the start. */
@@ -46,36 +46,36 @@ export const NO_REPEAT: RepeatFields = {
   weekdays: null,
   // Monday, whatever the calendar displays, so that "every other weekend" keeps its two days together.
   weekStart: 1,
-  monthlyMode: 'date',
+  monthlyAnchor: 'date',
   customRule: null,
   end: 'never',
   lastDate: null,
 };
 
 /** The ways in which a monthly repeat can include `date`. */
-export function listMonthlyModes(date: IsoDate): MonthlyMode[] {
+export function listMonthlyAnchors(date: IsoDate): MonthlyAnchor[] {
   const { year, month, day } = getDateParts(parseDay(date));
   const remainingDayCount = getMonthLength(year, month) - day;
-  const modes: MonthlyMode[] = ['date'];
-  if (day <= 28) modes.push('weekday');
-  if (remainingDayCount < 7) modes.push('lastWeekday');
-  if (remainingDayCount === 0 && day < 31) modes.push('lastDay');
-  return modes;
+  const anchors: MonthlyAnchor[] = ['date'];
+  if (day <= 28) anchors.push('weekday');
+  if (remainingDayCount < 7) anchors.push('lastWeekday');
+  if (remainingDayCount === 0 && day < 31) anchors.push('lastDay');
+  return anchors;
 }
 
-/** The closest mode to `mode` that can include `date`. */
-export function resolveMonthlyMode(mode: MonthlyMode, date: IsoDate): MonthlyMode {
-  if (listMonthlyModes(date).includes(mode)) return mode;
-  if (mode === 'lastDay') return 'date';
-  return mode === 'weekday' ? 'lastWeekday' : 'weekday';
+/** The closest anchor to `anchor` that can include `date`. */
+export function resolveMonthlyAnchor(anchor: MonthlyAnchor, date: IsoDate): MonthlyAnchor {
+  if (listMonthlyAnchors(date).includes(anchor)) return anchor;
+  if (anchor === 'lastDay') return 'date';
+  return anchor === 'weekday' ? 'lastWeekday' : 'weekday';
 }
 
-export function buildMonthlyRule(mode: MonthlyMode, date: IsoDate): string {
+export function buildMonthlyRule(anchor: MonthlyAnchor, date: IsoDate): string {
   const { day } = getDateParts(parseDay(date));
   const weekdayCode = WEEKDAY_CODES[getWeekday(parseDay(date))];
-  if (mode === 'weekday') return `FREQ=MONTHLY;BYDAY=${Math.ceil(day / 7)}${weekdayCode}`;
-  if (mode === 'lastWeekday') return `FREQ=MONTHLY;BYDAY=-1${weekdayCode}`;
-  if (mode === 'lastDay' || day === 31) return 'FREQ=MONTHLY;BYMONTHDAY=-1';
+  if (anchor === 'weekday') return `FREQ=MONTHLY;BYDAY=${Math.ceil(day / 7)}${weekdayCode}`;
+  if (anchor === 'lastWeekday') return `FREQ=MONTHLY;BYDAY=-1${weekdayCode}`;
+  if (anchor === 'lastDay' || day === 31) return 'FREQ=MONTHLY;BYMONTHDAY=-1';
   // RFC 5545 skips a month that lacks the day. These rules take its last day instead.
   if (day === 30) return 'FREQ=MONTHLY;BYMONTHDAY=28,29,30;BYSETPOS=-1';
   if (day === 29) return 'FREQ=MONTHLY;BYMONTHDAY=28,29;BYSETPOS=-1';
@@ -104,7 +104,7 @@ function buildRepeatRule(repeat: RepeatFields, startDate: IsoDate): string | nul
     case 'weekly':
       return buildWeeklyRule(repeat, startDate);
     case 'monthly':
-      return buildMonthlyRule(resolveMonthlyMode(repeat.monthlyMode, startDate), startDate);
+      return buildMonthlyRule(resolveMonthlyAnchor(repeat.monthlyAnchor, startDate), startDate);
     case 'yearly':
       return startDate.endsWith('-02-29') ? 'FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=-1' : 'FREQ=YEARLY';
     case 'custom':
@@ -145,10 +145,10 @@ export function readRepeatFields(series: Series, rrule: string | null, date: Iso
       weekdays: rule.byDay.length > 1 ? rule.byDay.map(({ weekday }) => weekday).sort() : null,
       weekStart: rule.weekStart,
     },
-    ...listMonthlyModes(date).map((monthlyMode): RepeatFields => ({
+    ...listMonthlyAnchors(date).map((monthlyAnchor): RepeatFields => ({
       ...base,
       frequency: 'monthly',
-      monthlyMode,
+      monthlyAnchor,
     })),
     { ...base, frequency: 'yearly' },
   ];

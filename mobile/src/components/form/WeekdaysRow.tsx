@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDisplaySettings } from '../../hooks/useDisplaySettings';
 import { listWeekdays, WEEKDAY_NAMES } from '../../lib/dateFormats';
 import { toggleItem } from '../../lib/lists';
+import { spacing } from '../../theme';
 import { Pill } from '../Pill';
 import { ChoicesRow } from './ChoicesRow';
 
@@ -17,17 +19,24 @@ export function WeekdaysRow({ weekdays, onChange, accent, error }: WeekdaysRowPr
   const { firstWeekday } = useDisplaySettings();
   return (
     <ChoicesRow label="On these days" error={error}>
-      {listWeekdays(firstWeekday).map((weekday) => (
-        <Pill
-          key={weekday}
-          role="checkbox"
-          label={WEEKDAY_NAMES[weekday]?.slice(0, 3) ?? ''}
-          accessibilityLabel={WEEKDAY_NAMES[weekday]}
-          accent={accent}
-          isSelected={weekdays.includes(weekday)}
-          onPress={() => onChange(toggleItem(weekdays, weekday).sort())}
-        />
-      ))}
+      <View style={styles.weekdays}>
+        {listWeekdays(firstWeekday).map((weekday) => (
+          <Pill
+            key={weekday}
+            isCompact
+            role="checkbox"
+            label={WEEKDAY_NAMES[weekday]?.slice(0, 3) ?? ''}
+            accessibilityLabel={WEEKDAY_NAMES[weekday]}
+            accent={accent}
+            isSelected={weekdays.includes(weekday)}
+            onPress={() => onChange(toggleItem(weekdays, weekday).sort())}
+          />
+        ))}
+      </View>
     </ChoicesRow>
   );
 }
+
+const styles = StyleSheet.create({
+  weekdays: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', marginLeft: -2, marginRight: -spacing.md },
+});

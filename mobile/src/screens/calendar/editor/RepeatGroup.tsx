@@ -2,9 +2,9 @@ import {
   buildMonthlyRule,
   buildTiming,
   getRepeatWeekdays,
-  listMonthlyModes,
-  resolveMonthlyMode,
-  type MonthlyMode,
+  listMonthlyAnchors,
+  resolveMonthlyAnchor,
+  type MonthlyAnchor,
   type RepeatFields,
   type TimingFields,
 } from '@fridgeside/shared/calendar/repeatFields';
@@ -50,8 +50,8 @@ function listIntervalOptions(currentInterval: number): Option<number>[] {
   }));
 }
 
-function listMonthlyOptions(startDate: IsoDate): Option<MonthlyMode>[] {
-  return listMonthlyModes(startDate).map((value) => {
+function listMonthlyOptions(startDate: IsoDate): Option<MonthlyAnchor>[] {
+  return listMonthlyAnchors(startDate).map((value) => {
     const [days, detail] = describeRuleDays(parseRule(buildMonthlyRule(value, startDate))).split(', ');
     return { value, label: `On ${days}`, detail };
   });
@@ -130,8 +130,8 @@ export function RepeatGroup(props: RepeatGroupProps): ReactElement {
         <OptionRow
           label="Which day"
           options={listMonthlyOptions(times.startDate)}
-          value={resolveMonthlyMode(repeat.monthlyMode, times.startDate)}
-          onChange={(monthlyMode) => changeRepeat({ monthlyMode })}
+          value={resolveMonthlyAnchor(repeat.monthlyAnchor, times.startDate)}
+          onChange={(monthlyAnchor) => changeRepeat({ monthlyAnchor })}
         />
       )}
       {frequency !== 'none' && (

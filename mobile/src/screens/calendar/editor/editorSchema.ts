@@ -40,7 +40,7 @@ function findRepeatError(
   // With its repeat unchanged, one occurrence can still move past the end of its series.
   if (!hasChangedFields(initialRepeat, repeat) || hasAnyOccurrence(values, householdTimeZone))
     return undefined;
-  return 'The repeat cannot end before its first day.';
+  return 'The repeat cannot end before this event starts.';
 }
 
 function findPlaceNameError({ details, newPlaceName }: EditorValues): string | undefined {
