@@ -1,4 +1,4 @@
-import { formatDay, getWeekStart, parseDay, addDays, listDates } from '../dates/days';
+import { addDays, formatDay, getWeekStart, listDates, parseDay } from '../dates/days';
 import type { Chore, ChoreCompletion, IsoDate } from '../records';
 import type { ChoreSource } from './dueChores';
 import { getAssigneeId, listDueDates } from './schedule';

@@ -7,8 +7,8 @@ export interface Coordinates {
 
 interface Angle {
   degrees: number;
-  /** Undefined when the text has no N, S, E or W. */
-  axis: 'lat' | 'lng' | undefined;
+  /** `unmarked` when the text has no N, S, E or W. */
+  axis: 'lat' | 'lng' | 'unmarked';
 }
 
 const MAX_LINK_LENGTH = 4000;
@@ -16,11 +16,15 @@ const MAX_PAIR_LENGTH = 120;
 // About 10 cm. It also keeps exponents out of formatted numbers.
 const DECIMAL_PLACES = 6;
 
+const AXIS_BY_DIRECTION: Record<string, Angle['axis']> = { N: 'lat', S: 'lat', E: 'lng', W: 'lng' };
+const VALID_AXIS_PAIRS = ['lat lng', 'lng lat', 'unmarked unmarked'];
+
 const NUMBER = String.raw`(\d{1,3}(?:[.,]\d+)?)`;
+// Captures a leading sign or direction, degrees, minutes, seconds and a trailing direction.
 const ANGLE_PATTERN = new RegExp(
   String.raw`^([NSEW+-])? ?${NUMBER}(?:(?: ?° ?| )${NUMBER}(?:(?: ?' ?| )${NUMBER} ?"?| ?')?| ?°)? ?([NSEW])?$`,
 );
-const LINK_PAIR = String.raw`(-?\d+(?:\.\d+)?),[ +]*(-?\d+(?:\.\d+)?)(?=$|[,&#/?;(\s])`;
+const LINK_PAIR = String.raw`(-?\d+(?:\.\d+)?),[ +]*(-?\d+(?:\.\d+)?)(?=$|[,&#/?;\r\n]|[ +]?\()`;
 // Ordered from the marked point to the centre of the visible map.
 const LINK_PATTERNS = [
   /.*!3d(-?[\d.]+)!4d(-?[\d.]+)/,
@@ -84,9 +88,9 @@ function parseAngle(text: string): Angle | null {
   const parts = [degreesText, minutesText, secondsText].flatMap((part) => part?.replace(',', '.') ?? []);
   const [degrees = 0, minutes = 0, seconds = 0] = parts.map(Number);
   const direction = suffix ?? prefix ?? '+';
-  const axis = /[NS]/.test(direction) ? 'lat' : /[EW]/.test(direction) ? 'lng' : undefined;
+  const axis = AXIS_BY_DIRECTION[direction] ?? 'unmarked';
   const hasEarlyFraction = parts.slice(0, -1).some((part) => part.includes('.'));
-  const hasUnmarkedMinutes = parts.length > 1 && !axis && !text.includes("'");
+  const hasUnmarkedMinutes = parts.length > 1 && axis === 'unmarked' && !text.includes("'");
   if ((prefix && suffix) || hasEarlyFraction || hasUnmarkedMinutes || minutes >= 60 || seconds >= 60)
     return null;
   return { degrees: (/[SW-]/.test(direction) ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600), axis };
@@ -100,8 +104,8 @@ function listReadings(text: string): Coordinates[] {
     if (!isSeparator && !/[NSEW]/.test(text.slice(index - 1, index + 1))) continue;
     const first = parseAngle(text.slice(0, index));
     const second = parseAngle(text.slice(isSeparator ? index + 1 : index));
-    if (!first || !second || (first.axis && first.axis === second.axis)) continue;
-    const [lat, lng] = first.axis === 'lng' || second.axis === 'lat' ? [second, first] : [first, second];
+    if (!first || !second || !VALID_AXIS_PAIRS.includes(`${first.axis} ${second.axis}`)) continue;
+    const [lat, lng] = first.axis === 'lng' ? [second, first] : [first, second];
     readings.set(`${lat.degrees},${lng.degrees}`, { lat: lat.degrees, lng: lng.degrees });
   }
   return [...readings.values()];

@@ -8,13 +8,13 @@ export interface PhoneNumber {
 }
 
 const MIN_DIGIT_COUNT = 3;
-// E.164 allows 15 digits, and an international call prefix has up to 4.
-const MAX_INTERNATIONAL_DIGIT_COUNT = 19;
+const MAX_INTERNATIONAL_DIGIT_COUNT = 15;
 const MAX_NATIONAL_DIGIT_COUNT = 13;
 const SHORTEST_FULL_NUMBER_LENGTH = 7;
 const KEYPAD_DIGITS = '22233344455566677778889999';
 // The zeros of the Arabic-Indic, Persian, Devanagari, Bengali and Thai digits.
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+const INTERNATIONAL_PREFIX_PATTERN = /^(?:\+|00|011)/;
 const EXTENSION_PATTERN = /(\d\)?)[\s,;(]*(?:(?:extension|extn?|x)[\s.:=]*|#\s*|[,;]\s*)(\d{1,6}#?)\)?$/;
 
 const UNREADABLE_MESSAGE = 'This does not look like a phone number.';
@@ -35,7 +35,10 @@ function convertKeypadLetters(text: string): string {
 
 /** Removes words around the number, such as "tel:", "Mobile" or "(work)". */
 function removeLabels(text: string): string {
-  return text.replace(/^[^\d+*#]+/, '').replace(/[^\d*#]+$/, '');
+  return text
+    .replace(/\((?!e?x)[a-z][^)]*\)/g, '')
+    .replace(/^[^\d+*#@]+/, '')
+    .replace(/[^\d*#@]+$/, '');
 }
 
 function countDigits(text: string): number {
@@ -58,11 +61,11 @@ export function parsePhoneNumber(input: string): ParseResult<PhoneNumber> {
     .split(/[^\d\s().-]+/)
     .filter((part) => countDigits(part) >= SHORTEST_FULL_NUMBER_LENGTH);
   const number = mainText.replace(/[\s().\u00b7/-]/g, '');
-  const maxDigitCount = /^(\+|00|01[01])/.test(number)
+  const maxDigitCount = INTERNATIONAL_PREFIX_PATTERN.test(number)
     ? MAX_INTERNATIONAL_DIGIT_COUNT
     : MAX_NATIONAL_DIGIT_COUNT;
-  if (fullNumbers.length > 1 || countDigits(number) > maxDigitCount)
-    return { error: SEVERAL_NUMBERS_MESSAGE };
+  const isTooLong = countDigits(number.replace(INTERNATIONAL_PREFIX_PATTERN, '')) > maxDigitCount;
+  if (fullNumbers.length > 1 || isTooLong) return { error: SEVERAL_NUMBERS_MESSAGE };
   if (!/^\+?[\d*#]+$/.test(number) || countDigits(number) < MIN_DIGIT_COUNT)
     return { error: UNREADABLE_MESSAGE };
   return { value: { number, extension: extension === undefined ? '' : `,${extension}` } };
