@@ -82,7 +82,9 @@ function ContactEditor({ contact, kind }: ContactEditorProps): ReactElement {
 
   return (
     <Page>
-      <FormGroup>
+      <FormGroup
+        footer={contact?.kind === 'place' ? 'Events at this place open its latest address.' : undefined}
+      >
         <TextRow
           control={control}
           name="name"

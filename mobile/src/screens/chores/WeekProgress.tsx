@@ -15,6 +15,12 @@ interface WeekContext {
   accent: string;
 }
 
+/** At most three characters wide. */
+function formatProgress(doneCount: number, totalCount: number): string {
+  if (totalCount === 0) return '–';
+  return totalCount < 10 ? `${doneCount}/${totalCount}` : `${Math.floor((100 * doneCount) / totalCount)}%`;
+}
+
 const DayMark = memo(function DayMark({
   date,
   doneCount,
@@ -26,7 +32,6 @@ const DayMark = memo(function DayMark({
   const isComplete = totalCount > 0 && openCount === 0;
   const summary = totalCount === 0 ? 'no chores' : `${doneCount} of ${totalCount} done`;
   const ringColour = date <= today ? accent : colours.inactiveTrack;
-  const countText = openCount > 99 ? '99+' : `${openCount}`;
   return (
     <View accessible role="img" aria-label={`${formatDate(date, 'weekday')}: ${summary}`} style={styles.day}>
       <AppText
@@ -48,7 +53,7 @@ const DayMark = memo(function DayMark({
           <Icon name="checkmark-sharp" size={16} colour={colours.onFill} />
         ) : (
           <AppText variant="detail" isQuiet={totalCount === 0 || date > today} allowFontScaling={false}>
-            {totalCount === 0 ? '–' : countText}
+            {formatProgress(doneCount, totalCount)}
           </AppText>
         )}
       </View>
@@ -56,7 +61,7 @@ const DayMark = memo(function DayMark({
   );
 });
 
-/** A mark per day: a tick when all its chores are done, else the number that are open. */
+/** A mark per day: a tick when all its chores are done, else the share that is done. */
 export function WeekProgress({
   days,
   memberName,
