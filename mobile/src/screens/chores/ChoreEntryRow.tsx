@@ -38,36 +38,41 @@ export const ChoreEntryRow = memo(function ChoreEntryRow({
   return (
     <View style={sectionStyles.row}>
       <SwipeToDelete onDelete={handleDelete}>
-        <View style={styles.row}>
-          {canTick ? (
-            <TickRow
-              label={getTickLabel(entry, today)}
-              accent={accent}
-              isChecked={entry.completion !== null}
-              onToggle={() => toggleChore(replica, entry)}
-              style={styles.leading}
-            />
-          ) : (
-            <View style={styles.leading}>
-              <Icon
-                name={entry.status === 'paused' ? 'pause' : 'repeat'}
-                size={24}
-                colour={colours.quietText}
+        {(isSwiping) => (
+          <View style={styles.row}>
+            {canTick ? (
+              <TickRow
+                label={getTickLabel(entry, today)}
+                accent={accent}
+                isChecked={entry.completion !== null}
+                onToggle={() => {
+                  if (!isSwiping) toggleChore(replica, entry);
+                }}
+                style={styles.leading}
               />
-            </View>
-          )}
-          <Touchable
-            aria-label={`Edit ${title}`}
-            accessibilityHint={detail}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={handleDelete}
-            onPress={() => navigation.navigate('ChoreEditor', { choreId: id })}
-            style={styles.editButton}
-          >
-            <ChoreLabel occurrence={entry} today={today} detail={detail} />
-            <Icon name="chevron-forward" size={18} colour={colours.quietText} />
-          </Touchable>
-        </View>
+            ) : (
+              <View style={styles.leading}>
+                <Icon
+                  name={entry.status === 'paused' ? 'pause' : 'repeat'}
+                  size={24}
+                  colour={colours.quietText}
+                />
+              </View>
+            )}
+            <Touchable
+              aria-label={`Edit ${title}`}
+              accessibilityHint={detail}
+              accessibilityActions={ACCESSIBILITY_ACTIONS}
+              onAccessibilityAction={handleDelete}
+              disabled={isSwiping}
+              onPress={() => navigation.navigate('ChoreEditor', { choreId: id })}
+              style={styles.editButton}
+            >
+              <ChoreLabel occurrence={entry} today={today} detail={detail} />
+              <Icon name="chevron-forward" size={18} colour={colours.quietText} />
+            </Touchable>
+          </View>
+        )}
       </SwipeToDelete>
     </View>
   );

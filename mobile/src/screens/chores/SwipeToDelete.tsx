@@ -1,4 +1,4 @@
-import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,11 +11,14 @@ const ACTIVATION_DISTANCE = 12;
 const DELETE_DISTANCE = 110;
 const SLIDE_TIMING = { duration: 140 };
 
+interface SwipeToDeleteProps {
+  onDelete: () => void;
+  /** The content must ignore presses while isSwiping, because a browser reports a mouse swipe as a press too. */
+  children: (isSwiping: boolean) => ReactElement;
+}
+
 /** Calls onDelete when its content is dragged left past DELETE_DISTANCE and released. */
-export function SwipeToDelete({
-  onDelete,
-  children,
-}: PropsWithChildren<{ onDelete: () => void }>): ReactElement {
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const offset = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -49,9 +52,7 @@ export function SwipeToDelete({
             </AppText>
           </View>
         )}
-        <Animated.View style={[styles.content, slideStyle]}>{children}</Animated.View>
-        {/* Takes the mouse release, which a browser would otherwise report as a press of the content. */}
-        {isSwiping && <View style={StyleSheet.absoluteFill} />}
+        <Animated.View style={[styles.content, slideStyle]}>{children(isSwiping)}</Animated.View>
       </View>
     </GestureDetector>
   );
