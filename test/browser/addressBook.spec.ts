@@ -1,4 +1,4 @@
-import { listStoredRecords, pressButton } from './choreSupport';
+import { listStoredRecords, pressButton } from './choreHelpers';
 import { expect, test } from './fixtures';
 
 const PERSON = { kind: 'person', name: 'Priya', phone: '+1 (202) 555-0177 ext. 4' };

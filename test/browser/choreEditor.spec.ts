@@ -1,5 +1,5 @@
 import { createFamily } from '../support/accounts';
-import { addChore, getClockTime, getMemberCheckboxes, listStoredRecords, pressButton } from './choreSupport';
+import { addChore, getClockTime, getMemberCheckboxes, listStoredRecords, pressButton } from './choreHelpers';
 import { expect, test } from './fixtures';
 
 function getEditorOptions(chore, dayOffset = 0) {

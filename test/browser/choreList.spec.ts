@@ -1,5 +1,5 @@
 import { addDays } from '@fridgeside/shared/dates/days';
-import { addChore, getClockTime, listStoredRecords, MONDAY, pressButton } from './choreSupport';
+import { addChore, getClockTime, listStoredRecords, MONDAY, pressButton } from './choreHelpers';
 import { expect, test } from './fixtures';
 
 const DEVICE_OPTIONS = { path: 'chores', now: getClockTime(0), hasTouch: true };

@@ -6,7 +6,7 @@ import {
   listStoredRecords,
   MONDAY,
   pressButton,
-} from './choreSupport';
+} from './choreHelpers';
 import { expect, test } from './fixtures';
 
 async function listCompletionDates(family) {

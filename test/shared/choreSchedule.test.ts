@@ -77,6 +77,11 @@ describe('listDueChores', () => {
     assert.deepEqual(summarizeDueChores(buildChoreSource(weeklyChore, lateCompletion), '2027-03-18'), []);
   });
 
+  test('an occurrence older than the completion history is not late', () => {
+    const source = buildChoreSource({ ...weeklyChore, intervalWeeks: 26 });
+    assert.deepEqual(summarizeDueChores(source, '2027-05-31'), []);
+  });
+
   test('an occurrence that a pause skipped is not late afterwards', () => {
     const source = buildChoreSource({ ...weeklyChore, pausedUntil: '2027-03-17' });
     assert.deepEqual(summarizeDueChores(source, '2027-03-17'), []);

@@ -1,8 +1,12 @@
 import { addDays } from '../dates/days';
 import { getZonedDate } from '../dates/zones';
+import { COMPLETION_HISTORY_DAYS } from '../limits';
 import type { Chore, ChoreCompletion, ChoreContent, IsoDate } from '../records';
 import { compareStrings } from '../text';
 import { getAssigneeId, getNextDueDate, hasRotation, listDueDates } from './schedule';
+
+// A device may have dropped the completion of an older occurrence. The margin covers time zone differences.
+const MAX_LATE_DAYS = COMPLETION_HISTORY_DAYS - 2;
 
 export interface ChoreSource {
   chores: Iterable<Chore>;
@@ -36,7 +40,7 @@ export function indexLatestCompletions(
 
 function findLatestDueDate(chore: ChoreContent, today: IsoDate): IsoDate | undefined {
   if (chore.repeat === 'none') return chore.dueDate <= today ? chore.dueDate : undefined;
-  const lookbackDayCount = chore.repeat === 'weekly' ? 7 * chore.intervalWeeks : 0;
+  const lookbackDayCount = chore.repeat === 'weekly' ? Math.min(7 * chore.intervalWeeks, MAX_LATE_DAYS) : 0;
   return listDueDates(chore, addDays(today, -lookbackDayCount), today).pop();
 }
 
