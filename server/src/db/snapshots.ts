@@ -1,6 +1,6 @@
 import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
 import type { RecordKind } from '@fridgeside/shared/records';
-import { runQuery, type Queryable } from './connection';
+import { queryRow, runQuery, type Queryable } from './connection';
 import { HOUSEHOLD_JSON_FIELDS } from './households';
 import { buildVisibleCondition, RECORD_SQL } from './recordSql';
 import { formatInstantSql, RECORD_TABLES } from './recordTables';
@@ -59,8 +59,9 @@ function buildRemovedRowsSql(kind: RecordKind): string {
           WHERE viewer.since > 0 AND ${CHANGED_SQL} AND ${removedSql}`;
 }
 
+const RECORD_LISTS_SQL = RECORD_KINDS.map((kind) => buildListSql(kind, buildChangedRowsSql(kind))).join(', ');
 const LISTS_SQL = [
-  ...RECORD_KINDS.map((kind) => buildListSql(kind, buildChangedRowsSql(kind))),
+  RECORD_LISTS_SQL,
   buildListSql('removed', RECORD_KINDS.map(buildRemovedRowsSql).join(' UNION ALL ')),
 ].join(', ');
 
@@ -70,6 +71,7 @@ const HEAD_STATEMENT = `
   WHERE viewer.token_hash = $1`;
 
 // One statement reads one consistent state. `since` is 0 when the cursor cannot be continued.
+// OFFSET 0 keeps the planner from inlining `lists`, which would build it twice.
 const BODY_STATEMENT = `
   WITH viewer AS MATERIALIZED (
     SELECT viewer.*,
@@ -81,8 +83,22 @@ const BODY_STATEMENT = `
     LEFT JOIN revisions known ON known.household_id = household.id AND known.revision = $2
     WHERE viewer.token_hash = $1)
   SELECT ${HEAD_SELECT_LIST}, viewer.since = 0 AS "isFull", viewer.is_rolled_back AS "isRolledBack",
-         (SELECT lists FROM concat_ws(',', ${LISTS_SQL}) AS lists WHERE octet_length(lists) <= $5::float8) AS "listsJson"
+         (SELECT lists FROM (SELECT concat_ws(',', ${LISTS_SQL}) AS lists OFFSET 0) built
+          WHERE octet_length(lists) <= $5::float8) AS "listsJson"
   FROM viewer LEFT JOIN households household ON household.id = viewer.household_id`;
+
+const EXPORT_STATEMENT = `
+  SELECT concat_ws(',', ${RECORD_LISTS_SQL}) AS "listsJson"
+  FROM (SELECT $1::uuid AS household_id, $2::uuid AS user_id, 0 AS since, true AS includes_history) viewer`;
+
+/** Every record that the user may see, with the whole completion history, as the members of a JSON object. */
+export async function readExportLists(
+  database: Queryable,
+  viewer: { householdId: string; userId: string },
+): Promise<string> {
+  const values = [viewer.householdId, viewer.userId];
+  return (await queryRow<{ listsJson: string }>(database, EXPORT_STATEMENT, values)).listsJson;
+}
 
 export async function readSnapshotHead(
   database: Queryable,

@@ -5,15 +5,27 @@ import pLimit from 'p-limit';
 /** A body up to this size is sent without waiting for a turn. */
 export const MAX_ORDINARY_RESPONSE_BYTES = 6 * 1024 * 1024;
 
-// Memory belongs to the process, so the queue does too.
-const limitConcurrency = pLimit(2);
+// Memory belongs to the process, so the queues do too. A body takes the most while it is being read.
+const limitResponses = pLimit(2);
+const limitReads = pLimit(1);
 const SEND_TIMEOUT_MS = 120_000;
+
+/** Sends the concatenation of `parts`. Large parts are sent as buffers, so that the heap neither copies nor keeps them. */
+export function sendJsonText(response: ServerResponse, parts: string[]): void {
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  if (parts.every((part) => part.length <= MAX_ORDINARY_RESPONSE_BYTES)) {
+    response.end(parts.join(''));
+    return;
+  }
+  for (const part of parts) response.write(Buffer.from(part));
+  response.end();
+}
 
 /** Queues `send`, which reads and sends a body as large as a household, so that few are in memory at once. */
 export function sendLargeResponse(response: ServerResponse, send: () => Promise<void>): Promise<void> {
-  return limitConcurrency(async () => {
+  return limitResponses(async () => {
     if (response.destroyed) return;
-    await send();
+    await limitReads(send);
     const timer = setTimeout(() => response.destroy(), SEND_TIMEOUT_MS);
     await Promise.allSettled([finished(response)]);
     clearTimeout(timer);

@@ -1,12 +1,11 @@
-import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
 import { householdChangesSchema, newHouseholdSchema } from '@fridgeside/shared/schemas/households';
 import { Router } from 'express';
 import type { ServerContext } from '../context';
 import { getHousehold } from '../db/households';
-import { listVisibleRecords } from '../db/records';
+import { readExportLists } from '../db/snapshots';
 import { requireRole, requireUser } from '../middleware/access';
 import { parseInput } from '../middleware/input';
-import { sendLargeResponse } from '../middleware/largeResponses';
+import { sendJsonText, sendLargeResponse } from '../middleware/largeResponses';
 import { createWriteHandler } from '../middleware/writes';
 import { getAccount } from '../services/accounts';
 import { deleteOwnHousehold, editHousehold } from '../services/households';
@@ -37,8 +36,8 @@ export function createHouseholdsRouter(context: ServerContext): Router {
     const { user } = await getAccount(context.pool, viewer.userId);
     const household = await getHousehold(context.pool, viewer.householdId);
     await sendLargeResponse(response, async () => {
-      const records = await listVisibleRecords(context.pool, RECORD_KINDS, viewer);
-      response.json({ exportedAt: new Date().toISOString(), user, household, ...records });
+      const headJson = JSON.stringify({ exportedAt: new Date().toISOString(), user, household }).slice(1, -1);
+      sendJsonText(response, ['{', headJson, ',', await readExportLists(context.pool, viewer), '}']);
     });
   });
 

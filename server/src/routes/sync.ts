@@ -3,8 +3,8 @@ import type { ServerContext } from '../context';
 import { listStreamAccess } from '../db/sessions';
 import { createHouseholdNotFoundError } from '../errors';
 import { acceptSession, authorizeViewer, getTokenHash, requireRole } from '../middleware/access';
-import { MAX_ORDINARY_RESPONSE_BYTES, sendLargeResponse } from '../middleware/largeResponses';
-import { readSnapshot, serializeSnapshot } from '../services/snapshots';
+import { MAX_ORDINARY_RESPONSE_BYTES, sendJsonText, sendLargeResponse } from '../middleware/largeResponses';
+import { readSnapshot, serializeSnapshotHead } from '../services/snapshots';
 
 export function createSyncRouter(context: ServerContext): Router {
   const router = Router();
@@ -15,8 +15,13 @@ export function createSyncRouter(context: ServerContext): Router {
     const snapshot = await readSnapshot(context, getTokenHash(request), since, maxBytes);
     const authorizedSnapshot = authorizeViewer(acceptSession(context, snapshot), request, 'kiosk');
     if (authorizedSnapshot.listsJson === null) return false;
-    response.setHeader('Content-Type', 'application/json; charset=utf-8');
-    response.end(serializeSnapshot(authorizedSnapshot));
+    sendJsonText(response, [
+      '{',
+      serializeSnapshotHead(authorizedSnapshot),
+      ',',
+      authorizedSnapshot.listsJson,
+      '}',
+    ]);
     return true;
   }
 

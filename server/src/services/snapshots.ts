@@ -26,9 +26,9 @@ export async function readSnapshot(
   return readSnapshotBody(pool, tokenHash, cursor, maxBytes);
 }
 
-/** PostgreSQL has already serialized the records, so they are joined as text and never parsed. */
-export function serializeSnapshot(body: SnapshotBody): string {
-  const { cursor, isFull, isRolledBack, serverTime, householdJson, listsJson } = body;
+/** The JSON members that precede the lists. PostgreSQL's JSON is joined as text and never parsed. */
+export function serializeSnapshotHead(body: SnapshotBody): string {
+  const { cursor, isFull, isRolledBack, serverTime, householdJson } = body;
   const headJson = `"cursor":"${cursor}","full":${isFull},"rolledBack":${isRolledBack},"serverTime":"${serverTime}"`;
-  return `{${headJson},"household":${householdJson},${listsJson}}`;
+  return `${headJson},"household":${householdJson}`;
 }
