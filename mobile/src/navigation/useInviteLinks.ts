@@ -35,7 +35,7 @@ export function usePendingInviteRedirect(): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isJoinScreen = useRoute().name === 'JoinHousehold';
-  const hasInvite = useStore(useAppServices().pendingInvite.store, (invite) => invite !== null);
+  const hasInvite = useStore(useAppServices().pendingInvite.store, ({ invite }) => invite !== null);
 
   useEffect(() => {
     if (!hasInvite || !isFocused || isJoinScreen) return;

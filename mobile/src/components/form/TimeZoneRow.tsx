@@ -1,9 +1,13 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { findSupportedZoneName, listTimeZoneOptions } from '../../lib/timeZones';
+import { formatTimeZone } from '../../lib/dateFormats';
+import { createLazyScreen } from '../../navigation/lazyScreen';
+import { ActionRow } from './ActionRow';
 import { ErrorText } from './ErrorText';
-import { OptionRow } from './OptionRow';
 import { rowStyles } from './rowStyles';
+
+// A module that two screens import joins the web app's first download, and the zone list is 90 KB.
+const TimeZoneSheet = createLazyScreen(async () => (await import('./TimeZoneSheet')).TimeZoneSheet);
 
 interface TimeZoneRowProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -15,15 +19,28 @@ export function TimeZoneRow<Values extends FieldValues, Output>(
   props: TimeZoneRowProps<Values, Output>,
 ): ReactElement {
   const { field, fieldState } = useController(props);
-  const options = useMemo(() => listTimeZoneOptions(field.value), [field.value]);
+  const [isOpen, setIsOpen] = useState(false);
+
+  useEffect(() => {
+    // A failed download is tried again when the sheet opens.
+    TimeZoneSheet.preload().catch(() => undefined);
+  }, []);
+
   return (
     <>
-      <OptionRow<string>
+      <ActionRow
         label="Time zone"
-        options={options}
-        value={field.value}
-        onChange={(timeZone) => field.onChange(findSupportedZoneName(timeZone))}
+        value={formatTimeZone(field.value)}
+        trailingIcon="chevron-expand"
+        onPress={() => setIsOpen(true)}
       />
+      {isOpen && (
+        <TimeZoneSheet
+          selectedZone={field.value}
+          onSelect={field.onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
       <ErrorText message={fieldState.error?.message} style={rowStyles.error} />
     </>
   );

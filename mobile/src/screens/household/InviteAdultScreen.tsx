@@ -60,7 +60,7 @@ function OpenInvite(): ReactElement {
         label="Share"
         icon="share-outline"
         onPress={() =>
-          void shareText(`Join ${name} on Fridgeside: ${url}\nOr enter the code ${code} in the app.`)
+          void shareText(`Join ${name} on Fridgeside. Enter the code ${code} in the app, or open ${url}`)
         }
       />
       <ErrorText message={cancellation.error && getErrorMessage(cancellation.error)} />

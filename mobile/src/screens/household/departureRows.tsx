@@ -25,7 +25,7 @@ export function useIsSoleAdult(): boolean {
 }
 
 /** Stands in for an action that the owner can take only after transferring ownership. */
-function TransferFirstRow({ icon, label }: { icon: IconName; label: string }): ReactElement {
+function TransferFirstRow(props: { icon: IconName; label: string; detail?: string }): ReactElement {
   const { sessionManager } = useAppServices();
   const candidates = useActiveMembers().filter(({ role }) => role === 'adult');
 
@@ -38,7 +38,7 @@ function TransferFirstRow({ icon, label }: { icon: IconName; label: string }): R
     if (newOwner) await transferOwnership(sessionManager, newOwner);
   }
 
-  return <RequestRow icon={icon} label={label} isDestructive sendRequest={chooseNewOwner} />;
+  return <RequestRow {...props} isDestructive sendRequest={chooseNewOwner} />;
 }
 
 interface DepartureRowProps {
@@ -64,6 +64,7 @@ export function DepartureRow({ ownMember, checkPrecondition }: DepartureRowProps
       <RequestRow
         icon="exit-outline"
         label="Leave household"
+        detail={name}
         isDestructive
         confirmation={{
           title: `Leave ${name}?`,
@@ -75,11 +76,12 @@ export function DepartureRow({ ownMember, checkPrecondition }: DepartureRowProps
       />
     );
   }
-  if (!isSoleAdult) return <TransferFirstRow icon="exit-outline" label="Leave household" />;
+  if (!isSoleAdult) return <TransferFirstRow icon="exit-outline" label="Leave household" detail={name} />;
   return (
     <RequestRow
       icon="close-circle-outline"
       label="Delete household"
+      detail={name}
       isDestructive
       confirmation={{
         title: `Delete ${name}?`,

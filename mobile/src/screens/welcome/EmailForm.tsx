@@ -30,7 +30,7 @@ export function EmailForm({ initialEmail, onSent }: EmailFormProps): ReactElemen
 
   return (
     <>
-      <FormGroup footer="No password needed. We mail you six digits to sign in with.">
+      <FormGroup footer="No password needed. We mail you six digits.">
         <TextRow
           control={form.control}
           name="email"

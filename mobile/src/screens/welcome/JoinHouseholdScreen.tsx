@@ -95,7 +95,7 @@ function InviteDetails({ code }: { code: string }): ReactElement {
 /** Open exactly while an invite is pending: leaving clears the invite, and clearing it closes the screen. */
 export function JoinHouseholdScreen({ navigation }: ScreenProps<'JoinHousehold'>): ReactElement | null {
   const { pendingInvite } = useAppServices();
-  const invite = useStore(pendingInvite.store);
+  const invite = useStore(pendingInvite.store, (state) => state.invite);
   const serverUrl = useSessionState((state) => state.session.serverUrl);
 
   useEffect(

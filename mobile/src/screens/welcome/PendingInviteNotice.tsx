@@ -11,7 +11,7 @@ import { OtherServerNotice } from './OtherServerNotice';
 
 /** Tells a signed-out user that their invite is waiting. */
 export function PendingInviteNotice(): ReactElement | null {
-  const invite = useStore(useAppServices().pendingInvite.store);
+  const invite = useStore(useAppServices().pendingInvite.store, (state) => state.invite);
   const serverUrl = useSessionState((state) => state.session.serverUrl);
   if (!invite) return null;
   if (invite.serverUrl !== serverUrl) return <OtherServerNotice invite={invite} />;
