@@ -3,6 +3,7 @@ import { truncateText } from '@fridgeside/shared/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colours, fonts, radii } from '../theme';
+import { DecorativeText } from './DecorativeText';
 
 interface MemberDiscProps {
   /** Null is "Unassigned". */
@@ -21,7 +22,7 @@ export function MemberDisc({ member, size = 28 }: MemberDiscProps): ReactElement
       ]}
     >
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: Math.round(size * 0.52) }]}>
-        {member ? truncateText(member.name.toUpperCase(), 1) : '?'}
+        <DecorativeText text={member ? truncateText(member.name.toUpperCase(), 1) : '?'} />
       </Text>
     </View>
   );
