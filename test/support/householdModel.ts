@@ -1,58 +1,9 @@
 import { RECORD_DEFAULTS } from '@fridgeside/shared/recordDefaults';
 import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
+import { assignFields, isAllowedForKiosk, isLatest, isPermitted, mergeExistence, mergeFields, Refusal, requireExistence, resolveDoneBy, resolveReferences, setStamp } from './modelRules';
 
 const DAY_MS = 86_400_000;
-const TIMING_FIELDS = ['allDay', 'start', 'end', 'rrule', 'recurrenceEnd', 'timeZone'];
 const AUTHOR_FIELDS = { events: 'createdBy', chores: 'createdBy', groceries: 'addedBy' };
-
-export class Refusal extends Error {
-  constructor(public status) {
-    super(status === 404 ? 'It is no longer there.' : 'You cannot change this.');
-  }
-}
-
-function isAllowedForKiosk({ type, kind, changes }) {
-  if (type === 'update') return kind === 'groceries' && Object.keys(changes).join() === 'checked';
-  return type === 'setCompletion' || (type === 'create' && kind === 'groceries');
-}
-
-function isLatest(row, stampName, stamp) {
-  return stamp >= (row.stamps[stampName] ?? 0);
-}
-
-function assignFields(row, fields) {
-  row.record = { ...row.record, ...fields };
-}
-
-function setStamp(row, stampName, stamp) {
-  row.stamps = { ...row.stamps, [stampName]: stamp };
-  assignFields(row, { updatedAt: new Date(Math.max(...Object.values(row.stamps))).toISOString() });
-}
-
-function mergeExistence(row, exists, stamp) {
-  if (!isLatest(row, 'existence', stamp)) return;
-  row.exists = exists;
-  setStamp(row, 'existence', stamp);
-}
-
-function mergeFields(row, fields, stamp) {
-  for (const [field, value] of Object.entries(fields)) {
-    const stampName = row.kind === 'events' && TIMING_FIELDS.includes(field) ? 'timing' : field;
-    if (!isLatest(row, stampName, stamp)) continue;
-    assignFields(row, { [field]: value });
-    setStamp(row, stampName, stamp);
-  }
-}
-
-function requireExistence(row) {
-  if (!row.exists) throw new Refusal(404);
-}
-
-/** Whether the user may know of the row, deleted or not. A kiosk's userId is null. */
-export function isPermitted({ kind, record }, userId) {
-  if (kind === 'events') return record.visibility === 'family' || record.createdBy === userId;
-  return kind !== 'contacts' || record.kind === 'place' || userId !== null;
-}
 
 /**
  * The documented merge and privacy rules, sharing no logic with the server or the app.
@@ -89,7 +40,7 @@ export class HouseholdModel {
   /** `edit` holds the author's userId and role, and the stamp. A Refusal leaves the model unchanged. */
   applyWrite(write, edit) {
     if (edit.role === 'kiosk' && !isAllowedForKiosk(write)) throw new Refusal(403);
-    const { eventId, choreId, date } = write;
+    const { eventId, date } = write;
     switch (write.type) {
       case 'create':
         return this.#createRecord(write, edit);
@@ -104,13 +55,8 @@ export class HouseholdModel {
       case 'setException':
         return this.#setChild('exceptions', { eventId, date, kind: 'skip' }, write.isSkipped, edit);
       case 'setCompletion':
-        return this.#setChild(
-          'completions',
-          { choreId, date, ...write.completion },
-          Boolean(write.completion),
-          edit,
-        );
-      case 'setDinner':
+ return this.#setCompletion(write, edit);
+ case 'setDinner':
         return this.#setDinner(write, edit);
       case 'clearGroceries':
         return write.ids.forEach((id) => this.#clearGrocery(id, edit));
@@ -132,19 +78,13 @@ export class HouseholdModel {
     return parts.flatMap((part) => [part, ...this.#listParts(part.record.id)]);
   }
 
-  #resolvePlace(fields) {
-    const place = this.rows.contacts.get(fields.placeId);
-    const isResolved = !fields.placeId || (place?.exists && place.record.kind === 'place');
-    return isResolved ? fields : { ...fields, placeId: null };
-  }
-
   /** Returns the changes that the author may make to the row. */
   #authorizeChanges({ kind, record }, changes, { userId, role }) {
     if (kind === 'members' && role !== 'owner' && record.userId !== userId) throw new Refusal(403);
-    if (kind !== 'events' || record.createdBy === userId) return this.#resolvePlace(changes);
+    if (kind !== 'events' || record.createdBy === userId) return resolveReferences(this.rows, changes);
     const { visibility = record.visibility, ...otherChanges } = changes;
     if (visibility !== record.visibility) throw new Refusal(403);
-    return this.#resolvePlace(otherChanges);
+    return resolveReferences(this.rows, otherChanges);
   }
 
   #createRecord({ kind, id, content }, edit) {
@@ -153,7 +93,7 @@ export class HouseholdModel {
     const author = kind in AUTHOR_FIELDS ? { [AUTHOR_FIELDS[kind]]: edit.userId } : {};
     const row = this.insertRow(kind, id, { ...RECORD_DEFAULTS[kind], ...author, id });
     mergeExistence(row, true, edit.stamp);
-    mergeFields(row, this.#resolvePlace(content), edit.stamp);
+    mergeFields(row, resolveReferences(this.rows, content), edit.stamp);
   }
 
   #updateRecord({ kind, id, changes }, edit) {
@@ -167,7 +107,10 @@ export class HouseholdModel {
     const { visibility } = row.record;
     if (visibility === previousVisibility) return;
     assignFields(row, { seriesId: null });
-    for (const part of this.#listParts(id)) assignFields(part, { visibility });
+    for (const part of this.#listParts(id)) {
+assignFields(part, { visibility });
+if (isLatest(part, 'visibility', edit.stamp)) setStamp(part, 'visibility', edit.stamp);
+}
   }
 
   #deleteRecord({ kind, id }, edit) {
@@ -222,6 +165,12 @@ export class HouseholdModel {
     const row = this.rows[kind].get(key) ?? this.insertRow(kind, key, fields);
     if (isLatest(row, 'existence', edit.stamp)) assignFields(row, fields);
     mergeExistence(row, exists, edit.stamp);
+  }
+
+  #setCompletion(write, edit) {
+    const { choreId, date, completion } = write;
+    const doneBy = resolveDoneBy(this.rows, write, edit.userId);
+    this.#setChild('completions', { choreId, date, ...completion, doneBy }, completion !== null, edit);
   }
 
   #setDinner({ date, dinner }, { userId, stamp }) {

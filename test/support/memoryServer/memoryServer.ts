@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { HOUSEHOLD_NOT_FOUND_CODE } from '@fridgeside/shared/wire';
 import { BackendError } from '../commonjs/appErrors';
-import { Refusal } from '../householdModel';
+import { Refusal } from '../modelRules';
 import { MemoryHousehold } from './memoryHousehold';
 
 const HEARTBEAT_INTERVAL_MS = 15_000;
