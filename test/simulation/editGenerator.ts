@@ -15,9 +15,7 @@ export class EditGenerator {
   #uniqueCount = 0;
   #undoByReplica = new WeakMap();
 
-  constructor(
-    public random,
-  ) {}
+  constructor(public random) {}
 
   /** Enqueues nothing when the device has no record of the kind that the drawn edit needs. */
   makeEdit(replica) {
@@ -34,7 +32,11 @@ export class EditGenerator {
       [4, () => this.#toggleVisibility(replica)],
       [3, () => this.#splitEvent(replica)],
       [3, () => this.#toggleException(replica)],
-      [3, () => replica.enqueue({ type: 'setDinner', date: this.#pickDate(), dinner: this.#createText('meals') })],
+      [
+        3,
+        () =>
+          replica.enqueue({ type: 'setDinner', date: this.#pickDate(), dinner: this.#createText('meals') }),
+      ],
       [2, () => this.#moveGrocery(replica)],
       [3, () => this.#undoByReplica.set(replica, clearCheckedGroceries(replica).undo)],
     ];
@@ -86,9 +88,13 @@ export class EditGenerator {
   #listFieldBuilders(replica, kind) {
     const createTextBuilder = (field) => () => ({ [field]: this.#createText(kind) });
     const pickMemberId = () => this.#pickMemberId(replica);
-    const pickPlaceId = () => this.#pickRecord(replica, 'contacts', (contact) => contact.kind === 'place')?.id ?? null;
+    const pickPlaceId = () =>
+      this.#pickRecord(replica, 'contacts', (contact) => contact.kind === 'place')?.id ?? null;
     return {
-      members: [createTextBuilder('name'), () => ({ colour: `#${100_000 + this.random.drawInteger(900_000)}` })],
+      members: [
+        createTextBuilder('name'),
+        () => ({ colour: `#${100_000 + this.random.drawInteger(900_000)}` }),
+      ],
       events: [
         ...['title', 'notes', 'locationText'].map(createTextBuilder),
         () => this.#buildTiming(),
@@ -102,7 +108,10 @@ export class EditGenerator {
         () => ({ repeat: this.random.pickItem(['none', 'daily', 'weekly']) }),
       ],
       groceries: [createTextBuilder('text')],
-      contacts: [...['name', 'note', 'address'].map(createTextBuilder), () => ({ kind: this.random.pickItem(['person', 'place']) })],
+      contacts: [
+        ...['name', 'note', 'address'].map(createTextBuilder),
+        () => ({ kind: this.random.pickItem(['person', 'place']) }),
+      ],
     }[kind];
   }
 
@@ -114,7 +123,10 @@ export class EditGenerator {
 
   #createRecord(replica, kind) {
     if (kind === 'members' && replica.getData().members.size >= MAX_MEMBER_COUNT) return;
-    const content = Object.assign({}, ...this.#listFieldBuilders(replica, kind).map((buildFields) => buildFields()));
+    const content = Object.assign(
+      {},
+      ...this.#listFieldBuilders(replica, kind).map((buildFields) => buildFields()),
+    );
     if (kind === 'events') content.visibility = this.random.drawBoolean(30) ? 'private' : 'family';
     if (kind === 'groceries') {
       const sortKeys = [...replica.getData().groceries.values()].map(({ sortKey }) => sortKey);
@@ -143,7 +155,11 @@ export class EditGenerator {
   /** Sometimes on another adult's event, which the server must refuse. */
   #toggleVisibility(replica) {
     const isAnyEventEligible = this.random.drawBoolean(10);
-    const event = this.#pickRecord(replica, 'events', ({ createdBy }) => isAnyEventEligible || createdBy === replica.scope.userId);
+    const event = this.#pickRecord(
+      replica,
+      'events',
+      ({ createdBy }) => isAnyEventEligible || createdBy === replica.scope.userId,
+    );
     if (!event) return;
     const visibility = event.visibility === 'family' ? 'private' : 'family';
     replica.enqueue({ type: 'update', kind: 'events', id: event.id, changes: { visibility } });
@@ -153,7 +169,11 @@ export class EditGenerator {
     const series = this.#pickRecord(replica, 'events', ({ rrule }) => rrule !== null);
     if (!series) return;
     const scope = this.random.pickItem(['one', 'following']);
-    const part = { id: this.#createId('events'), title: this.#createText('events'), ...this.#buildTiming(scope === 'following') };
+    const part = {
+      id: this.#createId('events'),
+      title: this.#createText('events'),
+      ...this.#buildTiming(scope === 'following'),
+    };
     if (series.createdBy === replica.scope.userId && this.random.drawBoolean(25)) part.visibility = 'private';
     replica.enqueue({ type: 'splitEvent', id: series.id, date: this.#pickDate(), scope, part });
   }
@@ -171,13 +191,21 @@ export class EditGenerator {
     const date = this.#pickDate();
     if (!chore) return;
     const isDone = replica.getData().completions.has(`${chore.id}:${date}`);
-    const completion = isDone ? null : { doneBy: this.#pickMemberId(replica), doneAt: '2020-03-01T12:00:00.000Z' };
+    const completion = isDone
+      ? null
+      : { doneBy: this.#pickMemberId(replica), doneAt: '2020-03-01T12:00:00.000Z' };
     replica.enqueue({ type: 'setCompletion', choreId: chore.id, date, completion });
   }
 
   #toggleGrocery(replica) {
     const item = this.#pickRecord(replica, 'groceries');
-    if (item) replica.enqueue({ type: 'update', kind: 'groceries', id: item.id, changes: { checked: !item.checked } });
+    if (item)
+      replica.enqueue({
+        type: 'update',
+        kind: 'groceries',
+        id: item.id,
+        changes: { checked: !item.checked },
+      });
   }
 
   #moveGrocery(replica) {

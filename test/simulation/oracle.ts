@@ -37,7 +37,12 @@ export class Oracle {
   #uncheckedEdits = [];
   #lastIndexByViewer = new Map();
 
-  constructor(householdId, members, viewers, public counts) {
+  constructor(
+    householdId,
+    members,
+    viewers,
+    public counts,
+  ) {
     this.model = new HouseholdModel(householdId);
     for (const member of members) this.model.insertRow('members', member.id, member);
     this.privacyByViewer = new Map(viewers.map((viewer) => [viewer, new PrivacyChecker(viewer)]));
@@ -55,7 +60,8 @@ export class Oracle {
     const observeRequest = async (request, checkOutcome) => {
       const [{ value, reason }] = await Promise.allSettled([request]);
       try {
-        if (reason && ![403, 404].includes(reason.status)) throw new Violation('unexpectedError', viewer.role, reason);
+        if (reason && ![403, 404].includes(reason.status))
+          throw new Violation('unexpectedError', viewer.role, reason);
         checkOutcome(reason?.status ?? ACCEPTED_STATUS, value ?? reason?.message);
       } catch (error) {
         this.failure ??= error;
@@ -66,10 +72,17 @@ export class Oracle {
       ...backend,
       sendWrite: (householdId, stampedWrite) =>
         observeRequest(backend.sendWrite(householdId, stampedWrite), (status, body) =>
-          this.#checkWriteResponse(this.#editsByWriteId.get(stampedWrite.id), status, body, clock.getTimeMs()),
+          this.#checkWriteResponse(
+            this.#editsByWriteId.get(stampedWrite.id),
+            status,
+            body,
+            clock.getTimeMs(),
+          ),
         ),
       getSnapshot: (householdId, cursor) =>
-        observeRequest(backend.getSnapshot(householdId, cursor), (_status, snapshot) => this.#checkSnapshot(viewer, snapshot)),
+        observeRequest(backend.getSnapshot(householdId, cursor), (_status, snapshot) =>
+          this.#checkSnapshot(viewer, snapshot),
+        ),
     };
   }
 
@@ -88,7 +101,8 @@ export class Oracle {
     const difference = findDifference(this.model.getVisibleRecords(viewer.userId), fullSnapshot);
     if (!difference) return;
     if (!difference.actual) throw new Violation('lostWrite', 'the server lacks a record', difference);
-    if (!difference.expected) throw new Violation('resurrection', 'the server has a removed record', difference);
+    if (!difference.expected)
+      throw new Violation('resurrection', 'the server has a removed record', difference);
     throw new Violation('staleValue', 'the server does not have the latest edit', difference);
   }
 
@@ -124,7 +138,8 @@ export class Oracle {
   }
 
   #checkOrder(edit) {
-    if (edit.index < this.#lastIndexByViewer.get(edit.viewer)) throw new Violation('reordering', 'sent after a later write', edit);
+    if (edit.index < this.#lastIndexByViewer.get(edit.viewer))
+      throw new Violation('reordering', 'sent after a later write', edit);
     this.#lastIndexByViewer.set(edit.viewer, edit.index);
   }
 

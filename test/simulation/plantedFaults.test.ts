@@ -14,7 +14,9 @@ after(() => server.close());
 
 /** The run ends at its first violation, long before writeCount. */
 function assertCaught(fault, expectedMessage) {
-  return assert.rejects(runSimulation(server, { seed: 1, writeCount: 3000, fault }), { message: expectedMessage });
+  return assert.rejects(runSimulation(server, { seed: 1, writeCount: 3000, fault }), {
+    message: expectedMessage,
+  });
 }
 
 /** transformWrite returns the write to send, or null to acknowledge it without sending. */
@@ -71,30 +73,45 @@ test('catches a queue that does not survive a restart', () =>
   ));
 
 test('catches a replay that runs again', () =>
-  assertCaught(createWriteFault((stampedWrite) => ({ ...stampedWrite, id: randomUUID() })), /^doubledWrite/));
+  assertCaught(
+    createWriteFault((stampedWrite) => ({ ...stampedWrite, id: randomUUID() })),
+    /^doubledWrite/,
+  ));
 
 test('catches a stale edit that wins', () =>
   assertCaught(
-    createWriteFault((stampedWrite) =>
-      stampedWrite.write.type === 'setDinner' ? { ...stampedWrite, editedAt: FAR_FUTURE } : stampedWrite,
-    ),
+    createWriteFault((stampedWrite) => {
+      const { type, kind } = stampedWrite.write;
+      const isUndeletable = type === 'setDinner' || (type === 'update' && kind === 'members');
+      return isUndeletable ? { ...stampedWrite, editedAt: FAR_FUTURE } : stampedWrite;
+    }),
     /^staleValue/,
   ));
 
 test('catches a stale edit that brings a deleted record back', () =>
   assertCaught(
-    createWriteFault((stampedWrite) =>
-      stampedWrite.write.type === 'restore' ? { ...stampedWrite, editedAt: FAR_FUTURE } : stampedWrite,
-    ),
+    {
+      overrideBackend: (backend) => ({
+        sendWrite: (householdId, stampedWrite) =>
+          backend
+            .sendWrite(householdId, stampedWrite)
+            .catch(() => backend.sendWrite(householdId, { ...stampedWrite, editedAt: FAR_FUTURE })),
+      }),
+    },
     /^resurrection/,
   ));
 
 test('catches a device that does not converge', () =>
-  assertCaught(createSnapshotFault(() => ({ removed: [] })), /^divergence/));
+  assertCaught(
+    createSnapshotFault(() => ({ removed: [] })),
+    /^divergence/,
+  ));
 
 test('catches a private event in another viewer’s snapshot', () =>
   assertCaught(
-    createSnapshotFault(async ({ events }, { owner }) => ({ events: [...events, ...(await listPrivateEvents(owner))] })),
+    createSnapshotFault(async ({ events }, { owner }) => ({
+      events: [...events, ...(await listPrivateEvents(owner))],
+    })),
     /^leak: the \w+'s snapshot/,
   ));
 
@@ -109,6 +126,9 @@ test('catches a private event’s id among another viewer’s removals', () =>
 
 test('catches storage that keeps an event after it has turned private', () =>
   assertCaught(
-    createStorageFault(([key, value]) => [[key, value], [`history/${randomUUID()}`, value]]),
+    createStorageFault(([key, value]) => [
+      [key, value],
+      [`history/${randomUUID()}`, value],
+    ]),
     /^leak: the \w+'s storage/,
   ));

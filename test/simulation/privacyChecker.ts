@@ -49,6 +49,7 @@ export class PrivacyChecker {
 
   #checkMarkers(source, value, allowedMarkers) {
     const leakedMarkers = listMarkers(value).filter((marker) => !allowedMarkers.has(marker));
-    if (leakedMarkers.length > 0) throw new Violation('leak', `the ${this.viewer.role}'s ${source} holds`, leakedMarkers);
+    if (leakedMarkers.length > 0)
+      throw new Violation('leak', `the ${this.viewer.role}'s ${source} holds`, leakedMarkers);
   }
 }

@@ -1,10 +1,11 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { runSimulation } from './simulation';
-import { startSimulationServer } from './simulationServer';
 
 const WRITES_PER_SEED = 1000;
-// A simulation waits for one request at a time, so others use the time that it spends in PostgreSQL.
-const CONCURRENCY = 3;
+// Each worker has its own server, and their connections must fit in PostgreSQL's default limit.
+const MAX_WORKER_COUNT = 8;
 
 const { values } = parseArgs({
   options: { seed: { type: 'string', default: '1' }, writes: { type: 'string', default: '100000' } },
@@ -15,26 +16,32 @@ if (!Number.isSafeInteger(firstSeed) || !Number.isSafeInteger(writeCount) || wri
   process.exit(2);
 }
 
-const remainingSeeds = Array.from({ length: Math.ceil(writeCount / WRITES_PER_SEED) }, (_, index) => firstSeed + index);
-const totals = { seeds: remainingSeeds.length, failedSeeds: 0 };
+const seedCount = Math.ceil(writeCount / WRITES_PER_SEED);
+const remainingSeeds = Array.from({ length: seedCount }, (_, index) => firstSeed + index);
+const totals = { seeds: seedCount, passedSeeds: 0 };
 
-async function runSeed(server, seed) {
-  try {
-    const counts = await runSimulation(server, { seed, writeCount: Math.min(writeCount, WRITES_PER_SEED) });
-    for (const [name, count] of Object.entries(counts)) totals[name] = (totals[name] ?? 0) + count;
-    console.log(`Seed ${seed} passed`);
-  } catch (error) {
-    totals.failedSeeds++;
-    console.error(`Seed ${seed} failed. Repeat it with --seed ${seed} --writes ${WRITES_PER_SEED}\n${error.stack}`);
+async function runSeed(worker, seed) {
+  worker.send({ seed, writeCount: Math.min(writeCount, WRITES_PER_SEED) });
+  const [{ counts, failure }] = await once(worker, 'message');
+  if (failure) {
+    console.error(
+      `Seed ${seed} failed. Repeat it with --seed ${seed} --writes ${WRITES_PER_SEED}\n${failure}`,
+    );
+    return;
   }
+  for (const [name, count] of Object.entries(counts)) totals[name] = (totals[name] ?? 0) + count;
+  totals.passedSeeds++;
+  console.log(`Seed ${seed} passed`);
 }
 
-async function runRemainingSeeds() {
-  const server = await startSimulationServer();
-  while (remainingSeeds.length > 0) await runSeed(server, remainingSeeds.shift());
-  await server.close();
+async function runWorker() {
+  const worker = fork(new URL('worker.ts', import.meta.url));
+  await once(worker, 'message');
+  while (remainingSeeds.length > 0) await runSeed(worker, remainingSeeds.shift());
+  worker.disconnect();
 }
 
-await Promise.all(Array.from({ length: Math.min(CONCURRENCY, remainingSeeds.length) }, runRemainingSeeds));
+const workerCount = Math.min(availableParallelism(), MAX_WORKER_COUNT, seedCount);
+await Promise.all(Array.from({ length: workerCount }, runWorker));
 console.table({ ...totals, seconds: Math.round(process.uptime()) });
-if (totals.failedSeeds > 0) process.exitCode = 1;
+if (totals.passedSeeds < seedCount) process.exitCode = 1;

@@ -21,6 +21,10 @@ export class SeededRandom {
 
   /** `entries` are pairs of an integer weight and a value. */
   pickWeighted(entries) {
-    return this.pickItem(entries.flatMap(([weight, value]) => Array(weight).fill(value)));
+    let remainingWeight = this.drawInteger(entries.reduce((total, [weight]) => total + weight, 0));
+    for (const [weight, value] of entries) {
+      if (remainingWeight < weight) return value;
+      remainingWeight -= weight;
+    }
   }
 }

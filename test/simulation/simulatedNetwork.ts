@@ -19,8 +19,10 @@ export class SimulatedNetwork {
     const backend = this.createBackend(connection);
     return {
       ...backend,
-      sendWrite: (householdId, write, signal) => this.#queueRequest(() => backend.sendWrite(householdId, write), signal),
-      getSnapshot: (householdId, cursor, signal) => this.#queueRequest(() => backend.getSnapshot(householdId, cursor), signal),
+      sendWrite: (householdId, write, signal) =>
+        this.#queueRequest(() => backend.sendWrite(householdId, write), signal),
+      getSnapshot: (householdId, cursor, signal) =>
+        this.#queueRequest(() => backend.getSnapshot(householdId, cursor), signal),
       readStream: (_householdId, handlers, signal) => this.#openStream(handlers, signal),
     };
   }

@@ -9,7 +9,14 @@ after(() => server.close());
 for (const seed of [1, 2, 3]) {
   test(`two adults and a kiosk converge, losing and leaking nothing (seed ${seed})`, async () => {
     const counts = await runSimulation(server, { seed, writeCount: 300 });
-    for (const name of ['replays', 'refusedWrites', 'lostRequests', 'lostResponses', 'restarts', 'clockChanges'])
+    for (const name of [
+      'replays',
+      'refusedWrites',
+      'lostRequests',
+      'lostResponses',
+      'restarts',
+      'clockChanges',
+    ])
       assert.ok(counts[name] > 0, `the run has no ${name}`);
   });
 }

@@ -12,7 +12,13 @@ const DAY_MS = 86_400_000;
 const MAX_CLOCK_SKEWS_MS = [2000, 3_600_000, 400 * DAY_MS];
 const WRITES_PER_CHECKPOINT = 100;
 const MAX_DELIVERIES_PER_CHECKPOINT = 5000;
-const WEIGHTED_FAULTS = [[40, null], [2, 'lostRequest'], [2, 'lateRequest'], [3, 'lostResponse'], [3, 'lateResponse']];
+const WEIGHTED_FAULTS = [
+  [40, null],
+  [2, 'lostRequest'],
+  [2, 'lateRequest'],
+  [3, 'lostResponse'],
+  [3, 'lateResponse'],
+];
 const COUNT_NAMES = [
   ...['writes', 'refusedWrites', 'replays', 'snapshots', 'checkpoints'],
   ...['lostRequests', 'lateRequests', 'lostResponses', 'lateResponses'],
@@ -24,7 +30,11 @@ class Simulation {
   counts = Object.fromEntries(COUNT_NAMES.map((name) => [name, 0]));
   clock = new FakeClock(Date.now());
 
-  constructor(public server, seed, public fault) {
+  constructor(
+    public server,
+    seed,
+    public fault,
+  ) {
     this.random = new SeededRandom(seed);
   }
 
@@ -33,8 +43,15 @@ class Simulation {
     await this.server.database.query('DELETE FROM households');
     await this.server.setTime(this.clock.timeMs);
     const family = await createFamily(this.server);
-    const actorsByRole = { owner: family.owner, adult: family.partner, kiosk: await createKiosk(this.server, family) };
-    const viewers = Object.entries(actorsByRole).map(([role, { user }]) => ({ role, userId: user?.id ?? null }));
+    const actorsByRole = {
+      owner: family.owner,
+      adult: family.partner,
+      kiosk: await createKiosk(this.server, family),
+    };
+    const viewers = Object.entries(actorsByRole).map(([role, { user }]) => ({
+      role,
+      userId: user?.id ?? null,
+    }));
     const { members } = await getSnapshot(family.owner);
     this.oracle = new Oracle(family.householdId, members, viewers, this.counts);
     this.editGenerator = new EditGenerator(this.random);
@@ -130,7 +147,8 @@ class Simulation {
   #skipDays() {
     const dayCount = 1 + this.random.drawInteger(5);
     this.clock.timeMs += dayCount * DAY_MS;
-    this.counts.offlineDeviceDays += dayCount * this.clients.filter(({ network }) => !network.isOnline).length;
+    this.counts.offlineDeviceDays +=
+      dayCount * this.clients.filter(({ network }) => !network.isOnline).length;
   }
 
   #changeClock(client) {

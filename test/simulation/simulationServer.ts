@@ -23,7 +23,8 @@ export async function startSimulationServer() {
   return {
     ...server,
     async setTime(timeMs) {
-      if (timeMs !== currentTimeMs) await server.database.query(`SELECT setval('simulation.time_ms', $1)`, [timeMs]);
+      if (timeMs !== currentTimeMs)
+        await server.database.query(`SELECT setval('simulation.time_ms', $1)`, [timeMs]);
       currentTimeMs = timeMs;
     },
   };
