@@ -1,6 +1,18 @@
 import { RECORD_DEFAULTS } from '@fridgeside/shared/recordDefaults';
 import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
-import { assignFields, isAllowedForKiosk, isLatest, isPermitted, mergeExistence, mergeFields, Refusal, requireExistence, resolveDoneBy, resolveReferences, setStamp } from './modelRules';
+import {
+  assignFields,
+  isAllowedForKiosk,
+  isLatest,
+  isPermitted,
+  mergeExistence,
+  mergeFields,
+  Refusal,
+  requireExistence,
+  resolveDoneBy,
+  resolveReferences,
+  setStamp,
+} from './modelRules';
 
 const DAY_MS = 86_400_000;
 const AUTHOR_FIELDS = { events: 'createdBy', chores: 'createdBy', groceries: 'addedBy' };
@@ -55,8 +67,8 @@ export class HouseholdModel {
       case 'setException':
         return this.#setChild('exceptions', { eventId, date, kind: 'skip' }, write.isSkipped, edit);
       case 'setCompletion':
- return this.#setCompletion(write, edit);
- case 'setDinner':
+        return this.#setCompletion(write, edit);
+      case 'setDinner':
         return this.#setDinner(write, edit);
       case 'clearGroceries':
         return write.ids.forEach((id) => this.#clearGrocery(id, edit));
@@ -108,9 +120,9 @@ export class HouseholdModel {
     if (visibility === previousVisibility) return;
     assignFields(row, { seriesId: null });
     for (const part of this.#listParts(id)) {
-assignFields(part, { visibility });
-if (isLatest(part, 'visibility', edit.stamp)) setStamp(part, 'visibility', edit.stamp);
-}
+      assignFields(part, { visibility });
+      if (isLatest(part, 'visibility', edit.stamp)) setStamp(part, 'visibility', edit.stamp);
+    }
   }
 
   #deleteRecord({ kind, id }, edit) {

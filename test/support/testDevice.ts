@@ -44,10 +44,11 @@ export class TestDevice {
     return saveSession(this.storage.connect().adapters.secretStorage, session);
   }
 
-  async start() {
+  /** The adapters for one run of the app. */
+  createAdapters() {
     const { adapters, disconnect } = this.storage.connect();
     this.#disconnectStorage = disconnect;
-    this.manager = new SessionManager({
+    return {
       ...adapters,
       defaultServerUrl: this.network.serverUrl,
       deviceName: 'Test phone',
@@ -57,7 +58,11 @@ export class TestDevice {
         getTimeMs: () => this.clock.getTimeMs() + this.clockSkewMs,
         startTimer: (callback, delayMs) => this.clock.startTimer(callback, delayMs),
       },
-    });
+    };
+  }
+
+  async start() {
+    this.manager = new SessionManager(this.createAdapters());
     await this.manager.start();
     await flushPromises();
   }

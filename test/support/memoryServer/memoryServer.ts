@@ -58,6 +58,7 @@ export class MemoryServer {
       ...this.#createSyncHandlers(request),
       ...this.#createAccountHandlers(request),
       ...this.#createHouseholdHandlers(request),
+      checkHealth: () => undefined,
       listHolidays: () => [],
       listHolidayCountries: () => [],
     };
