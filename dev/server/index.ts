@@ -1,6 +1,7 @@
 import { createApp } from '@fridgeside/server/app';
 import { createLogger } from '@fridgeside/server/logger';
 import { startServer } from '@fridgeside/server/server';
+import { createCalendarFetcher } from '@fridgeside/server/services/calendars/calendarFetcher';
 import { API_MARKER_HEADER } from '@fridgeside/shared/wire';
 import cors from 'cors';
 import express from 'express';
@@ -16,6 +17,7 @@ const mailer = new TerminalMailer();
 await startServer({
   settings: { databaseUrl: DATABASE_URL, publicUrl: null, trustedProxyCount: 0, webAppDirectory: null },
   mailer,
+  fetchCalendar: createCalendarFetcher(),
   logger: createLogger('warn'),
   host: DEV_API_HOST,
   port,

@@ -7,7 +7,7 @@ const external = Object.keys(manifest.dependencies).filter((name) => !name.start
 
 rmSync('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/index.ts'],
+  entryPoints: { index: 'src/index.ts', calendarWorker: 'src/ical/worker.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { CalendarFetcher } from './services/calendars/calendarFetcher';
 import type { ChangeSignals } from './services/changeSignals';
 import type { Mailer } from './services/mailer';
 import type { StreamRegistry } from './services/streamRegistry';
@@ -11,6 +12,7 @@ export interface ServerContext {
   pool: Pool;
   logger: Logger;
   mailer: Mailer;
+  fetchCalendar: CalendarFetcher;
   signals: ChangeSignals;
   streams: StreamRegistry;
 }

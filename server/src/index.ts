@@ -3,6 +3,7 @@ import { config as loadDotenv } from 'dotenv';
 import { createLogger } from './logger';
 import { WEB_APP_DIRECTORY } from './paths';
 import { startServer } from './server';
+import { createCalendarFetcher } from './services/calendars/calendarFetcher';
 import { createSmtpMailer } from './services/mailer';
 import { parseEnvironment } from './settings';
 
@@ -23,6 +24,7 @@ async function runReleaseServer(): Promise<void> {
       webAppDirectory: hasWebApp ? WEB_APP_DIRECTORY : null,
     },
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    fetchCalendar: createCalendarFetcher(),
     logger,
     host: environment.HOST,
     port: environment.PORT,

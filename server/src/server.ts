@@ -7,6 +7,7 @@ import type { ServerContext } from './context';
 import { createPool } from './db/connection';
 import { runMigrations } from './db/migrate';
 import { scheduleJobs } from './jobs';
+import type { CalendarFetcher } from './services/calendars/calendarFetcher';
 import { ChangeSignals } from './services/changeSignals';
 import type { Mailer } from './services/mailer';
 import { StreamRegistry } from './services/streamRegistry';
@@ -22,6 +23,7 @@ const SOCKET_INACTIVITY_TIMEOUT_MS = 180_000;
 export interface ServerOptions {
   settings: ServerSettings;
   mailer: Mailer;
+  fetchCalendar: CalendarFetcher;
   logger: Logger;
   host: string;
   port: number;
@@ -36,12 +38,12 @@ export interface RunningServer {
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { settings, mailer, logger, createListener = createApp } = options;
+  const { settings, mailer, fetchCalendar, logger, createListener = createApp } = options;
   await runMigrations(settings.databaseUrl, logger);
   const pool = createPool(settings.databaseUrl, logger);
   const streams = new StreamRegistry(pool, logger);
   const signals = new ChangeSignals(settings.databaseUrl, pool, streams, logger);
-  const context: ServerContext = { settings, pool, logger, mailer, signals, streams };
+  const context: ServerContext = { settings, pool, logger, mailer, fetchCalendar, signals, streams };
   const stopJobs = scheduleJobs(context);
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createListener(context));
   httpServer.timeout = SOCKET_INACTIVITY_TIMEOUT_MS;

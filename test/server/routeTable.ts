@@ -21,6 +21,7 @@ const ANY_ADULT = [OK, OK, 403, 404, OK, 401];
 const ANY_OWNER = [OK, 403, 403, 404, OK, 401];
 
 const KIOSK_SETTINGS = { pinHash: KIOSK_PIN_HASH, lockdown: true };
+const EMPTY_CALENDAR = 'BEGIN:VCALENDAR\r\nEND:VCALENDAR\r\n';
 const CHILD = { name: 'Ada', colour: '#112233' };
 
 /** Every route, with its expected statuses and a valid body. A string body is sent as text/calendar. */
@@ -76,6 +77,19 @@ export const ROUTE_TABLE = [
   ['PATCH /contacts/:id', ADULTS_HERE, NEW_RECORDS.contacts],
   ['DELETE /contacts/:id', ADULTS_HERE],
   ['POST /contacts/:id/restore', ADULTS_HERE],
+  ['GET /households/:householdId/agenda?from=2027-03-01&to=2027-03-31', ADULTS_HERE],
+  ['GET /households/:householdId/calendar.ics', ADULTS_HERE],
+  ['GET /households/:householdId/feed', ADULTS_HERE],
+  ['POST /households/:householdId/feed', ADULTS_HERE],
+  ['DELETE /households/:householdId/feed', ADULTS_HERE],
+  ['GET /feeds/:token/family.ics', PUBLIC],
+  ['POST /imports/ics', ANY_ADULT, EMPTY_CALENDAR],
+  ['POST /imports/ics/preview', ANY_ADULT, EMPTY_CALENDAR],
+  ['POST /subscriptions', ANY_ADULT, ({ calendarUrl }) => ({ url: calendarUrl })],
+  ['PATCH /subscriptions/:id', ADULTS_HERE, { name: 'School' }],
+  ['DELETE /subscriptions/:id', ADULTS_HERE],
+  ['GET /subscriptions/:id/source', [OK, 404, 403, 404, 404, 401]],
+  ['POST /subscriptions/:id/refresh', ADULTS_HERE],
 ];
 
 /** A household with one of everything. `ids` maps a path's first segment to the value of its parameter. */
@@ -87,7 +101,12 @@ export async function createRouteFixture(server) {
   await owner.callApi('DELETE', `/members/${removedAdult.memberId}`);
   const otherOwner = await createUser(server);
   await otherOwner.callApi('POST', '/households', NEW_HOUSEHOLD);
+  const calendarUrl = server.addCalendarSite(EMPTY_CALENDAR).url;
+  const feed = await owner.callApi('POST', `/households/${family.householdId}/feed`);
   const ids = {
+    feeds: feed.url.split('/').at(-2),
+    subscriptions: (await owner.callApi('POST', '/subscriptions', { url: calendarUrl, visibility: 'family' }))
+      .id,
     households: family.householdId,
     members: family.memberIds.mia,
     devices: (await owner.callApi('GET', '/devices')).devices.find((device) => device.kiosk).id,
@@ -97,7 +116,7 @@ export async function createRouteFixture(server) {
     groceries: (await addRecord(owner, 'groceries', { checked: true })).id,
     contacts: (await addRecord(owner, 'contacts')).id,
   };
-  return { ids, callers: { owner, adult, kiosk, removedAdult, otherOwner, nobody: null } };
+  return { ids, calendarUrl, callers: { owner, adult, kiosk, removedAdult, otherOwner, nobody: null } };
 }
 
 /** The valid request of a table row. */

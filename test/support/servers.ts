@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { createLogger } from '@fridgeside/server/logger';
 import { startServer } from '@fridgeside/server/server';
 import { createSmtpMailer } from '@fridgeside/server/services/mailer';
+import { createCalendarSites } from './calendarSites';
 import { createTestDatabase } from './database';
 import { startMailbox } from './mailbox';
 
@@ -17,16 +18,18 @@ const SOURCE_ARGUMENTS = [
 ];
 
 /** Runs the server in this process. */
-export async function startInProcess({ database, mailbox, port = 0 }) {
+export async function startInProcess({ database, mailbox, port = 0, webAppDirectory = null }) {
   const logLines = [];
+  const { addSite, fetchCalendar } = createCalendarSites();
   const server = await startServer({
-    settings: { databaseUrl: database.url, publicUrl: null, trustedProxyCount: 0, webAppDirectory: null },
+    settings: { databaseUrl: database.url, publicUrl: null, trustedProxyCount: 0, webAppDirectory },
     mailer: createSmtpMailer(mailbox.url, SENDER),
+    fetchCalendar,
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
     host: '127.0.0.1',
     port,
   });
-  return { ...server, url: `http://127.0.0.1:${server.port}`, logLines };
+  return { ...server, url: `http://127.0.0.1:${server.port}`, logLines, addCalendarSite: addSite };
 }
 
 /** Runs the release build, or with fromSource the same entry point unbuilt, as a child process. */

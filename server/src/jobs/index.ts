@@ -2,6 +2,7 @@ import { schedule } from 'node-cron';
 import type { ServerContext } from '../context';
 import { runWithAdvisoryLock } from '../db/advisoryLocks';
 import { purgeExpiredData } from './purge';
+import { refreshDueSubscriptions } from './refreshSubscriptions';
 
 export interface Job {
   name: string;
@@ -10,7 +11,10 @@ export interface Job {
   run: (context: ServerContext, signal: AbortSignal) => Promise<void>;
 }
 
-const JOBS: Job[] = [{ name: 'purge', cronExpression: '17 * * * *', run: purgeExpiredData }];
+const JOBS: Job[] = [
+  { name: 'purge', cronExpression: '17 * * * *', run: purgeExpiredData },
+  { name: 'subscriptions', cronExpression: '*/10 * * * *', run: refreshDueSubscriptions },
+];
 
 /** Every process schedules every job. The advisory lock lets one of them run it. */
 export async function runJob(context: ServerContext, job: Job, signal: AbortSignal): Promise<void> {

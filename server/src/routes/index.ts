@@ -2,6 +2,7 @@ import type { Router } from 'express';
 import type { ServerContext } from '../context';
 import { createAccountRouter } from './account';
 import { createAuthRouter } from './auth';
+import { createCalendarsRouter, createFeedsRouter } from './calendars';
 import { createChoresRouter } from './chores';
 import { createContactsRouter } from './contacts';
 import { createDevicesRouter } from './devices';
@@ -10,10 +11,12 @@ import { createGroceriesRouter } from './groceries';
 import { createHealthRouter } from './health';
 import { createHolidaysRouter } from './holidays';
 import { createHouseholdsRouter } from './households';
+import { createImportsRouter } from './imports';
 import { createInvitesRouter } from './invites';
 import { createKioskRouter } from './kiosk';
 import { createMealsRouter } from './meals';
 import { createMembersRouter } from './members';
+import { createSubscriptionsRouter } from './subscriptions';
 import { createSyncRouter } from './sync';
 
 /** Every API router with its mount path, the busiest first. */
@@ -28,6 +31,10 @@ export function createApiRouters(context: ServerContext): [mountPath: string, ro
     ['/members', createMembersRouter(context)],
     ['/households', createHouseholdsRouter(context)],
     ['/holidays', createHolidaysRouter(context)],
+    ['/households', createCalendarsRouter(context)],
+    ['/imports', createImportsRouter(context)],
+    ['/subscriptions', createSubscriptionsRouter(context)],
+    ['/feeds', createFeedsRouter(context)],
     ['/invites', createInvitesRouter(context)],
     ['/kiosk', createKioskRouter(context)],
     ['/auth', createAuthRouter(context)],

@@ -11,6 +11,7 @@ const RATE_LIMITS = {
   codeFailuresPerEmail: { maxHitCount: 30, windowSeconds: 24 * HOUR_SECONDS },
   inviteFailuresPerUser: { maxHitCount: 20, windowSeconds: HOUR_SECONDS },
   invitesPerUser: { maxHitCount: 200, windowSeconds: HOUR_SECONDS },
+  calendarFetchesPerUser: { maxHitCount: 60, windowSeconds: HOUR_SECONDS },
   kioskStartsPerUser: { maxHitCount: 200, windowSeconds: HOUR_SECONDS },
 };
 

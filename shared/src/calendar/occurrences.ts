@@ -15,8 +15,11 @@ import { pickTiming, type SplitScope } from './timing';
 // The dates of one instant in two zones differ by at most this many days.
 const ZONE_MARGIN_DAYS = 2;
 
-export interface EventSource {
-  events: Iterable<HouseholdEvent>;
+/** The part of an event that expansion reads. */
+type ScheduledEvent = EventTiming & { id: string };
+
+export interface EventSource<Event = HouseholdEvent> {
+  events: Iterable<Event>;
   exceptions: Iterable<Pick<EventException, 'eventId' | 'date'>>;
   /** The household's zone. */
   timeZone: string;
@@ -74,14 +77,18 @@ function indexSkippedDays(exceptions: EventSource['exceptions']): Map<string, Se
 }
 
 /** Lists, grouped by event, the occurrences that touch the dates from `from` to `to` inclusive. */
-export function listOccurrences(source: EventSource, from: IsoDate, to: IsoDate): Occurrence[] {
+export function listOccurrences<Event extends ScheduledEvent>(
+  source: EventSource<Event>,
+  from: IsoDate,
+  to: IsoDate,
+): Occurrence<Event>[] {
   const { timeZone } = source;
   const fromDay = parseDay(from);
   const toDay = parseDay(to);
   const earliestEnd = formatDay(Math.max(fromDay - ZONE_MARGIN_DAYS, parseDay(MIN_DATE)));
   const latestStart = formatDay(Math.min(toDay + ZONE_MARGIN_DAYS, parseDay(MAX_DATE)));
   const skippedDaysByEventId = indexSkippedDays(source.exceptions);
-  const occurrences: Occurrence[] = [];
+  const occurrences: Occurrence<Event>[] = [];
   for (const event of source.events) {
     // Comparing strings excludes most of a long history before any zone arithmetic.
     if (event.start > latestStart || (event.rrule === null && event.end < earliestEnd)) continue;
@@ -98,7 +105,9 @@ export function listOccurrences(source: EventSource, from: IsoDate, to: IsoDate)
 }
 
 /** An occurrence's start and end, in the format of an event's. */
-export function formatOccurrenceRange(occurrence: Occurrence): Pick<EventTiming, 'start' | 'end'> {
+export function formatOccurrenceRange(
+  occurrence: Occurrence<EventTiming>,
+): Pick<EventTiming, 'start' | 'end'> {
   return occurrence.event.allDay
     ? { start: formatDay(occurrence.firstDay), end: formatDay(occurrence.lastDay) }
     : { start: formatInstant(occurrence.startMs), end: formatInstant(occurrence.endMs) };

@@ -1,0 +1,70 @@
+import { STORED_EVENT_BYTES, STORED_EXCEPTION_BYTES, STORED_ID_BYTES } from '../ical/parsedSeries';
+import { runQuery, type Queryable } from './connection';
+import { selectRows, type Row } from './records';
+import type { HouseholdTransaction } from './revisions';
+
+interface EventSize {
+  id: string;
+  subscriptionId: string | null;
+  /** What the event and its exceptions take in a device's store. */
+  byteCount: number;
+}
+
+/** Lists every live event of the household, whoever may see it. */
+export function listEventSizes(database: Queryable, householdId: string): Promise<EventSize[]> {
+  return runQuery<EventSize>(
+    database,
+    `SELECT id, subscription_id AS "subscriptionId",
+            (${STORED_EVENT_BYTES} + octet_length(to_json(concat(title, notes, location_text, rrule, time_zone))::text)
+             + ${STORED_ID_BYTES} * (cardinality(member_ids) + num_nonnulls(place_id, series_id, subscription_id))
+             + ${STORED_EXCEPTION_BYTES}
+               * (SELECT count(*) FROM exceptions WHERE event_id = events.id AND deleted_at IS NULL)
+            )::integer AS "byteCount"
+     FROM events WHERE household_id = $1 AND deleted_at IS NULL`,
+    [householdId],
+  );
+}
+
+export function listDirectPartRows(
+  transaction: HouseholdTransaction,
+  seriesIds: string[],
+): Promise<Row<'events'>[]> {
+  return selectRows(transaction, 'events', 'record.series_id = ANY($2)', [seriesIds]);
+}
+
+export function listExceptionRowsOfEvents(
+  transaction: HouseholdTransaction,
+  eventIds: string[],
+): Promise<Row<'exceptions'>[]> {
+  return selectRows(transaction, 'exceptions', 'record.event_id = ANY($2)', [eventIds]);
+}
+
+export async function listErasedIds(
+  { client, householdId }: HouseholdTransaction,
+  ids: string[],
+): Promise<string[]> {
+  const rows = await runQuery<{ id: string }>(
+    client,
+    'SELECT id FROM erased_records WHERE household_id = $1 AND id = ANY($2)',
+    [householdId, ids],
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Makes private every event that was split from seriesIds, directly or through other parts. */
+export async function makePartsPrivate(
+  { client, householdId, revision }: HouseholdTransaction,
+  seriesIds: string[],
+): Promise<void> {
+  if (seriesIds.length === 0) return;
+  await runQuery(
+    client,
+    `WITH RECURSIVE parts AS (
+       SELECT id FROM events WHERE series_id = ANY($3) AND household_id = $1
+       UNION
+       SELECT events.id FROM events JOIN parts ON events.series_id = parts.id WHERE household_id = $1)
+     UPDATE events SET visibility = 'private', revision = $2
+     WHERE household_id = $1 AND visibility = 'family' AND id IN (SELECT id FROM parts)`,
+    [householdId, revision, seriesIds],
+  );
+}

@@ -1,0 +1,59 @@
+import { Worker } from 'node:worker_threads';
+import { CALENDAR_PARSE_TIMEOUT_MS } from '@fridgeside/shared/limits';
+import pLimit from 'p-limit';
+import { ApiError } from '../errors';
+import { CALENDAR_WORKER_URL } from '../paths';
+import type { ParsedCalendar, ParsedSeries, ParseRequest, WorkerMessage } from './types';
+
+const MAX_RUNNING_WORKERS = 2;
+const MAX_QUEUED_PARSES = 16;
+const WORKER_HEAP_MB = 256;
+const BUSY_RETRY_SECONDS = 30;
+
+const limitConcurrency = pLimit(MAX_RUNNING_WORKERS);
+
+function createTooComplexError(): ApiError {
+  return new ApiError(
+    413,
+    'too_complex',
+    'This calendar is too complex to read. Try a shorter range of dates.',
+  );
+}
+
+async function runWorker(request: ParseRequest, timeoutMs: number): Promise<ParsedCalendar> {
+  const worker = new Worker(CALENDAR_WORKER_URL, {
+    workerData: request,
+    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
+  });
+  let timer: NodeJS.Timeout | undefined;
+  try {
+    return await new Promise((resolve, reject) => {
+      const series: ParsedSeries[] = [];
+      timer = setTimeout(() => reject(createTooComplexError()), timeoutMs);
+      worker.on('error', (error: NodeJS.ErrnoException) =>
+        reject(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? createTooComplexError() : error),
+      );
+      worker.on('message', (message: WorkerMessage) => {
+        if (message.type === 'batch') series.push(...message.series);
+        else if (message.type === 'summary') resolve({ ...message.summary, series });
+        else reject(new ApiError(message.status, message.code, message.message));
+      });
+    });
+  } finally {
+    clearTimeout(timer);
+    await worker.terminate();
+  }
+}
+
+/** Runs parseCalendar in a short-lived thread, so that neither its time nor its memory affects other requests. */
+export async function parseInWorker(
+  request: ParseRequest,
+  timeoutMs: number = CALENDAR_PARSE_TIMEOUT_MS,
+): Promise<ParsedCalendar> {
+  if (limitConcurrency.pendingCount >= MAX_QUEUED_PARSES) {
+    throw new ApiError(429, 'busy', 'The server is reading other calendars. Try again in a minute.', {
+      retryAfterSeconds: BUSY_RETRY_SECONDS,
+    });
+  }
+  return limitConcurrency(() => runWorker(request, timeoutMs));
+}
