@@ -43,7 +43,8 @@ export const INVITE_LIFETIME_HOURS = 48;
 export const COMPLETION_HISTORY_DAYS = 90;
 
 /** Applies to an imported file and to a subscribed feed. */
-export const MAX_CALENDAR_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_CALENDAR_FILE_MEGABYTES = 20;
+export const MAX_CALENDAR_FILE_BYTES = MAX_CALENDAR_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_CALENDAR_URL_LENGTH = 2000;
 export const CALENDAR_PARSE_TIMEOUT_MS = 60_000;
 export const CALENDAR_FETCH_TIMEOUT_MS = 20_000;

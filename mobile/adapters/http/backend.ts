@@ -1,6 +1,7 @@
 import type { Device, Snapshot } from '@fridgeside/shared/wire';
 import type { Backend, BackendConnection } from '../../src/api/backend';
 import { UnreachableError } from '../../src/api/errors';
+import { createCalendarExchangeBackend } from './calendarExchange';
 import { createRequestSender, getAuthorizationHeaders, REQUEST_TIMEOUT_MS } from './client';
 import { createHolidayBackend } from './holidays';
 import { readEventStream, type StreamingFetch } from './stream';
@@ -71,5 +72,7 @@ export function createHttpBackend(connection: BackendConnection, fetchStream: St
     acceptInvite: (code, data) => sendRequest({ method: 'POST', url: `${getInvitePath(code)}/join`, data }),
     startKiosk: (data) => sendRequest({ method: 'POST', url: '/kiosk/start', data }),
     updateKiosk: (data) => sendRequest({ method: 'PATCH', url: '/kiosk', data }),
+
+    ...createCalendarExchangeBackend(sendRequest),
   };
 }

@@ -16,6 +16,7 @@ import type {
   Snapshot,
 } from '@fridgeside/shared/wire';
 import type { HolidayBackend } from './holidayBackend';
+import type { CalendarExchangeBackend } from './calendarExchange';
 import type { StampedWrite } from './writes';
 
 export interface StreamHandlers {
@@ -59,7 +60,8 @@ export interface HouseholdBackend {
 }
 
 /** Every method rejects with a BackendError for the API's own error response, else with an UnreachableError. */
-export interface Backend extends SyncBackend, AccountBackend, HouseholdBackend, HolidayBackend {}
+export interface Backend
+  extends SyncBackend, AccountBackend, HouseholdBackend, HolidayBackend, CalendarExchangeBackend {}
 
 /** A backend is bound to one server and one token, so a token cannot reach another server. */
 export interface BackendConnection {

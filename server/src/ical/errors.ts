@@ -1,4 +1,4 @@
-import { MAX_CALENDAR_FILE_BYTES, RECORD_LIMITS } from '@fridgeside/shared/limits';
+import { MAX_CALENDAR_FILE_MEGABYTES, RECORD_LIMITS } from '@fridgeside/shared/limits';
 import { ApiError } from '../errors';
 
 /** Skips one entry of a file. The message is user-facing. */
@@ -9,8 +9,7 @@ export function createNotCalendarError(message: string): ApiError {
 }
 
 export function createCalendarTooLargeError(): ApiError {
-  const megabytes = MAX_CALENDAR_FILE_BYTES / 1024 / 1024;
-  return new ApiError(413, 'too_large', `This calendar is larger than ${megabytes} MB.`);
+  return new ApiError(413, 'too_large', `This calendar is larger than ${MAX_CALENDAR_FILE_MEGABYTES} MB.`);
 }
 
 export function createTooManyEventsError(): ApiError {

@@ -1,7 +1,52 @@
+import { createLazyScreen } from '../../navigation/lazyScreen';
 import type { ScreenDefinition } from '../../navigation/types';
 
 export type CalendarExchangeParams = {
   CalendarExchange: undefined;
+  CalendarImport: undefined;
+  NewSubscription: undefined;
+  SubscriptionEditor: { subscriptionId: string };
+  PublishedFeed: undefined;
 };
 
-export const CALENDAR_EXCHANGE_SCREENS: ScreenDefinition[] = [];
+export const CALENDAR_EXCHANGE_SCREENS: ScreenDefinition[] = [
+  {
+    name: 'CalendarExchange',
+    path: 'calendars',
+    gates: ['household'],
+    component: createLazyScreen(
+      async () => (await import('./CalendarExchangeScreen')).CalendarExchangeScreen,
+    ),
+    options: { title: 'Other calendars' },
+  },
+  {
+    name: 'CalendarImport',
+    path: 'calendars/import',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./CalendarImportScreen')).CalendarImportScreen),
+    options: { title: 'Import a file' },
+  },
+  {
+    name: 'NewSubscription',
+    path: 'calendars/subscribe',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./NewSubscriptionScreen')).NewSubscriptionScreen),
+    options: { title: 'Subscribe' },
+  },
+  {
+    name: 'SubscriptionEditor',
+    path: 'calendars/subscriptions/:subscriptionId',
+    gates: ['household'],
+    component: createLazyScreen(
+      async () => (await import('./SubscriptionEditorScreen')).SubscriptionEditorScreen,
+    ),
+    options: { title: 'Subscription' },
+  },
+  {
+    name: 'PublishedFeed',
+    path: 'calendars/link',
+    gates: ['household'],
+    component: createLazyScreen(async () => (await import('./PublishedFeedScreen')).PublishedFeedScreen),
+    options: { title: 'Calendar link' },
+  },
+];

@@ -1,0 +1,74 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { ActionRow } from '../../components/form/ActionRow';
+import { FormGroup } from '../../components/form/FormGroup';
+import { RequestRow } from '../../components/form/RequestRow';
+import { Icon } from '../../components/Icon';
+import { showToast } from '../../components/toasts';
+import { useCurrentMinuteMs } from '../../hooks/useClock';
+import { useHouseholdData, useOpenHousehold } from '../../hooks/useHousehold';
+import { useBackend } from '../../hooks/useSession';
+import { formatCount } from '../../lib/plurals';
+import { colours } from '../../theme';
+import { formatCopyAge } from './subscriptionText';
+import { UrlRow } from './UrlRow';
+
+interface SubscriptionStatusGroupProps {
+  subscriptionId: string;
+  isCreator: boolean;
+}
+
+export function SubscriptionStatusGroup({
+  subscriptionId,
+  isCreator,
+}: SubscriptionStatusGroupProps): ReactElement | null {
+  const backend = useBackend();
+  const { sync } = useOpenHousehold();
+  const nowMs = useCurrentMinuteMs();
+  const subscription = useHouseholdData((data) => data.subscriptions.get(subscriptionId));
+  const { data: url } = useQuery({
+    queryKey: ['subscriptionUrl', subscriptionId],
+    queryFn: () => backend.getSubscriptionUrl(subscriptionId),
+    enabled: isCreator,
+    // The URL is a secret, so it leaves the cache with the screen.
+    gcTime: 0,
+  });
+  if (!subscription) return null;
+  const { refreshError, omittedCount } = subscription;
+
+  async function refreshSubscription(): Promise<void> {
+    const refreshed = await backend.refreshSubscription(subscriptionId);
+    await sync.syncNow();
+    showToast(refreshed.refreshError ? 'Could not update' : 'Up to date');
+  }
+
+  return (
+    <FormGroup
+      title="Updates"
+      footer="It updates every hour. Its events can only be changed where they come from."
+    >
+      {refreshError !== null && (
+        <ActionRow
+          label={`Showing the copy from ${formatCopyAge(subscription, nowMs)}`}
+          detail={refreshError}
+          colour={colours.warning}
+          leading={<Icon name="alert-circle-outline" colour={colours.warning} />}
+        />
+      )}
+      {omittedCount > 0 && (
+        <ActionRow
+          label={`${formatCount(omittedCount, 'event')} left out`}
+          detail="Unreadable, or too many to fit on a phone. The nearest dates are kept."
+          leading={<Icon name="information-circle-outline" colour={colours.quietText} />}
+        />
+      )}
+      <RequestRow
+        icon="refresh"
+        label="Update now"
+        detail={refreshError === null ? `Updated ${formatCopyAge(subscription, nowMs)}` : undefined}
+        sendRequest={refreshSubscription}
+      />
+      {url !== undefined && <UrlRow label="Address (only you see it)" url={url} />}
+    </FormGroup>
+  );
+}
