@@ -28,7 +28,8 @@ export function createCalendarExchangeBackend(sendRequest: SendRequest): Calenda
         ...buildUploadRequest('/imports/ics', upload),
         params: { ...options, memberIds: options.memberIds.join(',') },
       }),
-    exportCalendar: (householdId) => sendRequest({ url: `/households/${householdId}/calendar.ics`, timeout }),
+    exportCalendar: (householdId) =>
+      sendRequest({ url: `/households/${householdId}/calendar.ics`, responseType: 'text', timeout }),
 
     createSubscription: (data) => sendRequest({ method: 'POST', url: '/subscriptions', data, timeout }),
     updateSubscription: (id, data) => sendRequest({ method: 'PATCH', url: `/subscriptions/${id}`, data }),

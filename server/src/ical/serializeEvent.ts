@@ -1,3 +1,4 @@
+import { removeRuleBounds } from '@fridgeside/shared/calendar/rule';
 import {
   getOccurrenceEnd,
   getOccurrenceStart,
@@ -44,7 +45,7 @@ function getStartWallMs(series: Series, day: EpochDay): number {
 }
 
 function formatRule(rrule: string, series: Series): string {
-  const parts = rrule.split(';').filter((part) => part && !/^(UNTIL|COUNT)=/.test(part));
+  const parts = removeRuleBounds(rrule).split(';').filter(Boolean);
   // Some readers require FREQ first.
   parts.sort((left, right) => Number(right.startsWith('FREQ')) - Number(left.startsWith('FREQ')));
   const { lastStartDay } = series;

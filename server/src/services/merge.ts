@@ -4,7 +4,7 @@ import type { RecordByKind, RecordKind } from '@fridgeside/shared/records';
 import type { Row } from '../db/records';
 
 // The stamp of the latest edit or delete that decided whether the record exists.
-const EXISTENCE_STAMP = 'existence';
+export const EXISTENCE_STAMP = 'existence';
 const TIMING_STAMP = 'timing';
 
 export type Changes<Kind extends RecordKind> = Partial<RecordByKind[Kind]>;

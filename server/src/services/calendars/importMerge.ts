@@ -142,7 +142,9 @@ function mergePart(
   mainRow?: Row<'events'>,
 ): Row<'events'> {
   const visibility = mainRow?.record.visibility ?? context.settings.visibility;
-  const row = mergeEvent(context, id, { ...part, timeZone: null }, visibility);
+  const isAttached = Boolean(context.stored.eventsById.get(id)?.record.seriesId);
+  const isPrivate = part.isPrivate || (isAttached && visibility === 'private');
+  const row = mergeEvent(context, id, { ...part, isPrivate, timeZone: null }, visibility);
   // A part follows its series' visibility, so one that must stay private is detached.
   const followsSeries = mainRow && !part.isPrivate && row.record.visibility === visibility;
   const keepsLink = followsSeries && 'visibility' in row.stamps;

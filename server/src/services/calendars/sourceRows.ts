@@ -6,14 +6,15 @@ import { listExceptionRowsOfEvents } from '../../db/imports';
 import type { Row } from '../../db/records';
 import type { HouseholdTransaction } from '../../db/revisions';
 import type { ParsedEvent } from '../../ical/types';
-import { getStampName, overwriteFields, type Changes } from '../merge';
+import { EXISTENCE_STAMP, getStampName, overwriteFields, type Changes } from '../merge';
 import { buildRow } from '../records';
 
 // Rows that come from a file or a feed are saved without stamps. A stamp therefore marks a person's edit,
 // which the source never overrides.
 
+/** Every direct edit sets the existence stamp. A visibility inherited from the series does not. */
 export function hasUserEdits(row: Row<RecordKind>): boolean {
-  return Object.keys(row.stamps).length > 0;
+  return EXISTENCE_STAMP in row.stamps;
 }
 
 export function pickSourceFields(event: ParsedEvent): Omit<ParsedEvent, 'isPrivate'> {
