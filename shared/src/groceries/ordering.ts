@@ -3,6 +3,8 @@ import { MAX_SORT_KEY_LENGTH } from '../limits';
 import type { GroceryItem } from '../records';
 import { compareStrings } from '../text';
 
+const NON_BASE_62_CHARACTER = /[^0-9A-Za-z]/;
+
 export type SortPosition = Pick<GroceryItem, 'id' | 'sortKey'>;
 
 export function compareGroceries(left: SortPosition, right: SortPosition): number {
@@ -15,6 +17,8 @@ export function sortGroceries<Item extends SortPosition>(items: Iterable<Item>):
 
 /** Returns null when a bound is not a fractional index, which the API allows, or a key would be too long. */
 function generateKeys(lowerKey: string | null, upperKey: string | null, keyCount: number): string[] | null {
+  // The library does not validate digits, and returns keys out of order for other characters.
+  if (NON_BASE_62_CHARACTER.test(`${lowerKey ?? ''}${upperKey ?? ''}`)) return null;
   try {
     const keys = generateNKeysBetween(lowerKey, upperKey, keyCount);
     return keys.every((key) => key.length <= MAX_SORT_KEY_LENGTH) ? keys : null;
