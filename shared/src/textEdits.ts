@@ -1,4 +1,4 @@
-import { collectGraphemes } from 'unicode-segmenter/grapheme';
+import { collectGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { countCharacters, truncateText } from './text';
 
 /** In UTF-16 code units. */
@@ -14,16 +14,12 @@ function findKeptSuffix(previousText: string, nextText: string, selection?: Text
     if (nextText.startsWith(previousText.slice(0, selection.start)) && nextText.endsWith(suffix))
       return suffix;
   }
-  let prefixLength = 0;
-  while (prefixLength < previousText.length && previousText[prefixLength] === nextText[prefixLength])
-    prefixLength++;
-  let suffix = '';
-  for (const character of collectGraphemes(previousText).reverse()) {
-    const longerSuffix = character + suffix;
-    if (prefixLength >= previousText.length - suffix.length || !nextText.endsWith(longerSuffix)) break;
-    suffix = longerSuffix;
-  }
-  return suffix;
+  const previousCharacters = collectGraphemes(previousText);
+  const nextCharacters = splitGraphemes(nextText);
+  const prefixCount = previousCharacters.findIndex((character) => character !== nextCharacters.next().value);
+  const suffixCharacters = prefixCount < 0 ? [] : previousCharacters.slice(prefixCount);
+  while (!nextText.endsWith(suffixCharacters.join(''))) suffixCharacters.shift();
+  return suffixCharacters.join('');
 }
 
 /**

@@ -86,6 +86,8 @@ export async function pressAndMove(target, rowCount, pointerType = 'mouse') {
     await pointer.move(x, y + (rowCount * ROW_HEIGHT * step) / stepCount);
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
+  // The gesture library reports the first move outside the list as a leave, without its position.
+  await pointer.move(x + 1, y + rowCount * ROW_HEIGHT);
   return pointer;
 }
 

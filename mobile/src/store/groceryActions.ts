@@ -10,7 +10,7 @@ import type { Replica } from './replica';
 export interface GroceryAddition {
   id: string;
   text: string;
-  /** `duplicate` means that the item was already on the list, unchecked, and nothing was written. */
+  /** `duplicate` means that the item was already on the list, unchecked. */
   outcome: 'created' | 'unchecked' | 'duplicate';
 }
 
@@ -51,7 +51,8 @@ function addValidTexts(replica: Replica, texts: string[]): GroceryAddition[] {
     if (additionsByKey.has(key)) continue;
     const item = itemsByKey.get(key);
     if (item) {
-      if (item.checked) writes.push(buildCheckedWrite(item.id, false));
+      // Also for a duplicate, which another phone may have checked or cleared while this one was offline.
+      writes.push(buildCheckedWrite(item.id, false));
       additionsByKey.set(key, {
         id: item.id,
         text: item.text,

@@ -5,11 +5,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/form/ErrorText';
 import { Sheet } from '../../components/Sheet';
-import { showToast } from '../../components/toasts';
 import { WrappingTextBox } from '../../components/WrappingTextBox';
 import { useHouseholdData, useReplica } from '../../hooks/useHousehold';
+import { deleteWithUndo } from '../../lib/deleteWithUndo';
 import { addGroceries, renameGrocery } from '../../store/groceryActions';
-import { deleteRecord } from '../../store/recordActions';
 import { colours, spacing } from '../../theme';
 import { MoveButtons } from './MoveButtons';
 import { closeEditSheet, useRowState } from './rowState';
@@ -33,7 +32,7 @@ function ItemSheet({ id }: { id: string }): ReactElement {
   }
 
   function deleteItem(): void {
-    showToast(`Deleted ${item?.text}`, deleteRecord(replica, 'groceries', id));
+    deleteWithUndo(replica, 'groceries', id, initialText);
     closeEditSheet();
   }
 

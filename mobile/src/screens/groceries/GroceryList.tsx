@@ -27,8 +27,6 @@ const DROP_SPRING = {
 };
 // On a phone, scrolling and the back swipe must be able to activate before the list's pan gesture.
 const PAN_ACTIVATION_DISTANCE = Platform.OS === 'web' ? 4 : 16;
-// A browser's scroll anchoring follows the shifting rows, and auto-scroll then never reaches its target.
-const DRAG_SCROLL_STYLE: object = Platform.OS === 'web' ? { overflowAnchor: 'none' } : {};
 const IDLE_WINDOW_SIZE = 3;
 // The fewest rows that the list shows, as on a small phone with the keyboard open.
 const MIN_VISIBLE_ROWS = 4;
@@ -115,7 +113,7 @@ const ReorderableList = memo(function ReorderableList({ ids }: { ids: string[] }
       // react-native-web would also dismiss the keyboard when the list scrolls to a new item.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       containerStyle={styles.list}
-      style={[styles.list, idsAtDragStart !== null && DRAG_SCROLL_STYLE]}
+      style={styles.list}
       contentContainerStyle={[contentStyle, styles.content]}
     />
   );
