@@ -87,6 +87,13 @@ test('each row reads in its own direction', async ({ family, openDevice }) => {
   }
 });
 
+test('a long word wraps within its row', async ({ family, openDevice }) => {
+  const text = 'x'.repeat(60);
+  await seedGroceries(family.owner, [text]);
+  const page = await openGroceries(openDevice, family.owner);
+  expect(await getRow(page, text).evaluate((row) => row.scrollWidth - row.clientWidth)).toBe(0);
+});
+
 test('over-long text gets a message and stays in the field', async ({ family, openDevice }) => {
   const page = await openGroceries(openDevice, family.owner);
   await addItem(page, 'x'.repeat(61));

@@ -84,7 +84,7 @@ test('reloading straight after typing loses nothing', async ({ family, openDevic
 
 test('going back straight after typing loses nothing', async ({ family, openDevice }) => {
   const page = await openDevice(family.owner, { now: NOON });
-  await page.getByRole('button', { name: 'Meals' }).click();
+  await page.getByRole('button', { name: 'Meals', exact: true }).click();
   await pauseTimers(page);
   await getField(page).fill('Soup');
   await page.goBack();

@@ -19,11 +19,13 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const headingProps = headingLevel && { role: 'heading' as const, 'aria-level': headingLevel };
   const colourStyle = colour === undefined ? styles[isQuiet ? 'quiet' : 'normal'] : { color: colour };
-  return <Text {...headingProps} {...props} style={[styles[variant], colourStyle, style]} />;
+  return <Text {...headingProps} {...props} style={[styles.text, styles[variant], colourStyle, style]} />;
 }
 
 const styles = StyleSheet.create({
   ...typography,
+  // In a browser, text in a row would otherwise not shrink below its longest word.
+  text: { minWidth: 0 },
   normal: { color: colours.text },
   quiet: { color: colours.quietText },
 });
