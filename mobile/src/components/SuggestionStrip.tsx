@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Pill } from './Pill';
 import { PillStrip } from './PillStrip';
 
@@ -24,9 +24,14 @@ export function SuggestionStrip({
     <View {...KEEP_FOCUS_PROPS}>
       <PillStrip label="Suggestions">
         {suggestions.map((suggestion) => (
-          <Pill key={suggestion} label={suggestion} isLarge={isLarge} onPress={() => onChoose(suggestion)} />
+          <View key={suggestion} style={styles.suggestion}>
+            <Pill label={suggestion} isLarge={isLarge} onPress={() => onChoose(suggestion)} />
+          </View>
         ))}
       </PillStrip>
     </View>
   );
 }
+
+// A long suggestion is shortened, so that it does not hide the others.
+const styles = StyleSheet.create({ suggestion: { maxWidth: 240 } });

@@ -23,7 +23,8 @@ const DROP_SPRING = {
   damping: 40,
   mass: 0.4,
   overshootClamping: true,
-  energyThreshold: 1e-3,
+  // On a phone, a row that springs back keeps its last non-zero offset, so that must be under a pixel.
+  energyThreshold: Platform.OS === 'web' ? 1e-3 : 1e-6,
 };
 // On a phone, scrolling and the back swipe must be able to activate before the list's pan gesture.
 const PAN_ACTIVATION_DISTANCE = Platform.OS === 'web' ? 4 : 16;

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useHouseholdData, useReplica } from '../../hooks/useHousehold';
 import { listUncheckedIds, moveGrocery } from '../../store/groceryActions';
-import { colours, radii, sizes, spacing } from '../../theme';
+import { colours, radii, spacing } from '../../theme';
 import { highlightRow } from './rowState';
 
 interface MoveOption {
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: sizes.target + spacing.md,
+    minWidth: 64,
     padding: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colours.border,

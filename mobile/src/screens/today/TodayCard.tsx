@@ -1,5 +1,5 @@
 import { useId, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
@@ -35,13 +35,16 @@ export function TodayCard({
         <Touchable aria-label={title} {...summaryProps} onPress={onOpen} style={styles.heading}>
           <Icon name={icon} size={20} colour={accent} />
           <AppText variant="header">{title}</AppText>
-          {summary !== undefined && (
+          <Icon name="chevron-forward" size={16} colour={colours.quietText} />
+        </Touchable>
+        {/* Outside the button, whose visible text must match its accessible name. */}
+        {summary !== undefined && (
+          <Pressable accessible={false} tabIndex={-1} onPress={onOpen} style={styles.summary}>
             <AppText id={summaryId} isQuiet>
               {summary}
             </AppText>
-          )}
-          <Icon name="chevron-forward" size={16} colour={colours.quietText} />
-        </Touchable>
+          </Pressable>
+        )}
         {addAction && <IconButton {...addAction} icon="add" colour={accent} />}
       </View>
       {children}
@@ -52,9 +55,17 @@ export function TodayCard({
 const styles = StyleSheet.create({
   // The rows' own height supplies the rest of the vertical padding.
   card: { paddingVertical: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -spacing.sm,
+  },
+  summary: { justifyContent: 'center', minHeight: sizes.target, paddingRight: spacing.xs },
   heading: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
