@@ -10,11 +10,11 @@ async function getSwipeStart(page) {
   return { x: box.x + box.width - 40, y: box.y + box.height / 2 };
 }
 
-async function swipeByMouse(page, deltaX) {
+async function swipeByMouse(page, ...offsets) {
   const { x, y } = await getSwipeStart(page);
   await page.mouse.move(x, y);
   await page.mouse.down();
-  await page.mouse.move(x + deltaX, y, { steps: SWIPE_STEP_COUNT });
+  for (const offset of offsets) await page.mouse.move(x + offset, y, { steps: SWIPE_STEP_COUNT });
   await page.mouse.up();
 }
 
@@ -55,11 +55,22 @@ for (const [pointerType, swipeRow] of Object.entries({ touch: swipeByTouch, mous
     const page = await openDevice(family.owner, DEVICE_OPTIONS);
 
     await swipeRow(page, -70);
+    await expect(page.getByRole('button', { name: 'Edit Bins' })).toBeEnabled();
     await page.getByRole('checkbox', { name: 'Bins' }).click();
 
     await expect(page.getByRole('checkbox', { name: 'Bins' })).toBeChecked();
   });
 }
+
+test('a mouse swipe that returns to its start does not open the chore', async ({ family, openDevice }) => {
+  await addChore(family);
+  const page = await openDevice(family.owner, DEVICE_OPTIONS);
+
+  await swipeByMouse(page, -150, 0);
+  await page.getByRole('radio', { name: 'Mine' }).click();
+
+  await expect(page.getByText('No chores for Alex')).toBeVisible();
+});
 
 test('a vertical touch drag on a chore scrolls the list', async ({ family, openDevice }) => {
   for (const title of ['A', 'A', 'A', 'A', 'Bins', ...'CDEFGHIJKLMNOP']) await addChore(family, { title });

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -23,6 +23,11 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   const [isSwiping, setIsSwiping] = useState(false);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
+  // Uses a timer because withTiming completes at once when offset is already 0, before the press is reported.
+  const cancelSwipe = useCallback(() => {
+    setTimeout(() => setIsSwiping(false), SLIDE_TIMING.duration);
+  }, []);
+
   const gesture = useMemo(
     () =>
       Gesture.Pan()
@@ -35,10 +40,11 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
           if (wasReleased && translationX <= -DELETE_DISTANCE) {
             offset.set(withTiming(-sizes.contentWidth, SLIDE_TIMING, () => scheduleOnRN(onDelete)));
           } else {
-            offset.set(withTiming(0, SLIDE_TIMING, () => scheduleOnRN(setIsSwiping, false)));
+            offset.set(withTiming(0, SLIDE_TIMING));
+            scheduleOnRN(cancelSwipe);
           }
         }),
-    [offset, onDelete],
+    [offset, onDelete, cancelSwipe],
   );
 
   return (
