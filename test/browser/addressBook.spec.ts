@@ -17,7 +17,7 @@ async function openAddressBook(family, openDevice, contact) {
 async function captureMapsQuery(page) {
   const [request] = await Promise.all([
     page.context().waitForEvent('request', (candidate) => candidate.url().startsWith('https:')),
-    pressButton(page, 'Open Pool in maps'),
+    page.getByRole('button', { name: 'Open in maps' }).click(),
   ]);
   return new URL(request.url()).searchParams.get('query');
 }
@@ -87,7 +87,7 @@ for (const [choice, expectedCoordinates] of [
     await pressButton(page, 'Save');
     await pressButton(page, choice);
 
-    await expect(page.getByRole('button', { name: 'Open Pool in maps' })).toContainText('1 Mill Lane');
+    await expect(page.getByRole('button', { name: 'Open in maps' })).toContainText('1 Mill Lane');
     await expect
       .poll(() => listStoredRecords(family, 'contacts'))
       .toMatchObject([{ address: '1 Mill Lane', ...expectedCoordinates }]);
@@ -100,7 +100,7 @@ test('a 29 February birthday without a year shows on Today on 28 February', asyn
 }) => {
   const page = await openAddressBook(family, openDevice, PERSON);
 
-  await pressButton(page, 'Edit Priya');
+  await pressButton(page, `Edit Priya, ${PERSON.phone}`);
   await pressButton(page, 'Month, Not set');
   await page.getByRole('radio', { name: 'February' }).click();
   await page.getByRole('textbox', { name: 'Day' }).fill('29');
@@ -123,7 +123,7 @@ test('a search with matches only in the other tab leads there', async ({ family,
 test('deleting a contact has Undo', async ({ family, openDevice }) => {
   const page = await openAddressBook(family, openDevice, PERSON);
 
-  await pressButton(page, 'Edit Priya');
+  await pressButton(page, `Edit Priya, ${PERSON.phone}`);
   await pressButton(page, 'Delete person');
   await expect.poll(() => listStoredRecords(family, 'contacts')).toEqual([]);
 

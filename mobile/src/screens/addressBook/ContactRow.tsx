@@ -2,7 +2,6 @@ import { convertBirthdayToDate } from '@fridgeside/shared/contacts/birthdays';
 import { formatCoordinates } from '@fridgeside/shared/contacts/coordinates';
 import { buildPhoneUrl, parsePhoneNumber } from '@fridgeside/shared/contacts/phoneNumbers';
 import type { Contact } from '@fridgeside/shared/records';
-import { truncateText } from '@fridgeside/shared/text';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -41,29 +40,22 @@ export const ContactRow = memo(function ContactRow({ contact }: { contact: Conta
   const mapsUrl = kind === 'place' ? buildMapsUrl(contact) : null;
   const phoneNumber = kind === 'person' && phone !== null ? parsePhoneNumber(phone).value : undefined;
   const detailLines = listDetailLines(contact);
-  const editAction = {
-    label: `Edit ${name}`,
-    onPress: () => navigation.navigate('ContactEditor', { contactId: id }),
-  };
-  const mainAction =
-    mapsUrl === null ? editAction : { label: `Open ${name} in maps`, onPress: () => openMapsUrl(mapsUrl) };
+  const rowText = [name, ...detailLines].join(', ');
+  const openEditor = (): void => navigation.navigate('ContactEditor', { contactId: id });
 
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={mainAction.label}
-        accessibilityHint={detailLines.join(', ')}
-        onPress={mainAction.onPress}
+        aria-label={mapsUrl === null ? `Edit ${rowText}` : `${rowText}, Open in maps`}
+        onPress={mapsUrl === null ? openEditor : () => openMapsUrl(mapsUrl)}
         style={styles.main}
       >
-        <View aria-hidden style={styles.disc}>
-          {kind === 'place' ? (
-            <Icon name="location" size={20} colour={mapsUrl === null ? colours.quietText : colours.primary} />
-          ) : (
-            <AppText variant="header" allowFontScaling={false}>
-              {truncateText(name.toUpperCase(), 1)}
-            </AppText>
-          )}
+        <View style={styles.disc}>
+          <Icon
+            name={kind === 'place' ? 'location' : 'person'}
+            size={20}
+            colour={mapsUrl === null ? colours.quietText : colours.primary}
+          />
         </View>
         <View style={styles.texts}>
           <AppText variant="row" style={styles.line}>
@@ -81,7 +73,14 @@ export const ContactRow = memo(function ContactRow({ contact }: { contact: Conta
           )}
         </View>
       </Touchable>
-      {mapsUrl !== null && <IconButton {...editAction} icon="create-outline" colour={colours.quietText} />}
+      {mapsUrl !== null && (
+        <IconButton
+          label={`Edit ${name}`}
+          onPress={openEditor}
+          icon="create-outline"
+          colour={colours.quietText}
+        />
+      )}
       {phoneNumber &&
         PHONE_ACTIONS.map(({ scheme, verb, icon, failureMessage }) => (
           <IconButton

@@ -10,7 +10,7 @@ import { useReplica } from '../../hooks/useHousehold';
 import { deleteWithUndo } from '../../lib/deleteWithUndo';
 import { toggleChore } from '../../store/recordActions';
 import { colours, radii, spacing } from '../../theme';
-import { ChoreLabel, getTickLabel } from './ChoreLabel';
+import { ChoreLabel, getChoreLabelText } from './ChoreLabel';
 import { describeEntry } from './choreText';
 import { sectionStyles } from './sectionStyles';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -42,7 +42,7 @@ export const ChoreEntryRow = memo(function ChoreEntryRow({
           <View style={styles.row}>
             {canTick ? (
               <TickRow
-                label={getTickLabel(entry, today)}
+                label={getChoreLabelText({ occurrence: entry, today })}
                 accent={accent}
                 isChecked={entry.completion !== null}
                 onToggle={() => {
@@ -60,8 +60,7 @@ export const ChoreEntryRow = memo(function ChoreEntryRow({
               </View>
             )}
             <Touchable
-              aria-label={`Edit ${title}`}
-              accessibilityHint={detail}
+              aria-label={`Edit ${getChoreLabelText({ occurrence: entry, today, detail })}`}
               accessibilityActions={ACCESSIBILITY_ACTIONS}
               onAccessibilityAction={handleDelete}
               disabled={isSwiping}

@@ -12,10 +12,9 @@ interface ChoreLabelProps {
   detail?: string;
 }
 
-/** The accessible name of an occurrence's checkbox. */
-export function getTickLabel(occurrence: ChoreOccurrence, today: IsoDate): string {
-  const { title } = occurrence.chore;
-  return describeLateness(occurrence, today) ? `${title}, late` : title;
+/** The text of a ChoreLabel, for the accessible name of its control. */
+export function getChoreLabelText({ occurrence, today, detail }: ChoreLabelProps): string {
+  return [occurrence.chore.title, describeLateness(occurrence, today), detail].filter(Boolean).join(', ');
 }
 
 /** A chore's emoji and title, over its late mark and `detail`. */

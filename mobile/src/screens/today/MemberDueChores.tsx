@@ -8,7 +8,7 @@ import type { MemberChores } from '../../hooks/useDueChores';
 import { useReplica } from '../../hooks/useHousehold';
 import { toggleChore } from '../../store/recordActions';
 import { colours, spacing } from '../../theme';
-import { ChoreLabel, getTickLabel } from '../chores/ChoreLabel';
+import { ChoreLabel, getChoreLabelText } from '../chores/ChoreLabel';
 import { MemberProgress } from '../chores/MemberProgress';
 
 const PAGE_SIZE = 20;
@@ -27,7 +27,7 @@ const DueChoreRow = memo(function DueChoreRow({
   const replica = useReplica();
   return (
     <TickRow
-      label={getTickLabel(occurrence, today)}
+      label={getChoreLabelText({ occurrence, today })}
       accent={accent}
       isChecked={occurrence.completion !== null}
       onToggle={() => toggleChore(replica, occurrence)}
