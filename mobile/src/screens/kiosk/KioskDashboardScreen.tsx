@@ -10,7 +10,6 @@ import { NightOverlay } from './board/NightOverlay';
 import { useIdleState } from './device/useIdleState';
 import { useLockdown } from './device/useLockdown';
 import { useWakeLock } from './device/useWakeLock';
-import { ExitCorner } from './exit/ExitCorner';
 import { PinPad } from './exit/PinPad';
 
 const IDLE_TIMEOUT_MS = 60_000;
@@ -28,9 +27,8 @@ export function KioskDashboardScreen(): ReactElement {
       <NavigationBar hidden />
       <SafeAreaView style={styles.fill}>
         <View {...activityProps} style={[styles.fill, styles.unselectable]}>
-          <Board isIdle={isIdle} />
+          <Board isIdle={isIdle} onOpenPinPad={() => setIsPinPadOpen(true)} />
           <KioskNotices />
-          <ExitCorner onOpen={() => setIsPinPadOpen(true)} />
         </View>
       </SafeAreaView>
       {isIdle && <NightOverlay onWake={reportActivity} />}

@@ -1,9 +1,10 @@
 import type { KioskChanges } from '@fridgeside/shared/schemas/households';
 import type { ReactElement } from 'react';
+import { OwnerOnly } from '../../components/OwnerOnly';
+import { Page } from '../../components/Page';
 import { showToast } from '../../components/toasts';
 import { useBackend } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
-import { OwnerPage } from './setup/OwnerPage';
 import { PinForm } from './setup/PinForm';
 
 export function KioskPinResetScreen({ navigation }: ScreenProps<'KioskPinReset'>): ReactElement {
@@ -16,12 +17,14 @@ export function KioskPinResetScreen({ navigation }: ScreenProps<'KioskPinReset'>
   }
 
   return (
-    <OwnerPage>
-      <PinForm
-        pinFooter="You do not need the old PIN. Every wall tablet takes the new one as soon as it is online."
-        submitLabel="Save PIN"
-        onSubmit={saveSettings}
-      />
-    </OwnerPage>
+    <OwnerOnly action="reset the kiosk PIN">
+      <Page>
+        <PinForm
+          pinFooter="You do not need the old PIN. Every wall tablet takes the new one as soon as it is online."
+          submitLabel="Save PIN"
+          onSubmit={saveSettings}
+        />
+      </Page>
+    </OwnerOnly>
   );
 }

@@ -4,10 +4,11 @@ import { EmptyNotice } from '../../components/EmptyNotice';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
 import { Icon } from '../../components/Icon';
+import { OwnerOnly } from '../../components/OwnerOnly';
+import { Page } from '../../components/Page';
 import { useHousehold } from '../../hooks/useHousehold';
 import { startKiosk } from '../../store/sessionActions';
 import { colours } from '../../theme';
-import { OwnerPage } from './setup/OwnerPage';
 import { PinForm } from './setup/PinForm';
 
 const EXIT_HINT = 'To leave the kiosk, hold the lock in its top right corner and enter this PIN.';
@@ -16,24 +17,26 @@ export function KioskSetupScreen(): ReactElement {
   const { sessionManager } = useAppServices();
   const { kioskPinSet } = useHousehold();
   return (
-    <OwnerPage>
-      <EmptyNotice
-        icon="tablet-landscape-outline"
-        title="Put this device on the wall"
-        detail="It shows today’s family events, dinner, chores and groceries, and anyone at home can tick things off."
-      />
-      <FormGroup>
-        <ActionRow
-          leading={<Icon name="log-out-outline" colour={colours.warning} />}
-          label="You will be signed out of this device"
-          detail="Your private events are removed from it. They stay in your account."
+    <OwnerOnly action="start the kiosk">
+      <Page>
+        <EmptyNotice
+          icon="tablet-landscape-outline"
+          title="Put this device on the wall"
+          detail="It shows today’s family events, dinner, chores and groceries, and anyone at home can tick things off."
         />
-      </FormGroup>
-      <PinForm
-        pinFooter={kioskPinSet ? `${EXIT_HINT} It replaces the PIN on any other wall tablet.` : EXIT_HINT}
-        submitLabel="Start Kiosk"
-        onSubmit={(settings) => startKiosk(sessionManager, settings)}
-      />
-    </OwnerPage>
+        <FormGroup>
+          <ActionRow
+            leading={<Icon name="log-out-outline" colour={colours.warning} />}
+            label="You will be signed out of this device"
+            detail="Your private events are removed from it. They stay in your account."
+          />
+        </FormGroup>
+        <PinForm
+          pinFooter={kioskPinSet ? `${EXIT_HINT} It replaces the PIN on any other wall tablet.` : EXIT_HINT}
+          submitLabel="Start Kiosk"
+          onSubmit={(settings) => startKiosk(sessionManager, settings)}
+        />
+      </Page>
+    </OwnerOnly>
   );
 }

@@ -11,11 +11,17 @@ import { colours, radii, sizes, spacing } from '../../../theme';
 import { formatNextBadge } from './durationText';
 import type { AgendaPhase } from './familyAgenda';
 
+const SEPARATOR = ' · ';
+
 interface AgendaRowProps {
   occurrence: Occurrence;
   phase: AgendaPhase;
   today: IsoDate;
   nowMs: number;
+}
+
+function joinDetails(...details: string[]): string {
+  return details.filter(Boolean).join(SEPARATOR);
 }
 
 export const AgendaRow = memo(function AgendaRow({
@@ -29,50 +35,46 @@ export const AgendaRow = memo(function AgendaRow({
   const { uses24HourClock } = useDisplaySettings();
   const members = useActiveMembers().filter(({ id }) => event.memberIds.includes(id));
   const place = useHouseholdData((data) => data.contacts.get(event.placeId ?? ''));
-  const isPast = phase === 'past';
-  const details = [
-    formatOccurrenceTime(occurrence, today, { timeZone, uses24HourClock }),
-    formatEventLocation(event, place),
-  ];
+  const timeText = formatOccurrenceTime(occurrence, today, { timeZone, uses24HourClock });
+  const memberNames = members.map(({ name }) => name).join(', ');
 
-  return (
-    <View
-      role="group"
-      aria-label={isPast ? `${event.title}, finished` : event.title}
-      style={[styles.row, phase === 'next' && styles.nextRow]}
-    >
-      <View style={styles.texts}>
-        <AppText variant={isPast ? 'kioskBody' : 'kioskRow'} isQuiet={isPast} style={styles.title}>
+  if (phase === 'past') {
+    return (
+      <View role="group" aria-label={`${event.title}, finished`} style={[styles.row, styles.pastRow]}>
+        <AppText variant="kioskLabel" isQuiet style={styles.pastText}>
           {event.title}
         </AppText>
-        <AppText variant="kioskBody" isQuiet={phase !== 'next'} numberOfLines={3}>
+        <AppText variant="kioskBody" isQuiet style={styles.pastText}>
+          {joinDetails(timeText, memberNames)}
+        </AppText>
+      </View>
+    );
+  }
+
+  return (
+    <View role="group" aria-label={event.title} style={[styles.row, phase === 'next' && styles.nextRow]}>
+      <View style={styles.texts}>
+        <AppText variant="kioskRow" style={styles.title}>
+          {event.title}
+        </AppText>
+        <AppText variant="kioskBody" numberOfLines={3}>
           {phase === 'next' && (
-            <AppText
-              variant="kioskLabel"
-              colour={colours.primary}
-            >{`${formatNextBadge(startMs, nowMs)} · `}</AppText>
+            <AppText variant="kioskLabel" colour={colours.primary}>
+              {formatNextBadge(startMs, nowMs) + SEPARATOR}
+            </AppText>
           )}
           {phase === 'current' && !event.allDay && (
             <AppText variant="kioskLabel" colour={colours.success}>
-              {'Now · '}
+              Now{SEPARATOR}
             </AppText>
           )}
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(timeText, formatEventLocation(event, place))}
         </AppText>
       </View>
       {members.length > 0 && (
-        <View
-          accessible
-          role="img"
-          aria-label={members.map(({ name }) => name).join(', ')}
-          style={styles.discs}
-        >
-          {members.map(({ id, name, colour }) => (
-            <MemberDisc
-              key={id}
-              member={{ name, colour: isPast ? colours.quietText : colour }}
-              size={sizes.kioskDisc}
-            />
+        <View accessible role="img" aria-label={memberNames} style={styles.discs}>
+          {members.map((member) => (
+            <MemberDisc key={member.id} member={member} size={sizes.kioskDisc} />
           ))}
         </View>
       )}
@@ -89,6 +91,8 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.control,
   },
+  pastRow: { columnGap: spacing.md, rowGap: 0 },
+  pastText: { flexShrink: 1, maxWidth: '100%' },
   nextRow: {
     marginVertical: 2,
     paddingLeft: spacing.md,

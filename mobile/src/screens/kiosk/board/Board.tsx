@@ -4,6 +4,7 @@ import { KeyboardScrollView } from '../../../components/keyboard';
 import { useToday } from '../../../hooks/useClock';
 import { useDayPlans } from '../../../hooks/useDayPlans';
 import { spacing } from '../../../theme';
+import { ExitCorner } from '../exit/ExitCorner';
 import { BoardHeader } from './BoardHeader';
 import { ChoresPanel } from './ChoresPanel';
 import { EventsPanel } from './EventsPanel';
@@ -14,25 +15,37 @@ import { useBoardLayout } from './useBoardLayout';
 // On a shorter screen, or above an open keyboard, the board scrolls instead of shrinking further.
 const MIN_BOARD_HEIGHT = 540;
 
-export function Board({ isIdle }: { isIdle: boolean }): ReactElement {
+interface BoardProps {
+  isIdle: boolean;
+  onOpenPinPad: () => void;
+}
+
+export function Board({ isIdle, onOpenPinPad }: BoardProps): ReactElement {
   const today = useToday();
   const { occurrences = [], observances = [] } = useDayPlans(today, today)[0] ?? {};
-  const { isStacked } = useBoardLayout();
+  const { isStacked, choresHeightPercent } = useBoardLayout();
+  const upperHeight = `${100 - choresHeightPercent}%` as const;
   const [viewportHeight, setViewportHeight] = useState(0);
 
   const events = (
-    <View key="events" style={[styles.cell, isStacked ? styles.stackedCell : styles.eventsCell]}>
+    <View
+      key="events"
+      style={[styles.cell, isStacked ? styles.stackedCell : { width: '60%', height: upperHeight }]}
+    >
       <EventsPanel occurrences={occurrences} today={today} isIdle={isIdle} />
     </View>
   );
   const groceries = (
-    <View key="groceries" style={[styles.cell, !isStacked && styles.groceriesCell]}>
+    <View
+      key="groceries"
+      style={[styles.cell, !isStacked && [styles.groceriesCell, { height: upperHeight }]]}
+    >
       <GroceriesPanel />
     </View>
   );
   const chores = (
-    <View key="chores" style={!isStacked && styles.choresCell}>
-      <ChoresPanel key={today} today={today} />
+    <View key="chores" style={!isStacked && { width: '100%', height: `${choresHeightPercent}%` }}>
+      <ChoresPanel key={today} today={today} isIdle={isIdle} />
     </View>
   );
 
@@ -45,6 +58,7 @@ export function Board({ isIdle }: { isIdle: boolean }): ReactElement {
     >
       <View style={[styles.board, !isStacked && { height: Math.max(viewportHeight, MIN_BOARD_HEIGHT) }]}>
         <BoardHeader today={today} observances={observances} />
+        <ExitCorner onOpen={onOpenPinPad} />
         <View style={!isStacked && styles.grid}>
           {isStacked ? [events, chores, groceries] : [events, groceries, chores]}
         </View>
@@ -58,7 +72,5 @@ const styles = StyleSheet.create({
   grid: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   cell: { padding: CELL_PADDING },
   stackedCell: { maxHeight: 420 },
-  eventsCell: { width: '60%', height: '52%' },
-  groceriesCell: { flexGrow: 1, flexBasis: '30%', height: '52%' },
-  choresCell: { width: '100%', height: '48%' },
+  groceriesCell: { flexGrow: 1, flexBasis: '30%' },
 });

@@ -1,7 +1,7 @@
-import type { ChoreOccurrence } from '@fridgeside/shared/chores/dueChores';
+import { countCompleted, type ChoreOccurrence } from '@fridgeside/shared/chores/dueChores';
 import type { IsoDate } from '@fridgeside/shared/records';
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { MemberDisc } from '../../../components/MemberDisc';
@@ -9,9 +9,11 @@ import type { MemberChores } from '../../../hooks/useDueChores';
 import { useReplica } from '../../../hooks/useHousehold';
 import { toggleChore } from '../../../store/recordActions';
 import { colours, radii, sizes, spacing } from '../../../theme';
+import { getTickLabel } from '../../chores/ChoreLabel';
 import { describeLateness } from '../../chores/choreText';
 import { Cheer } from './Cheer';
 import { KioskTickRow } from './KioskTickRow';
+import { PanelScrollView } from './PanelScrollView';
 
 /** Takes the occurrence's fields as props, because the occurrence object is new after every tick. */
 const KioskChoreRow = memo(function KioskChoreRow({
@@ -22,6 +24,7 @@ const KioskChoreRow = memo(function KioskChoreRow({
   const replica = useReplica();
   return (
     <KioskTickRow
+      label={getTickLabel(occurrence, today)}
       title={occurrence.chore.title}
       emoji={occurrence.chore.emoji}
       isLate={describeLateness(occurrence, today) !== null}
@@ -36,7 +39,7 @@ export function ChoreColumn({ member, occurrences, today }: MemberChores & { tod
   const name = member?.name ?? 'Unassigned';
   const accent = member?.colour ?? colours.quietText;
   const dueCount = occurrences.length;
-  const doneCount = occurrences.filter(({ completion }) => completion !== null).length;
+  const doneCount = countCompleted(occurrences);
   const isAllDone = dueCount > 0 && doneCount === dueCount;
 
   return (
@@ -60,7 +63,7 @@ export function ChoreColumn({ member, occurrences, today }: MemberChores & { tod
         <View style={{ flex: doneCount, backgroundColor: accent }} />
         <View style={{ flex: dueCount - doneCount }} />
       </View>
-      <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled">
+      <PanelScrollView>
         {occurrences.map((occurrence) => (
           <KioskChoreRow key={occurrence.chore.id} {...occurrence} today={today} accent={accent} />
         ))}
@@ -69,7 +72,7 @@ export function ChoreColumn({ member, occurrences, today }: MemberChores & { tod
             Nothing today
           </AppText>
         )}
-      </ScrollView>
+      </PanelScrollView>
       <View aria-live="polite">{isAllDone && <Cheer accent={accent} />}</View>
     </Card>
   );

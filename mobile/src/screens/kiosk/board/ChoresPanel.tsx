@@ -1,15 +1,20 @@
 import type { IsoDate } from '@fridgeside/shared/records';
 import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
-import { useDueChores } from '../../../hooks/useDueChores';
 import { colours } from '../../../theme';
 import { ChoreColumn } from './ChoreColumn';
 import { planChoreGrid } from './choreGrid';
 import { CELL_PADDING, Panel, PanelEmptyNotice } from './Panel';
 import { useBoardLayout } from './useBoardLayout';
+import { useSortedChores } from './useSortedChores';
 
-export const ChoresPanel = memo(function ChoresPanel({ today }: { today: IsoDate }): ReactElement {
-  const allGroups = useDueChores(today);
+interface ChoresPanelProps {
+  today: IsoDate;
+  isIdle: boolean;
+}
+
+export const ChoresPanel = memo(function ChoresPanel({ today, isIdle }: ChoresPanelProps): ReactElement {
+  const allGroups = useSortedChores(today, isIdle);
   const { isStacked, maxChoreColumnCount, maxChoreRowCount } = useBoardLayout();
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
 

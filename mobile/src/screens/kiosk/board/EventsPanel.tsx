@@ -1,13 +1,14 @@
 import type { Occurrence } from '@fridgeside/shared/calendar/occurrences';
 import type { IsoDate } from '@fridgeside/shared/records';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useCurrentMinuteMs } from '../../../hooks/useClock';
 import { getOccurrenceKey } from '../../../lib/occurrenceText';
 import { colours } from '../../../theme';
 import { AgendaRow } from './AgendaRow';
 import { buildFamilyAgenda, type AgendaPhase } from './familyAgenda';
 import { Panel, PanelEmptyNotice } from './Panel';
+import { PanelScrollView } from './PanelScrollView';
 
 interface EventsPanelProps {
   occurrences: Occurrence[];
@@ -57,10 +58,9 @@ export function EventsPanel({ occurrences, today, isIdle }: EventsPanelProps): R
       accent={colours.primary}
       summary={upcomingCount > 0 ? `${upcomingCount} to come` : undefined}
     >
-      <ScrollView
+      <PanelScrollView
         ref={scrollRef}
         tabIndex={0}
-        nestedScrollEnabled
         contentContainerStyle={styles.content}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       >
@@ -77,7 +77,7 @@ export function EventsPanel({ occurrences, today, isIdle }: EventsPanelProps): R
         {isEmpty && (
           <PanelEmptyNotice icon="sunny-outline" accent={colours.primary} title="Nothing scheduled" />
         )}
-      </ScrollView>
+      </PanelScrollView>
     </Panel>
   );
 }

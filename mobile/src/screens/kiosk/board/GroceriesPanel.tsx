@@ -1,7 +1,7 @@
 import { sortGroceries } from '@fridgeside/shared/groceries/ordering';
 import type { GroceryItem } from '@fridgeside/shared/records';
 import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { useHouseholdData, useReplica } from '../../../hooks/useHousehold';
@@ -10,6 +10,7 @@ import { colours, sizes, spacing } from '../../../theme';
 import { GroceryQuickAdd } from '../../groceries/GroceryQuickAdd';
 import { KioskTickRow } from './KioskTickRow';
 import { Panel, PanelEmptyNotice } from './Panel';
+import { PanelScrollView } from './PanelScrollView';
 
 // An item ticked here stays in its place for this long after the latest tick, so that a second tap undoes it.
 const UNDO_DURATION_MS = 60_000;
@@ -72,11 +73,7 @@ export const GroceriesPanel = memo(function GroceriesPanel(): ReactElement {
       {items.length === 0 ? (
         <PanelEmptyNotice icon="basket-outline" accent={colours.food} title="Nothing to buy" />
       ) : (
-        <ScrollView
-          nestedScrollEnabled
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.items}
-        >
+        <PanelScrollView contentContainerStyle={styles.items}>
           {items.slice(0, rowLimit).map((item) => (
             <KioskGroceryRow key={item.id} item={item} onToggle={handleToggle} />
           ))}
@@ -87,7 +84,7 @@ export const GroceriesPanel = memo(function GroceriesPanel(): ReactElement {
               </AppText>
             </Touchable>
           )}
-        </ScrollView>
+        </PanelScrollView>
       )}
     </Panel>
   );

@@ -6,6 +6,8 @@ import { colours, sizes, spacing } from '../../../theme';
 
 interface KioskTickRowProps {
   title: string;
+  /** The accessible name, if it is not the title. */
+  label?: string;
   emoji?: string | null;
   isLate?: boolean;
   isChecked: boolean;
@@ -13,15 +15,16 @@ interface KioskTickRowProps {
   onToggle: () => void;
 }
 
-export function KioskTickRow({ title, emoji, isLate, ...tickProps }: KioskTickRowProps): ReactElement {
+export function KioskTickRow({
+  title,
+  label = title,
+  emoji,
+  isLate,
+  ...tickProps
+}: KioskTickRowProps): ReactElement {
   const { isChecked } = tickProps;
   return (
-    <TickRow
-      {...tickProps}
-      label={isLate ? `${title}, late` : title}
-      tickSize={sizes.kioskDisc}
-      style={styles.row}
-    >
+    <TickRow {...tickProps} label={label} tickSize={sizes.kioskDisc} style={styles.row}>
       <AppText variant="kioskBody" isQuiet={isChecked} style={styles.text}>
         {emoji ? `${emoji} ` : ''}
         <AppText variant="kioskBody" isQuiet={isChecked} style={isChecked && styles.checkedTitle}>

@@ -13,6 +13,8 @@ interface BoardLayout {
   hasPanelTitles: boolean;
   maxChoreColumnCount: number;
   maxChoreRowCount: number;
+  /** The chores' share of the height under the header. */
+  choresHeightPercent: number;
 }
 
 export function useBoardLayout(): BoardLayout {
@@ -27,5 +29,6 @@ export function useBoardLayout(): BoardLayout {
     hasPanelTitles: isStacked || height >= MIN_HEIGHT_FOR_PANEL_TITLES,
     maxChoreColumnCount: Math.max(Math.floor(width / MIN_CHORE_COLUMN_WIDTH), 1),
     maxChoreRowCount: isStacked ? Infinity : fixedChoreRowCount,
+    choresHeightPercent: fixedChoreRowCount === 1 ? 48 : 58,
   };
 }

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { showToast } from '../../../components/toasts';
 import { colours, radii, sizes, spacing } from '../../../theme';
 
 export const EXIT_CORNER_SIZE = sizes.kioskTarget + spacing.md;
+const HINT_DURATION_MS = 2500;
 
 /** In a browser, `detail` counts a pointer's clicks, so it is 0 for a keyboard or a screen reader. */
 function isPointerPress({ nativeEvent }: GestureResponderEvent): boolean {
@@ -13,8 +14,16 @@ function isPointerPress({ nativeEvent }: GestureResponderEvent): boolean {
 
 /** Calls onOpen on a long press, or on a plain activation by keyboard or screen reader. */
 export function ExitCorner({ onOpen }: { onOpen: () => void }): ReactElement {
+  const [showsHint, setShowsHint] = useState(false);
+
+  useEffect(() => {
+    if (!showsHint) return undefined;
+    const timer = setTimeout(() => setShowsHint(false), HINT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [showsHint]);
+
   function handlePress(event: GestureResponderEvent): void {
-    if (isPointerPress(event)) showToast('Hold the lock to leave the kiosk');
+    if (isPointerPress(event)) setShowsHint(true);
     else onOpen();
   }
 
@@ -27,8 +36,9 @@ export function ExitCorner({ onOpen }: { onOpen: () => void }): ReactElement {
       onAccessibilityTap={onOpen}
       onLongPress={onOpen}
       onPress={handlePress}
-      style={({ pressed }) => [styles.corner, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.corner, (pressed || showsHint) && styles.pressed]}
     >
+      {showsHint && <AppText variant="kioskBody">Hold to leave</AppText>}
       <Icon name="lock-closed-outline" size={sizes.kioskText} colour={colours.quietText} />
     </Pressable>
   );
@@ -39,7 +49,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     right: 0,
-    width: EXIT_CORNER_SIZE,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: (EXIT_CORNER_SIZE - sizes.kioskText) / 2,
+    minWidth: EXIT_CORNER_SIZE,
     height: EXIT_CORNER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,0 +1,23 @@
+import type { ChoreOccurrence } from '@fridgeside/shared/chores/dueChores';
+import type { IsoDate } from '@fridgeside/shared/records';
+import { useState } from 'react';
+import { useDueChores, type MemberChores } from '../../../hooks/useDueChores';
+
+/** Today's chores with the open ones first. The order changes only while isIdle, so no row moves under a finger. */
+export function useSortedChores(today: IsoDate, isIdle: boolean): MemberChores[] {
+  const groups = useDueChores(today);
+  const [groupsWhenIdle, setGroupsWhenIdle] = useState(groups);
+  if (isIdle && groupsWhenIdle !== groups) setGroupsWhenIdle(groups);
+
+  const doneIds = new Set(
+    groupsWhenIdle
+      .flatMap(({ occurrences }) => occurrences)
+      .filter(({ completion }) => completion !== null)
+      .map(({ chore }) => chore.id),
+  );
+  const getRank = ({ chore }: ChoreOccurrence): number => Number(doneIds.has(chore.id));
+  return groups.map(({ member, occurrences }) => ({
+    member,
+    occurrences: [...occurrences].sort((left, right) => getRank(left) - getRank(right)),
+  }));
+}
