@@ -83,9 +83,14 @@ test('wrong tries are still counted after a restart', async ({ openWall }) => {
   await expect(wall.getByRole('alert')).toHaveText('Wrong PIN. 1 try left.');
 });
 
-test('the PIN works offline', async ({ openWall }) => {
-  const wall = await openWall();
+test('the PIN works offline without a service worker', async ({ openWall }) => {
+  // The test clock hides resource timings.
+  const wall = await openWall({ now: undefined });
   await openPinPad(wall);
+  const listLoadedUrls = () => performance.getEntriesByType('resource').map(({ name }) => name);
+  await expect
+    .poll(() => wall.evaluate(listLoadedUrls))
+    .toContainEqual(expect.stringContaining('/WelcomeScreen-'));
   await wall.context().setOffline(true);
   await enterPin(wall, '1234');
   await expect(getReturnButton(wall)).toBeVisible();

@@ -54,7 +54,7 @@ function getScreenOptions({
 export function GateStack({ gate }: { gate: Gate }): ReactElement {
   const screens = useMemo(() => listGateScreens(gate), [gate]);
   const linking = useMemo(() => buildLinking(gate), [gate]);
-  usePreloadedScreens(screens);
+  usePreloadedScreens(gate);
   return (
     <NavigationContainer
       theme={NAVIGATION_THEME}
