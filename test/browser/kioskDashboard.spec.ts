@@ -1,10 +1,10 @@
 import axe from 'axe-core';
 import { addSampleContent } from '../../dev/server/sampleContent';
 import { expect, PHONE, TABLET } from './fixtures';
+import { addItem } from './groceryHelpers';
 import {
   addChore,
   addEvent,
-  addGroceryItem,
   getCheckbox,
   getInstant,
   listServerRecords,
@@ -173,7 +173,7 @@ test('the wall says when the server refuses a tick', async ({ family, openWall }
 
 test('a grocery item added on the wall reaches the server', async ({ family, openWall }) => {
   const wall = await openWall();
-  await addGroceryItem(wall, 'Oat milk');
+  await addItem(wall, 'Oat milk');
   await expect(getCheckbox(wall, 'Oat milk')).toBeVisible();
   await expect
     .poll(() => listServerRecords(family, 'groceries'))
@@ -214,7 +214,9 @@ test('a crowded day on a small tablet has its next event in view and everything 
   const choreTitles = Array.from({ length: 18 }, (_, index) => `Chore number ${index}`);
   const assigneeIds = [...Object.values(family.memberIds), null];
   for (const [index, title] of eventTitles.entries())
-    await addEvent(family, title, getInstant(`${10 + index}:00`));
+    await addEvent(family, title, getInstant(`${10 + index}:00`), {
+      memberIds: Object.values(family.memberIds),
+    });
   for (const [index, title] of choreTitles.entries())
     await addChore(family, title, { assigneeId: assigneeIds[index % 5] });
 

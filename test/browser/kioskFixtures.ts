@@ -52,11 +52,6 @@ export function getCheckbox(page, name) {
   return page.getByRole('checkbox', { name, exact: true });
 }
 
-export async function addGroceryItem(page, text) {
-  await page.getByLabel('Add an item').fill(text);
-  await page.getByLabel('Add an item').press('Enter');
-}
-
 export function readLocalStorage(page) {
   return page.evaluate(() => JSON.stringify(localStorage));
 }

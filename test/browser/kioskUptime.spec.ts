@@ -196,7 +196,6 @@ test('memory, timers and listeners level off over 30 days of syncs and ticks', a
   const afterDay10 = await simulateDays(1, 10);
   const afterDay30 = await simulateDays(11, 30);
 
-  console.log(afterDay10, afterDay30);
   // A leak of one a day would add 20. The margin covers requests in flight.
   expect(afterDay30.timerCount - afterDay10.timerCount).toBeLessThan(10);
   expect(afterDay30.listenerCount - afterDay10.listenerCount).toBeLessThan(15);

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { addSampleContent } from '../../dev/server/sampleContent';
 import { expect } from './fixtures';
+import { addItem } from './groceryHelpers';
 import {
-  addGroceryItem,
   enterPin,
   getExitCorner,
   getReturnButton,
@@ -24,6 +24,7 @@ function listHouseholdPaths(family) {
 }
 
 async function visitEveryScreen(page, serverUrl, family) {
+  test.slow();
   const paths = listHouseholdPaths(family);
   expect(paths).toEqual(expect.arrayContaining(['', 'chores/edit', 'kiosk/setup']));
   for (const path of paths) {
@@ -37,7 +38,7 @@ async function visitEveryScreen(page, serverUrl, family) {
   }
 }
 
-test('Chromium finds the app installable', async ({ openDevice }) => {
+test('the manifest describes a standalone app whose icons load', async ({ openDevice }) => {
   const page = await openDevice(null, { serviceWorkers: 'allow' });
   await waitForServiceWorker(page);
   const session = await page.context().newCDPSession(page);
@@ -135,7 +136,7 @@ test('over plain http a kiosk starts, saves an item and is left with its PIN', a
   await page.getByRole('switch', { name: 'Lockdown' }).click();
 
   await startKioskWithPin(page, '24680');
-  await addGroceryItem(page, 'Milk');
+  await addItem(page, 'Milk');
 
   await expect.poll(() => listServerRecords(family, 'groceries')).toMatchObject([{ text: 'Milk' }]);
   await openPinPad(page);

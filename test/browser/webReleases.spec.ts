@@ -2,7 +2,8 @@ import { cpSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } 
 import { join } from 'node:path';
 import { startInProcess } from '../support/servers';
 import { expect } from './fixtures';
-import { addGroceryItem, getCheckbox, listServerRecords, test as kioskTest } from './kioskFixtures';
+import { addItem } from './groceryHelpers';
+import { getCheckbox, listServerRecords, test as kioskTest } from './kioskFixtures';
 import { getInsecureUrl, waitForServiceWorker } from './webAppHelpers';
 
 const BUILD_DIRECTORY = new URL('../../mobile/dist/web', import.meta.url);
@@ -56,7 +57,7 @@ for (const isSecure of [true, false]) {
     });
     if (isSecure) await waitForServiceWorker(wall);
     await wall.context().route('**/groceries', (route) => route.abort());
-    await addGroceryItem(wall, 'Milk');
+    await addItem(wall, 'Milk');
 
     site.deployNextRelease();
     await wall.clock.fastForward(IDLE_DURATION);

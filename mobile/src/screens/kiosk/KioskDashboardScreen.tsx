@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useHousehold } from '../../hooks/useHousehold';
 import { Board } from './board/Board';
+import { IdleContext } from './board/idleContext';
 import { KioskNotices } from './board/KioskNotices';
 import { NightOverlay } from './board/NightOverlay';
 import { useIdleState } from './device/useIdleState';
@@ -27,7 +28,9 @@ export function KioskDashboardScreen(): ReactElement {
       <NavigationBar hidden />
       <SafeAreaView style={styles.fill}>
         <View {...activityProps} style={[styles.fill, styles.unselectable]}>
-          <Board isIdle={isIdle} onOpenPinPad={() => setIsPinPadOpen(true)} />
+          <IdleContext value={isIdle}>
+            <Board onOpenPinPad={() => setIsPinPadOpen(true)} />
+          </IdleContext>
           <KioskNotices />
         </View>
       </SafeAreaView>

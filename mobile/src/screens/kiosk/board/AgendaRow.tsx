@@ -12,6 +12,8 @@ import { formatNextBadge } from './durationText';
 import type { AgendaPhase } from './familyAgenda';
 
 const SEPARATOR = ' · ';
+// A longer title takes smaller text and the row's full width, so that its time stays in view.
+const MAX_LARGE_TITLE_LENGTH = 32;
 
 interface AgendaRowProps {
   occurrence: Occurrence;
@@ -51,12 +53,17 @@ export const AgendaRow = memo(function AgendaRow({
     );
   }
 
+  const isTitleLong = event.title.length > MAX_LARGE_TITLE_LENGTH;
+  const title = (
+    <AppText variant={isTitleLong ? 'kioskLabel' : 'kioskRow'} style={styles.title}>
+      {event.title}
+    </AppText>
+  );
   return (
     <View role="group" aria-label={event.title} style={[styles.row, phase === 'next' && styles.nextRow]}>
+      {isTitleLong && title}
       <View style={styles.texts}>
-        <AppText variant="kioskRow" style={styles.title}>
-          {event.title}
-        </AppText>
+        {!isTitleLong && title}
         <AppText variant="kioskBody" numberOfLines={3}>
           {phase === 'next' && (
             <AppText variant="kioskLabel" colour={colours.primary}>
@@ -87,7 +94,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
     padding: spacing.sm,
     borderRadius: radii.control,
   },
@@ -102,6 +110,6 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 230 },
   // Keeps a right-to-left title above its time.
-  title: { textAlign: 'left' },
+  title: { width: '100%', textAlign: 'left' },
   discs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, maxWidth: '100%' },
 });

@@ -15,12 +15,7 @@ import { useBoardLayout } from './useBoardLayout';
 // On a shorter screen, or above an open keyboard, the board scrolls instead of shrinking further.
 const MIN_BOARD_HEIGHT = 540;
 
-interface BoardProps {
-  isIdle: boolean;
-  onOpenPinPad: () => void;
-}
-
-export function Board({ isIdle, onOpenPinPad }: BoardProps): ReactElement {
+export function Board({ onOpenPinPad }: { onOpenPinPad: () => void }): ReactElement {
   const today = useToday();
   const { occurrences = [], observances = [] } = useDayPlans(today, today)[0] ?? {};
   const { isStacked, choresHeightPercent } = useBoardLayout();
@@ -32,7 +27,7 @@ export function Board({ isIdle, onOpenPinPad }: BoardProps): ReactElement {
       key="events"
       style={[styles.cell, isStacked ? styles.stackedCell : { width: '60%', height: upperHeight }]}
     >
-      <EventsPanel occurrences={occurrences} today={today} isIdle={isIdle} />
+      <EventsPanel occurrences={occurrences} today={today} />
     </View>
   );
   const groceries = (
@@ -45,7 +40,7 @@ export function Board({ isIdle, onOpenPinPad }: BoardProps): ReactElement {
   );
   const chores = (
     <View key="chores" style={!isStacked && { width: '100%', height: `${choresHeightPercent}%` }}>
-      <ChoresPanel key={today} today={today} isIdle={isIdle} />
+      <ChoresPanel key={today} today={today} />
     </View>
   );
 

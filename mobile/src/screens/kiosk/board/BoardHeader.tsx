@@ -13,8 +13,8 @@ import { colours, radii, spacing } from '../../../theme';
 import { EXIT_CORNER_SIZE } from '../exit/ExitCorner';
 import { useBoardLayout } from './useBoardLayout';
 
-// A longer dinner takes smaller text, to stay on about two lines.
-const MAX_LARGE_DINNER_LENGTH = 24;
+// A longer dinner takes smaller text and the date's spare width, to keep the header low.
+const MAX_LARGE_DINNER_LENGTH = 16;
 
 function Clock(): ReactElement {
   const { uses24HourClock } = useDisplaySettings();
@@ -32,8 +32,7 @@ function Clock(): ReactElement {
   );
 }
 
-function Dinner({ today }: { today: IsoDate }): ReactElement {
-  const dinner = useHouseholdData((data) => data.meals.get(today)?.dinner) ?? '';
+function Dinner({ dinner, isLong }: { dinner: string; isLong: boolean }): ReactElement {
   return (
     <View role="region" aria-label="Dinner" style={styles.dinner}>
       <View style={styles.dinnerDisc}>
@@ -43,10 +42,7 @@ function Dinner({ today }: { today: IsoDate }): ReactElement {
         <AppText variant="kioskLabel" colour={colours.food} headingLevel={2}>
           Dinner
         </AppText>
-        <AppText
-          variant={dinner.length > MAX_LARGE_DINNER_LENGTH ? 'kioskLabel' : 'kioskTitle'}
-          isQuiet={dinner === ''}
-        >
+        <AppText variant={isLong ? 'kioskLabel' : 'kioskTitle'} isQuiet={dinner === ''}>
           {dinner || 'Not planned yet'}
         </AppText>
       </View>
@@ -63,14 +59,17 @@ export function BoardHeader({
 }): ReactElement {
   const { hasHeaderRow } = useBoardLayout();
   const { name: householdName } = useHousehold();
+  const dinner = useHouseholdData((data) => data.meals.get(today)?.dinner) ?? '';
+  const isDinnerLong = dinner.length > MAX_LARGE_DINNER_LENGTH;
+  const leadingStyle = isDinnerLong ? styles.fittedLeadingPart : styles.leadingPart;
   // Birthdays come from the address book's people, which are not for guests to see.
   const holidayNames = observances.filter(({ kind }) => kind === 'holiday').map(({ name }) => name);
   const isHoliday = holidayNames.length > 0;
   return (
     <View style={[styles.header, hasHeaderRow && styles.headerRow]}>
-      <View style={[styles.clockAndDate, hasHeaderRow ? styles.leadingHalf : styles.besideCorner]}>
+      <View style={[styles.clockAndDate, hasHeaderRow ? leadingStyle : styles.besideCorner]}>
         <Clock />
-        <View style={styles.date}>
+        <View style={hasHeaderRow ? styles.shrinking : styles.wrappingDate}>
           <AppText variant="kioskTitle" headingLevel={1}>
             {formatDate(today, 'long')}
           </AppText>
@@ -83,8 +82,8 @@ export function BoardHeader({
           </AppText>
         </View>
       </View>
-      <View style={hasHeaderRow && [styles.trailingHalf, styles.besideCorner]}>
-        <Dinner today={today} />
+      <View style={hasHeaderRow && [styles.trailingPart, styles.besideCorner]}>
+        <Dinner dinner={dinner} isLong={isDinnerLong} />
       </View>
     </View>
   );
@@ -93,8 +92,9 @@ export function BoardHeader({
 const styles = StyleSheet.create({
   header: { rowGap: spacing.md, paddingBottom: spacing.sm },
   headerRow: { flexDirection: 'row', alignItems: 'center', paddingBottom: 0 },
-  leadingHalf: { width: '60%' },
-  trailingHalf: { flex: 1 },
+  leadingPart: { width: '60%', flexWrap: 'nowrap' },
+  fittedLeadingPart: { maxWidth: '60%', flexWrap: 'nowrap', marginRight: spacing.sm },
+  trailingPart: { flex: 1 },
   besideCorner: { marginRight: EXIT_CORNER_SIZE - spacing.xl },
   clockAndDate: {
     flexDirection: 'row',
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     paddingHorizontal: spacing.sm,
   },
-  date: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  wrappingDate: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   shrinking: { flexShrink: 1 },
   dinner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.sm },
   dinnerDisc: {

@@ -8,13 +8,8 @@ import { CELL_PADDING, Panel, PanelEmptyNotice } from './Panel';
 import { useBoardLayout } from './useBoardLayout';
 import { useSortedChores } from './useSortedChores';
 
-interface ChoresPanelProps {
-  today: IsoDate;
-  isIdle: boolean;
-}
-
-export const ChoresPanel = memo(function ChoresPanel({ today, isIdle }: ChoresPanelProps): ReactElement {
-  const allGroups = useSortedChores(today, isIdle);
+export const ChoresPanel = memo(function ChoresPanel({ today }: { today: IsoDate }): ReactElement {
+  const allGroups = useSortedChores(today);
   const { isStacked, maxChoreColumnCount, maxChoreRowCount } = useBoardLayout();
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
 

@@ -1,7 +1,7 @@
 import type { Occurrence } from '@fridgeside/shared/calendar/occurrences';
 import type { IsoDate } from '@fridgeside/shared/records';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCurrentMinuteMs } from '../../../hooks/useClock';
 import { getOccurrenceKey } from '../../../lib/occurrenceText';
 import { colours } from '../../../theme';
@@ -13,31 +13,20 @@ import { PanelScrollView } from './PanelScrollView';
 interface EventsPanelProps {
   occurrences: Occurrence[];
   today: IsoDate;
-  isIdle: boolean;
 }
 
-export function EventsPanel({ occurrences, today, isIdle }: EventsPanelProps): ReactElement {
+export function EventsPanel({ occurrences, today }: EventsPanelProps): ReactElement {
   const nowMs = useCurrentMinuteMs();
   const agenda = buildFamilyAgenda(occurrences, nowMs);
   const upcomingCount = agenda.next.length + agenda.later.length;
   const isEmpty = Object.values(agenda).every((group) => group.length === 0);
-  const scrollRef = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [pastHeight, setPastHeight] = useState(0);
   const [currentHeight, setCurrentHeight] = useState(0);
   const [nextHeight, setNextHeight] = useState(0);
   // Skips the past events, and as much of the current ones as the next event needs to be in view.
   const overflowHeight = Math.max(currentHeight + nextHeight - viewportHeight, 0);
-  const scrollOffset = pastHeight + Math.min(overflowHeight, currentHeight);
-
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: scrollOffset, animated: false });
-  }, [scrollOffset, viewportHeight, upcomingCount]);
-
-  // Someone may have scrolled away and left.
-  useEffect(() => {
-    if (isIdle) scrollRef.current?.scrollTo({ y: scrollOffset, animated: false });
-  }, [isIdle, scrollOffset]);
+  const defaultOffset = pastHeight + Math.min(overflowHeight, currentHeight);
 
   function renderRows(phase: AgendaPhase): ReactElement[] {
     return agenda[phase].map((occurrence) => (
@@ -59,7 +48,7 @@ export function EventsPanel({ occurrences, today, isIdle }: EventsPanelProps): R
       summary={upcomingCount > 0 ? `${upcomingCount} to come` : undefined}
     >
       <PanelScrollView
-        ref={scrollRef}
+        defaultOffset={defaultOffset}
         tabIndex={0}
         contentContainerStyle={styles.content}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}

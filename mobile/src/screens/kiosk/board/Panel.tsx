@@ -43,9 +43,10 @@ export function Panel({
 }
 
 export function PanelEmptyNotice({ title, icon, accent }: Omit<PanelProps, 'summary'>): ReactElement {
+  const { hasPanelTitles } = useBoardLayout();
   return (
     <View style={styles.emptyNotice}>
-      <Icon name={icon} size={48} colour={accent} />
+      <Icon name={icon} size={hasPanelTitles ? 48 : 32} colour={accent} />
       <AppText variant="kioskRow" isQuiet style={styles.emptyText}>
         {title}
       </AppText>
@@ -68,7 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.md,
+    padding: spacing.sm,
   },
   emptyText: { textAlign: 'center' },
 });

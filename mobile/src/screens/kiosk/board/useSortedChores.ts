@@ -1,10 +1,12 @@
 import type { ChoreOccurrence } from '@fridgeside/shared/chores/dueChores';
 import type { IsoDate } from '@fridgeside/shared/records';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useDueChores, type MemberChores } from '../../../hooks/useDueChores';
+import { IdleContext } from './idleContext';
 
-/** Today's chores with the open ones first. The order changes only while isIdle, so no row moves under a finger. */
-export function useSortedChores(today: IsoDate, isIdle: boolean): MemberChores[] {
+/** Today's chores with the open ones first. The order changes only while idle, so no row moves under a finger. */
+export function useSortedChores(today: IsoDate): MemberChores[] {
+  const isIdle = use(IdleContext);
   const groups = useDueChores(today);
   const [groupsWhenIdle, setGroupsWhenIdle] = useState(groups);
   if (isIdle && groupsWhenIdle !== groups) setGroupsWhenIdle(groups);
