@@ -16,3 +16,11 @@ export function createTooManyEventsError(): ApiError {
   const limit = RECORD_LIMITS.events.toLocaleString('en');
   return new ApiError(413, 'too_many_records', `This calendar has more than ${limit} events.`);
 }
+
+export function createTooComplexError(): ApiError {
+  return new ApiError(
+    413,
+    'too_complex',
+    'This calendar is too complex to read. Try a shorter range of dates.',
+  );
+}

@@ -2,13 +2,13 @@ import { getSeries, listStartDays } from '@fridgeside/shared/calendar/series';
 import type { SkippedEntry } from '@fridgeside/shared/calendarExchange';
 import { formatDay, MAX_DATE, parseDay, type EpochDay } from '@fridgeside/shared/dates/days';
 import { getZonedDate } from '@fridgeside/shared/dates/zones';
-import { RECORD_LIMITS, TEXT_LIMITS } from '@fridgeside/shared/limits';
+import { MAX_CALENDAR_FILE_BYTES, RECORD_LIMITS, TEXT_LIMITS } from '@fridgeside/shared/limits';
 import type { EventTiming } from '@fridgeside/shared/records';
 import { removeUnstorableCharacters, truncateText } from '@fridgeside/shared/text';
 import { getText, listProperties, parseComponents, type Component } from './components';
 import { isCancelled, readEventText, readMoment, readTiming } from './entries';
 import { groupEntries, type EntryGroup } from './entryGroups';
-import { createTooManyEventsError, EntryError } from './errors';
+import { createTooComplexError, createTooManyEventsError, EntryError } from './errors';
 import { getWrittenDay, type Moment } from './moments';
 import { listSeriesEvents } from './parsedSeries';
 import { SeriesBuilder, type SeriesContent } from './seriesBuilder';
@@ -16,6 +16,7 @@ import type { ParsedCalendar, ParsedPart, ParsedSeries, ParseRequest } from './t
 import { ZoneResolver } from './zoneResolver';
 
 const MAX_ZONE_WARNINGS = 5;
+const MAX_TEXT_LENGTH = 1.5 * MAX_CALENDAR_FILE_BYTES;
 
 interface ParseState {
   zones: ZoneResolver;
@@ -100,6 +101,28 @@ function addLastDate(content: SeriesContent, householdZone: string): ParsedSerie
   return { ...content, lastDate: formatDay(Math.min(lastDay, parseDay(MAX_DATE))) };
 }
 
+/** Bounds the result too, because a short list of RDATEs multiplies an entry's text. */
+function buildSeriesList(state: ParseState, entries: Component[]): ParsedSeries[] {
+  const seriesList: ParsedSeries[] = [];
+  let eventCount = 0;
+  let exceptionCount = 0;
+  let textLength = 0;
+  for (const group of groupEntries(entries)) {
+    for (const content of buildContents(state, group)) {
+      for (const { title, notes, locationText } of listSeriesEvents(content)) {
+        eventCount++;
+        textLength += title.length + notes.length + (locationText?.length ?? 0);
+      }
+      exceptionCount += content.skippedDates.length;
+      if (eventCount > RECORD_LIMITS.events) throw createTooManyEventsError();
+      if (exceptionCount > RECORD_LIMITS.exceptions || textLength > MAX_TEXT_LENGTH)
+        throw createTooComplexError();
+      seriesList.push(addLastDate(content, state.zones.householdZone));
+    }
+  }
+  return seriesList;
+}
+
 function listWarnings(events: Component[], zones: ZoneResolver, isTruncated: boolean): string[] {
   const warnings = zones.unknownTzids
     .slice(0, MAX_ZONE_WARNINGS)
@@ -119,15 +142,7 @@ export function parseCalendar({ bytes, timeZone }: ParseRequest): ParsedCalendar
     components.filter((component) => component.name === name);
   const events = listComponents('vevent');
   const state: ParseState = { zones: new ZoneResolver(listComponents('vtimezone'), timeZone), skipped: [] };
-  const series: ParsedSeries[] = [];
-  let eventCount = 0;
-  for (const group of groupEntries(events)) {
-    for (const content of buildContents(state, group)) {
-      eventCount += listSeriesEvents(content).length;
-      if (eventCount > RECORD_LIMITS.events) throw createTooManyEventsError();
-      series.push(addLastDate(content, timeZone));
-    }
-  }
+  const series = buildSeriesList(state, events);
   const [name = ''] = listComponents('vcalendar').map((calendar) => getText(calendar, 'x-wr-calname'));
   return {
     name: truncateText(removeUnstorableCharacters(name), TEXT_LIMITS.subscriptionName).trim() || null,

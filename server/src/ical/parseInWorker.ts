@@ -3,6 +3,7 @@ import { CALENDAR_PARSE_TIMEOUT_MS } from '@fridgeside/shared/limits';
 import pLimit from 'p-limit';
 import { ApiError } from '../errors';
 import { CALENDAR_WORKER_URL } from '../paths';
+import { createTooComplexError } from './errors';
 import type { ParsedCalendar, ParsedSeries, ParseRequest, WorkerMessage } from './types';
 
 const MAX_RUNNING_WORKERS = 2;
@@ -11,14 +12,6 @@ const WORKER_HEAP_MB = 256;
 const BUSY_RETRY_SECONDS = 30;
 
 const limitConcurrency = pLimit(MAX_RUNNING_WORKERS);
-
-function createTooComplexError(): ApiError {
-  return new ApiError(
-    413,
-    'too_complex',
-    'This calendar is too complex to read. Try a shorter range of dates.',
-  );
-}
 
 async function runWorker(request: ParseRequest, timeoutMs: number): Promise<ParsedCalendar> {
   const worker = new Worker(CALENDAR_WORKER_URL, {

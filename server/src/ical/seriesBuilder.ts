@@ -36,6 +36,8 @@ export class SeriesBuilder {
   private main: ParsedEvent;
   private readonly series: Series;
   private readonly skippedDays = new Set<EpochDay>();
+  /** Occurrences that an EXDATE deletes. Some programs leave their overrides in the file. */
+  private readonly excludedKeys = new Set<string>();
   private readonly partsByKey = new Map<string, ParsedEvent>();
   /** The event that takes over from each date on; null if the rest is cancelled. */
   private readonly continuations: { date: IsoDate; event: ParsedEvent | null }[] = [];
@@ -58,7 +60,9 @@ export class SeriesBuilder {
       this.addOccurrence({ day: startDay, startMs }, firstTiming);
     }
     this.applyAddedDates(component);
-    for (const { moment } of this.readDateList(component, 'exdate')) this.removeOccurrence(moment);
+    for (const { moment } of this.readDateList(component, 'exdate')) {
+      this.excludedKeys.add(this.removeOccurrence(moment));
+    }
   }
 
   get timeZone(): string {
@@ -70,7 +74,7 @@ export class SeriesBuilder {
       ? null
       : this.readOverride(component, this.findSlot(recurrenceId));
     const key = this.removeOccurrence(recurrenceId);
-    if (override) this.partsByKey.set(key, override);
+    if (override && !this.excludedKeys.has(key)) this.partsByKey.set(key, override);
     else this.partsByKey.delete(key);
   }
 
