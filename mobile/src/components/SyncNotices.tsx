@@ -11,9 +11,8 @@ const MAX_LISTED_LINES = 30;
 
 function joinLines(lines: string[]): string {
   const hiddenCount = lines.length - MAX_LISTED_LINES;
-  return [...lines.slice(0, MAX_LISTED_LINES), ...(hiddenCount > 0 ? [`and ${hiddenCount} more`] : [])].join(
-    '\n',
-  );
+  const listedLines = lines.slice(0, MAX_LISTED_LINES).map((line) => `• ${line}`);
+  return [...listedLines, ...(hiddenCount > 0 ? [`and ${hiddenCount} more`] : [])].join('\n');
 }
 
 async function reviewRefusals(replica: Replica): Promise<void> {
@@ -32,6 +31,15 @@ async function reviewRefusals(replica: Replica): Promise<void> {
   if (isConfirmed) replica.dismissRefusals(refusedWrites);
 }
 
+function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: 'Discard these changes?',
+    message: 'This device may have the only copy.',
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  });
+}
+
 async function reviewDisplacedWrites(replica: Replica): Promise<void> {
   const labels = [...new Set(replica.store.getState().displacedWrites.map(({ label }) => label))];
   const choice = await requestChoice({
@@ -44,7 +52,7 @@ async function reviewDisplacedWrites(replica: Replica): Promise<void> {
     cancelLabel: 'Later',
   });
   if (choice === 'resend') replica.resendDisplacedWrites();
-  if (choice === 'discard') replica.discardDisplacedWrites();
+  if (choice === 'discard' && (await confirmDiscard())) replica.discardDisplacedWrites();
 }
 
 export function SyncNotices(): ReactElement {
