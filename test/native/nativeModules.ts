@@ -10,3 +10,7 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 // jest-expo's mock of this listener returns no subscription.
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));
+
+// Android's pickers require their native modules at import. The library's test helpers replace the dialogs.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({}));

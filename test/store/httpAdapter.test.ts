@@ -6,6 +6,8 @@ import { mock, test } from 'node:test';
 import { API_MARKER_HEADER } from '@fridgeside/shared/wire';
 import { createHttpBackend } from '../../mobile/adapters/http/backend';
 import { UnreachableError } from '../support/commonjs/appErrors';
+import { FakeClock } from '../support/fakeClock';
+import { MemoryServer } from '../support/memoryServer/memoryServer';
 import { buildCreate } from '../support/writes';
 
 const HOUSEHOLD_ID = randomUUID();
@@ -88,4 +90,10 @@ test('aborting ends a hung request', async (context) => {
   await assert.rejects(backend.sendWrite(HOUSEHOLD_ID, STAMPED_WRITE, controller.signal), {
     reason: 'network',
   });
+});
+
+test('the in-memory server has the same methods as the HTTP adapter', async (context) => {
+  const { backend } = await connectToServer(context, () => undefined);
+  const handlers = new MemoryServer(new FakeClock()).createHandlers(null);
+  assert.deepEqual(Object.keys(handlers).sort(), Object.keys(backend).sort());
 });

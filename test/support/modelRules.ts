@@ -45,7 +45,8 @@ export function requireExistence(row) {
 
 /** Whether the user may know of the row, deleted or not. A kiosk's userId is null. */
 export function isPermitted({ kind, record }, userId) {
-  if (kind === 'events') return record.visibility === 'family' || record.createdBy === userId;
+  if (kind === 'events' || kind === 'subscriptions')
+    return record.visibility === 'family' || record.createdBy === userId;
   return kind !== 'contacts' || record.kind === 'place' || userId !== null;
 }
 

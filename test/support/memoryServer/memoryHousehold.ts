@@ -7,6 +7,7 @@ export class MemoryHousehold {
   id = randomUUID();
   model = new HouseholdModel(this.id);
   kioskPinHash = null;
+  publishedFeed = null;
   /** One id per commit, in order. A write's commit has the write's id. */
   commitIds = new Set();
   streams = new Set();

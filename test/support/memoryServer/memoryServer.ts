@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { HOUSEHOLD_NOT_FOUND_CODE } from '@fridgeside/shared/wire';
 import { BackendError } from '../commonjs/appErrors';
 import { Refusal } from '../modelRules';
+import { createCalendarHandlers } from './calendarHandlers';
 import { MemoryHousehold } from './memoryHousehold';
 
 const HEARTBEAT_INTERVAL_MS = 15_000;
@@ -58,6 +59,7 @@ export class MemoryServer {
       ...this.#createSyncHandlers(request),
       ...this.#createAccountHandlers(request),
       ...this.#createHouseholdHandlers(request),
+      ...createCalendarHandlers(request, this.clock),
       checkHealth: () => undefined,
       listHolidays: () => [],
       listHolidayCountries: () => [],
