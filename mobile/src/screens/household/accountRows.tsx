@@ -13,7 +13,11 @@ import { colours } from '../../theme';
 
 /** Asks before a sign-out, and warns of the unsent writes that it would discard. */
 export function confirmSignOut(manager: SessionManager): Promise<boolean> {
-  const unsentCount = manager.store.getState().household?.replica.countUnsentWrites() ?? 0;
+  const replica = manager.store.getState().household?.replica;
+  // Displaced writes, which the server lost in a restore, also exist only on this device.
+  const unsentCount = replica
+    ? replica.countUnsentWrites() + replica.store.getState().displacedWrites.length
+    : 0;
   if (unsentCount === 0) {
     return confirmAction({
       title: 'Sign out?',
@@ -23,7 +27,7 @@ export function confirmSignOut(manager: SessionManager): Promise<boolean> {
   }
   return confirmAction({
     title: `Sign out and lose ${formatCount(unsentCount, 'unsent change')}?`,
-    message: 'Unsent changes are only on this device. They sync by themselves once it is back online.',
+    message: 'Unsent changes are only on this device. To keep them, stay signed in until they have synced.',
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
     isDestructive: true,
