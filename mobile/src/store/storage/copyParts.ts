@@ -1,7 +1,7 @@
 import type { RecordByKind, RecordKind } from '@fridgeside/shared/records';
 
-type AnyRecord = RecordByKind[RecordKind];
-type RecordMap = ReadonlyMap<string, AnyRecord>;
+type StoredRecord = RecordByKind[RecordKind];
+type RecordMap = ReadonlyMap<string, StoredRecord>;
 
 const RECORDS_PER_PART = 64;
 // At most three UTF-8 bytes per code unit, so a part stays under 1 MB.
@@ -28,9 +28,9 @@ function getPartIndex(recordKey: string, partCount: number): number {
   return (hash >>> 8) % partCount;
 }
 
-function serializePart(records: AnyRecord[], tag: string): string {
+function serializePart(records: StoredRecord[], tag: string): string {
   const fields = [...new Set(records.flatMap((record) => Object.keys(record)))];
-  const rows = records.map((record) => fields.map((field) => record[field as keyof AnyRecord]));
+  const rows = records.map((record) => fields.map((field) => record[field as keyof StoredRecord]));
   return JSON.stringify({ tag, fields, rows } satisfies CopyPart);
 }
 
@@ -39,11 +39,11 @@ export function isCopyPart(value: unknown): value is CopyPart {
   return Array.isArray(fields) && Array.isArray(rows) && rows.every((row) => row?.length === fields.length);
 }
 
-export function deserializePart({ fields, rows }: CopyPart): AnyRecord[] {
+export function deserializePart({ fields, rows }: CopyPart): StoredRecord[] {
   return rows.map((row) => {
     const record: Record<string, unknown> = {};
     fields.forEach((field, index) => (record[field] = row[index]));
-    return record as unknown as AnyRecord;
+    return record as unknown as StoredRecord;
   });
 }
 
@@ -68,7 +68,7 @@ export function serializeChangedParts(
   if (current.size > partCount * RECORDS_PER_PART)
     return serializeChangedParts(null, current, 2 * partCount, tag);
   const indexes = saved ? listChangedIndexes(saved, current, partCount) : [...Array(partCount).keys()];
-  const recordsByIndex = new Map(indexes.map((index): [number, AnyRecord[]] => [index, []]));
+  const recordsByIndex = new Map(indexes.map((index): [number, StoredRecord[]] => [index, []]));
   current.forEach((record, key) => recordsByIndex.get(getPartIndex(key, partCount))?.push(record));
   const jsonByIndex = new Map<number, string>();
   for (const [index, records] of recordsByIndex) {
