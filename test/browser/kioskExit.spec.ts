@@ -120,6 +120,22 @@ test('a tap on the corner only explains the long press', async ({ openWall }) =>
   await expect(wall.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a finger held on the corner opens the PIN pad', async ({ openWall }) => {
+  const wall = await openWall({ hasTouch: true });
+  const session = await wall.context().newCDPSession(wall);
+  const { x, y } = await getExitCorner(wall).boundingBox();
+
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + 40, y: y + 40 }],
+  });
+  await wall.getByText('Enter PIN to leave').waitFor();
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await wall.getByRole('button', { name: '7', exact: true }).tap();
+  await expect(wall.getByLabel('PIN', { exact: true })).toHaveValue('7');
+});
+
 test('the kiosk can be left by keyboard alone', async ({ openWall }) => {
   const wall = await openWall();
   await getExitCorner(wall).press('Enter');
