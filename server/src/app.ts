@@ -1,9 +1,9 @@
-import { MAX_JSON_BODY_BYTES } from '@fridgeside/shared/limits';
 import express, { type Express } from 'express';
 import type { ServerContext } from './context';
 import { createNotFoundError } from './errors';
 import { createErrorHandler } from './middleware/errorHandler';
 import { createSecurityHeaders, setApiHeaders } from './middleware/headers';
+import { createJsonParser } from './middleware/jsonBody';
 import { createApiRouters } from './routes';
 import { createWebAppRouter } from './routes/webApp';
 
@@ -14,7 +14,7 @@ export function createApp(context: ServerContext): Express {
   app.set('trust proxy', trustedProxyCount);
   app.disable('etag');
   app.disable('x-powered-by');
-  app.use(createSecurityHeaders(), setApiHeaders, express.json({ limit: MAX_JSON_BODY_BYTES }));
+  app.use(createSecurityHeaders(), setApiHeaders, createJsonParser());
 
   for (const [mountPath, router] of createApiRouters(context)) app.use(mountPath, router);
 

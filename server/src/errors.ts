@@ -44,6 +44,10 @@ export function createHouseholdNotFoundError(): ApiError {
   return new ApiError(404, HOUSEHOLD_NOT_FOUND_CODE, 'You are not in this household.');
 }
 
+export function createTooLargeError(): ApiError {
+  return new ApiError(413, 'too_large', 'This is too large to send.');
+}
+
 export function createQuotaError(): ApiError {
   return new ApiError(
     413,

@@ -30,6 +30,7 @@ export const RECORD_LIMITS = {
 } as const;
 
 export const MAX_JSON_BODY_BYTES = 256 * 1024;
+export const MAX_JSON_VALUE_COUNT = 6000;
 export const MAX_SORT_KEY_LENGTH = 512;
 export const MAX_RRULE_LENGTH = 1000;
 export const MAX_REMINDER_MINUTES = 28 * 24 * 60;

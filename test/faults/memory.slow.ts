@@ -112,9 +112,13 @@ testUnderCap('5,000 streams on one token all get a change', async ({ server, own
   await waitUntil(() => streams.every((stream) => stream.countChanges() > 0));
 });
 
-testUnderCap('200 simultaneous bodies of the largest size are answered', async ({ owner }) => {
-  // Empty objects take the most memory per byte of JSON.
-  const body = `{"text":[${'{},'.repeat((MAX_JSON_BODY_BYTES - 20) / 3)}0]}`;
-  const requests = Array.from({ length: 200 }, () => owner.http.post('/groceries').type('json').send(body));
-  assert.deepEqual(listStatuses(await Promise.all(requests)), Array(200).fill(400));
-});
+for (const [description, text, status] of [
+  ['empty objects', Array(Math.floor(MAX_JSON_BODY_BYTES / 3) - 10).fill({}), 413],
+  ['text', `🌮${'x'.repeat(MAX_JSON_BODY_BYTES - 20)}`, 400],
+]) {
+  testUnderCap(`200 simultaneous bodies full of ${description} are refused`, async ({ owner }) => {
+    const body = JSON.stringify({ text });
+    const requests = Array.from({ length: 200 }, () => owner.http.post('/groceries').type('json').send(body));
+    assert.deepEqual(listStatuses(await Promise.all(requests)), Array(200).fill(status));
+  });
+}

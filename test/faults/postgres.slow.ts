@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { addRecord } from '../server/helpers';
 import { buildRequest, createRouteFixture, ROUTE_TABLE, sendRequest } from '../server/routeTable';
 import { createFamily, getSnapshot } from '../support/accounts';
+import { startInProcess } from '../support/servers';
 import { createDeployment } from './deployment';
 import { startLoad } from './load';
 import { createPrivateCluster } from './privateCluster';
@@ -21,7 +22,8 @@ test('no write is lost or doubled when PostgreSQL crashes five times', async (co
 
 test('while PostgreSQL is down every route answers 503, never a 4xx', async (context) => {
   const deployment = await createDeployment(context, createPrivateCluster);
-  const server = await deployment.startProcess();
+  const server = { ...(await startInProcess(deployment)), database: deployment.database };
+  deployment.addCleanup(server.close);
   const fixture = await createRouteFixture(server);
   await deployment.database.crash();
   for (const row of ROUTE_TABLE) {

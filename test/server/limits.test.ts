@@ -39,6 +39,11 @@ test('a body over the size limit answers 413', async () => {
     .expect(413);
 });
 
+test('a body with too many values answers 413, however they are nested', async () => {
+  const body = `{"text":"Milk","extra":${'['.repeat(50_000)}${']'.repeat(50_000)}}`;
+  await owner.http.post('/groceries').type('json').send(body).expect(413);
+});
+
 test('the size limit applies to a compressed body after inflation', async () => {
   const body = gzipSync(JSON.stringify({ text: 'x'.repeat(10_000_000) }));
   const request = { method: 'POST', path: '/groceries', body, headers: { 'content-encoding': 'gzip' } };

@@ -1,13 +1,13 @@
 import type { ErrorDetail } from '@fridgeside/shared/wire';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { ApiError, createInputError } from '../errors';
+import { ApiError, createInputError, createTooLargeError } from '../errors';
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   // Express and its body parsers mark a malformed request with a 4xx status.
   const { status = 500 } = error as { status?: number };
-  if (status === 413) return new ApiError(413, 'too_large', 'This is too large to send.');
+  if (status === 413) return createTooLargeError();
   if (status >= 400 && status < 500) return createInputError('The request could not be read.');
   return new ApiError(500, 'internal_error', 'Something went wrong on the server. Try again soon.');
 }

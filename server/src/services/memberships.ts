@@ -29,7 +29,7 @@ async function addAdult(
   { displayName, colour }: MemberProfile,
 ): Promise<Membership> {
   const formerRow = await findUserMemberRow(transaction, userId);
-  if (!formerRow) await requireCapacity(transaction, 'members');
+  await requireCapacity(transaction, 'members');
   const profile = { name: displayName, colour };
   const id = formerRow?.record.id ?? randomUUID();
   const row = buildRow<'members'>(transaction, { id, userId, role, active: true, ...profile });
