@@ -25,17 +25,30 @@ export interface ImportResult extends FileProblems {
   updated: number;
 }
 
-export interface ImportPreview extends FileProblems {
+/** Whether the household's events would stay within their share of a device's store. */
+export interface DeviceFit {
+  /** Assumes one member on each event. */
+  fitsDevice: boolean;
+  /** The most members that each event can have and still fit. */
+  maxMemberCount: number;
+}
+
+export interface ImportPreview extends FileProblems, DeviceFit {
   name: string | null;
   eventCount: number;
   /** Events that the file marks private. */
   privateCount: number;
   /** The next few events, or the latest if all are past. */
   samples: { title: string; date: IsoDate; repeats: boolean }[];
-  /** False if the household's events would then exceed their share of a device's store. */
-  fitsDevice: boolean;
   /** What remains without the events that ended before `from`. Null if the file has no old events. */
-  recent: { from: IsoDate; eventCount: number; fitsDevice: boolean } | null;
+  recent: ({ from: IsoDate; eventCount: number } & DeviceFit) | null;
+}
+
+/** What only a subscription's creator may read. */
+export interface SubscriptionDetails {
+  url: string;
+  /** The first unreadable entries of the last good copy. */
+  skipped: SkippedEntry[];
 }
 
 export interface PublishedFeed {

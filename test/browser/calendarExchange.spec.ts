@@ -87,6 +87,7 @@ test('a failed refresh shows the age of the last good copy', async ({ server, fa
   const page = await openDevice(family.owner, { path: `calendars/subscriptions/${id}` });
   await pressButton(page, 'Update now');
   await expect(page.getByText('Showing the copy from 2 days ago')).toBeVisible();
+  await expect(page.getByText('Sports day')).toBeVisible();
 });
 
 test('a subscription can be renamed and removed', async ({ server, family, openDevice }) => {

@@ -1,11 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { purgeExpiredData } from '@fridgeside/server/jobs/purge';
 import { refreshDueSubscriptions } from '@fridgeside/server/jobs/refreshSubscriptions';
 import { createFetchError } from '@fridgeside/server/services/calendars/calendarFetcher';
 import { SUBSCRIPTION_BUDGET_BYTES } from '@fridgeside/shared/limits';
 import { startFileServer } from '../server/helpers';
 import { createFamily, createKiosk, getSnapshot } from '../support/accounts';
-import { buildCalendar, buildDailyEntries, buildEntry, formatRelativeDate } from '../support/calendarFiles';
+import {
+  buildCalendar,
+  buildDailyEntries,
+  buildEntry,
+  buildSchoolCalendar,
+  formatRelativeDate,
+} from '../support/calendarFiles';
 
 const server = await startFileServer();
 
@@ -61,7 +68,7 @@ test('the address reaches its creator, and no snapshot, export or log', async ()
   const { owner, partner, site, path, householdId } = await createSubscribedFamily();
   site.body = () => Promise.reject(new Error(`connect failed for ${site.url}`));
   await runRefreshJobAnHourLater(site);
-  assert.deepEqual(await partner.callApi('GET', `${path}/source`), { url: site.url });
+  assert.deepEqual(await partner.callApi('GET', `${path}/source`), { url: site.url, skipped: [] });
   const outputs = [
     await getSnapshot(owner),
     await owner.callApi('GET', `/households/${householdId}/export`),
@@ -174,4 +181,32 @@ test('unsubscribing during a refresh leaves no events behind', async () => {
   };
   await runRefreshJobAnHourLater(site);
   assert.deepEqual(await listTitles(owner), []);
+});
+
+test('the good entries of a school feed arrive, and the broken one is named', async () => {
+  const { owner, partner, path } = await createSubscribedFamily({ text: buildSchoolCalendar() });
+  assert.equal((await listTitles(owner)).length, 40);
+  const { skipped } = await partner.callApi('GET', `${path}/source`);
+  assert.deepEqual(skipped, [{ title: 'Sports day', reason: 'Its start date cannot be read.' }]);
+});
+
+test('a subscribed event keeps its instant when the household changes zone', async () => {
+  const { owner, householdId } = await createSubscribedFamily();
+  const [{ start }] = (await getSnapshot(owner)).events;
+  await owner.callApi('PATCH', `/households/${householdId}`, { timeZone: 'Asia/Tokyo' });
+  assert.equal((await getSnapshot(owner)).events[0].start, start);
+});
+
+test('an event that returns to the feed after its row was purged comes back', async () => {
+  const { owner, site, householdId } = await createSubscribedFamily();
+  site.body = buildCalendar();
+  await runRefreshJobAnHourLater(site);
+  await server.database.query(
+    `UPDATE events SET deleted_at = deleted_at - interval '31 days' WHERE household_id = $1`,
+    [householdId],
+  );
+  await purgeExpiredData(server.context, new AbortController().signal);
+  site.body = TEAM_CALENDAR;
+  await runRefreshJobAnHourLater(site);
+  assert.deepEqual(await listTitles(owner), ['Match']);
 });

@@ -36,8 +36,7 @@ export function createCalendarExchangeBackend(sendRequest: SendRequest): Calenda
     deleteSubscription: (id) => sendRequest({ method: 'DELETE', url: `/subscriptions/${id}` }),
     refreshSubscription: (id) =>
       sendRequest({ method: 'POST', url: `/subscriptions/${id}/refresh`, timeout }),
-    getSubscriptionUrl: async (id) =>
-      (await sendRequest<{ url: string }>({ url: `/subscriptions/${id}/source` })).url,
+    getSubscriptionDetails: (id) => sendRequest({ url: `/subscriptions/${id}/source` }),
 
     getPublishedFeed: async (householdId) =>
       (await sendRequest<{ feed: PublishedFeed | null }>({ url: getFeedPath(householdId) })).feed,

@@ -1,4 +1,9 @@
-import type { ImportPreview, ImportResult, PublishedFeed } from '@fridgeside/shared/calendarExchange';
+import type {
+  ImportPreview,
+  ImportResult,
+  PublishedFeed,
+  SubscriptionDetails,
+} from '@fridgeside/shared/calendarExchange';
 import type { Subscription, SubscriptionContent } from '@fridgeside/shared/records';
 import type { ImportOptions, NewSubscription } from '@fridgeside/shared/schemas/calendarExchange';
 
@@ -20,7 +25,7 @@ export interface CalendarExchangeBackend {
   /** A failure of the remote calendar resolves, with refreshError set. */
   refreshSubscription(id: string): Promise<Subscription>;
   /** For the subscription's creator only. */
-  getSubscriptionUrl(id: string): Promise<string>;
+  getSubscriptionDetails(id: string): Promise<SubscriptionDetails>;
   getPublishedFeed(householdId: string): Promise<PublishedFeed | null>;
   /** Revokes the previous address, if any. */
   publishFeed(householdId: string): Promise<PublishedFeed>;

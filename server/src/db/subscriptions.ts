@@ -1,3 +1,4 @@
+import type { SubscriptionDetails } from '@fridgeside/shared/calendarExchange';
 import { runQuery, type Queryable } from './connection';
 import { selectRows, type Row } from './records';
 import type { HouseholdTransaction } from './revisions';
@@ -7,15 +8,14 @@ export interface SubscriptionKey {
   id: string;
 }
 
-export interface SubscriptionSource extends SubscriptionKey {
-  url: string;
+interface SubscriptionSource extends SubscriptionKey, SubscriptionDetails {
   privateEventIds: string[];
 }
 
 // A former member's calendar must not keep flowing into the household.
 const ACTIVE_SOURCES_SQL = `
   SELECT source.household_id AS "householdId", source.subscription_id AS id, source.url,
-         source.private_event_ids AS "privateEventIds"
+         source.private_event_ids AS "privateEventIds", source.skipped_entries AS skipped
   FROM subscription_sources source
   JOIN subscriptions ON subscriptions.id = source.subscription_id AND subscriptions.household_id = source.household_id
   JOIN members ON members.user_id = subscriptions.created_by AND members.household_id = source.household_id
@@ -58,9 +58,10 @@ export async function recordFetchAttempt(
 export async function saveSource(database: Queryable, source: SubscriptionSource): Promise<void> {
   await runQuery(
     database,
-    `INSERT INTO subscription_sources (household_id, subscription_id, url, private_event_ids) VALUES ($1, $2, $3, $4)
-     ON CONFLICT (subscription_id, household_id) DO UPDATE SET private_event_ids = excluded.private_event_ids`,
-    [source.householdId, source.id, source.url, source.privateEventIds],
+    `INSERT INTO subscription_sources (household_id, subscription_id, url, private_event_ids, skipped_entries)
+     VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (subscription_id, household_id) DO UPDATE SET private_event_ids = $4, skipped_entries = $5`,
+    [source.householdId, source.id, source.url, source.privateEventIds, JSON.stringify(source.skipped)],
   );
 }
 

@@ -18,7 +18,7 @@ import {
   createSubscription,
   deleteSubscription,
   editSubscription,
-  getSubscriptionUrl,
+  getSubscriptionDetails,
   getVisibleSubscription,
 } from '../services/calendars/subscriptions';
 import { consumeRateLimit } from '../services/rateLimits';
@@ -63,7 +63,7 @@ export function createSubscriptionsRouter(context: ServerContext): Router {
 
   router.get('/:id/source', async (request, response) => {
     const viewer = await requireRole(context, request, 'adult');
-    response.json({ url: await getSubscriptionUrl(pool, viewer, getIdParam(request)) });
+    response.json(await getSubscriptionDetails(pool, viewer, getIdParam(request)));
   });
 
   router.post('/:id/refresh', async (request, response) => {

@@ -1,4 +1,4 @@
-import type { ImportPreview, ImportResult } from '@fridgeside/shared/calendarExchange';
+import type { DeviceFit, ImportPreview, ImportResult } from '@fridgeside/shared/calendarExchange';
 import type { Visibility } from '@fridgeside/shared/records';
 import type { ImportOptions } from '@fridgeside/shared/schemas/calendarExchange';
 import { useMutation } from '@tanstack/react-query';
@@ -58,10 +58,14 @@ export function PreviewStep({ file, onImported, onRestart }: PreviewStepProps): 
   const [memberIds, setMemberIds] = useState<string[]>([]);
   // No default: family could expose a personal calendar, and importing again cannot widen a private one.
   const [visibility, setVisibility] = useState<Visibility | null>(null);
-  const [omitsOldEvents, setOmitsOldEvents] = useState(!preview.fitsDevice);
+  const checkFit = (fit: DeviceFit): boolean => fit.fitsDevice && memberIds.length <= fit.maxMemberCount;
+  const fitsWhole = checkFit(preview);
+  // Until the user decides, old events are left out exactly when the whole file does not fit.
+  const [omitsOldEvents = !fitsWhole, setOmitsOldEvents] = useState<boolean>();
   const [sentFraction, setSentFraction] = useState(0);
   const recent = omitsOldEvents ? preview.recent : null;
-  const { eventCount, fitsDevice } = recent ?? preview;
+  const { eventCount } = recent ?? preview;
+  const fitsDevice = checkFit(recent ?? preview);
   const {
     mutate: importFile,
     error,
@@ -86,11 +90,11 @@ export function PreviewStep({ file, onImported, onRestart }: PreviewStepProps): 
       </View>
       {preview.eventCount > 0 && <SampleEvents preview={preview} />}
       <ImportProblems skipped={preview.skipped} warnings={preview.warnings} />
-      {(!preview.fitsDevice || preview.recent) && (
+      {(!fitsWhole || preview.recent) && (
         <FormGroup
           footer={recent ? `Leaves out what ended before ${formatDate(recent.from, 'shortWithYear')}.` : ''}
         >
-          {!preview.fitsDevice && (
+          {!fitsWhole && (
             <ActionRow
               label="The whole file will not fit on a phone"
               detail={

@@ -26,9 +26,9 @@ export function SubscriptionStatusGroup({
   const { sync } = useOpenHousehold();
   const nowMs = useCurrentMinuteMs();
   const subscription = useHouseholdData((data) => data.subscriptions.get(subscriptionId));
-  const { data: url } = useQuery({
-    queryKey: ['subscriptionUrl', subscriptionId],
-    queryFn: () => backend.getSubscriptionUrl(subscriptionId),
+  const { data: details, refetch: refetchDetails } = useQuery({
+    queryKey: ['subscriptionDetails', subscriptionId],
+    queryFn: () => backend.getSubscriptionDetails(subscriptionId),
     enabled: isCreator,
     // The URL is a secret, so it leaves the cache with the screen.
     gcTime: 0,
@@ -38,7 +38,7 @@ export function SubscriptionStatusGroup({
 
   async function refreshSubscription(): Promise<void> {
     const refreshed = await backend.refreshSubscription(subscriptionId);
-    await sync.syncNow();
+    await Promise.all([sync.syncNow(), isCreator && refetchDetails()]);
     showToast(refreshed.refreshError ? 'Could not update' : 'Up to date');
   }
 
@@ -62,13 +62,21 @@ export function SubscriptionStatusGroup({
           leading={<Icon name="information-circle-outline" colour={colours.quietText} />}
         />
       )}
+      {details?.skipped.map(({ title, reason }, index) => (
+        <ActionRow
+          key={index}
+          label={title}
+          detail={reason}
+          leading={<Icon name="remove-circle-outline" colour={colours.quietText} />}
+        />
+      ))}
       <RequestRow
         icon="refresh"
         label="Update now"
         detail={refreshError === null ? `Updated ${formatCopyAge(subscription, nowMs)}` : undefined}
         sendRequest={refreshSubscription}
       />
-      {url !== undefined && <UrlRow label="Address (only you see it)" url={url} />}
+      {details && <UrlRow label="Address (only you see it)" url={details.url} />}
     </FormGroup>
   );
 }

@@ -1,4 +1,4 @@
-import type { ImportPreview } from '@fridgeside/shared/calendarExchange';
+import type { DeviceFit, ImportPreview } from '@fridgeside/shared/calendarExchange';
 import { addDays } from '@fridgeside/shared/dates/days';
 import { getZonedDate } from '@fridgeside/shared/dates/zones';
 import { DEVICE_EVENT_BUDGET_BYTES } from '@fridgeside/shared/limits';
@@ -7,7 +7,13 @@ import { compareStrings } from '@fridgeside/shared/text';
 import type { Queryable } from '../../db/connection';
 import { getHousehold } from '../../db/households';
 import { listEventSizes } from '../../db/imports';
-import { countEvents, estimateStoredBytes, listCountedEvents } from '../../ical/parsedSeries';
+import {
+  countEvents,
+  estimateStoredBytes,
+  listCountedEvents,
+  listSeriesEvents,
+  STORED_ID_BYTES,
+} from '../../ical/parsedSeries';
 import { parseInWorker } from '../../ical/parseInWorker';
 import type { ParsedSeries } from '../../ical/types';
 import { iterateInTimeSlices } from '../batches';
@@ -15,8 +21,6 @@ import { excludeOwnExports } from './calendarExport';
 import { getImportedEventId, getImportedPartId, type Importer } from './importMerge';
 
 const SAMPLE_COUNT = 4;
-// Members are chosen after the preview.
-const ASSUMED_MEMBER_COUNT = 1;
 // How much history "leave out old events" keeps: the first of these that fits.
 const HISTORY_DAY_COUNTS = [365, 30, 0];
 
@@ -40,13 +44,16 @@ export async function measureOtherEvents(
   };
 }
 
-async function checkFit(seriesList: ParsedSeries[], freeBytes: number): Promise<boolean> {
-  let byteCount = 0;
+async function measureFit(seriesList: ParsedSeries[], freeBytes: number): Promise<DeviceFit> {
+  let spareBytes = freeBytes;
+  let rowCount = 0;
   for await (const series of iterateInTimeSlices(seriesList)) {
-    byteCount += estimateStoredBytes(series, ASSUMED_MEMBER_COUNT);
-    if (byteCount > freeBytes) return false;
+    spareBytes -= estimateStoredBytes(series, 0);
+    rowCount += listSeriesEvents(series).length;
+    if (spareBytes < 0) break;
   }
-  return true;
+  const maxMemberCount = Math.max(0, Math.floor(spareBytes / (STORED_ID_BYTES * Math.max(rowCount, 1))));
+  return { fitsDevice: maxMemberCount >= 1, maxMemberCount };
 }
 
 async function findRecentSelection(
@@ -61,7 +68,7 @@ async function findRecentSelection(
     selection = {
       from,
       eventCount: countEvents(recentSeries),
-      fitsDevice: await checkFit(recentSeries, freeBytes),
+      ...(await measureFit(recentSeries, freeBytes)),
     };
     if (selection.fitsDevice) break;
   }
@@ -96,7 +103,7 @@ export async function previewImport(
     eventCount: countEvents(series),
     privateCount: series.flatMap(listCountedEvents).filter(({ isPrivate }) => isPrivate).length,
     samples: listSamples(series, today, timeZone),
-    fitsDevice: await checkFit(newSeries, freeBytes),
+    ...(await measureFit(newSeries, freeBytes)),
     recent: await findRecentSelection(newSeries, freeBytes, today),
     skipped,
     warnings,

@@ -1,3 +1,4 @@
+import type { SkippedEntry } from '@fridgeside/shared/calendarExchange';
 import { formatInstant } from '@fridgeside/shared/dates/zones';
 import type { Subscription } from '@fridgeside/shared/records';
 import type { ServerContext } from '../../context';
@@ -24,12 +25,14 @@ import {
   type SubscribedEvent,
 } from './subscribedEvents';
 
+const MAX_NAMED_ENTRIES = 10;
+
 export interface DownloadedCalendar {
   url: string;
   name: string | null;
   householdZone: string;
   rankedEvents: SubscribedEvent[];
-  unreadableCount: number;
+  skipped: SkippedEntry[];
 }
 
 /** True for a failure of the remote calendar, as opposed to one of this server. */
@@ -58,13 +61,13 @@ export async function downloadCalendar(
     throw createFetchError('None of the calendar’s events can be read.');
   const foreignSeries = await excludeOwnExports(pool, { householdId, userId: null }, series);
   const rankedEvents = await rankSubscribedEvents(foreignSeries, timeZone);
-  return { url, name, householdZone: timeZone, rankedEvents, unreadableCount: skipped.length };
+  return { url, name, householdZone: timeZone, rankedEvents, skipped };
 }
 
 export async function saveDownloadedCalendar(
   transaction: HouseholdTransaction,
   row: Row<'subscriptions'>,
-  { url, householdZone, rankedEvents, unreadableCount }: DownloadedCalendar,
+  { url, householdZone, rankedEvents, skipped }: DownloadedCalendar,
 ): Promise<Subscription> {
   const items = await selectFittingEvents(transaction, row.record, rankedEvents);
   if (items.length === 0 && rankedEvents.length > 0) {
@@ -75,14 +78,19 @@ export async function saveDownloadedCalendar(
     );
   }
   const refreshedAt = formatInstant(transaction.stamp);
-  const omittedCount = unreadableCount + rankedEvents.length - items.length;
+  const omittedCount = skipped.length + rankedEvents.length - items.length;
   const subscription = await saveLiveRow(
     transaction,
     'subscriptions',
     overwriteFields(row, { refreshedAt, refreshError: null, omittedCount }),
   );
   const privateEventIds = await replaceSubscribedEvents(transaction, subscription, items, householdZone);
-  await saveSource(transaction.client, { ...subscription, url, privateEventIds });
+  await saveSource(transaction.client, {
+    ...subscription,
+    url,
+    privateEventIds,
+    skipped: skipped.slice(0, MAX_NAMED_ENTRIES),
+  });
   return subscription;
 }
 

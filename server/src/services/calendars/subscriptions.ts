@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { SubscriptionDetails } from '@fridgeside/shared/calendarExchange';
 import type { Subscription, SubscriptionContent } from '@fridgeside/shared/records';
 import type { NewSubscription } from '@fridgeside/shared/schemas/calendarExchange';
 import type { Queryable } from '../../db/connection';
@@ -31,15 +32,15 @@ export async function getVisibleSubscription(
   return subscription;
 }
 
-export async function getSubscriptionUrl(
+export async function getSubscriptionDetails(
   database: Queryable,
   viewer: AdultViewer,
   id: string,
-): Promise<string> {
+): Promise<SubscriptionDetails> {
   const subscription = await getVisibleSubscription(database, viewer, id);
   const source = await findActiveSource(database, subscription);
   if (!source || subscription.createdBy !== viewer.userId) throw createNotFoundError();
-  return source.url;
+  return { url: source.url, skipped: source.skipped };
 }
 
 export async function createSubscription(
