@@ -9,7 +9,7 @@ import type { MemberChores } from '../../../hooks/useDueChores';
 import { useReplica } from '../../../hooks/useHousehold';
 import { toggleChore } from '../../../store/recordActions';
 import { colours, radii, sizes, spacing } from '../../../theme';
-import { getTickLabel } from '../../chores/ChoreLabel';
+import { getChoreLabelText } from '../../chores/ChoreLabel';
 import { describeLateness } from '../../chores/choreText';
 import { Cheer } from './Cheer';
 import { KioskTickRow } from './KioskTickRow';
@@ -24,7 +24,7 @@ const KioskChoreRow = memo(function KioskChoreRow({
   const replica = useReplica();
   return (
     <KioskTickRow
-      label={getTickLabel(occurrence, today)}
+      label={getChoreLabelText({ occurrence, today })}
       title={occurrence.chore.title}
       emoji={occurrence.chore.emoji}
       isLate={describeLateness(occurrence, today) !== null}
