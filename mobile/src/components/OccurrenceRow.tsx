@@ -54,12 +54,16 @@ export const OccurrenceRow = memo(function OccurrenceRow({
   const place = useHouseholdData((data) => data.contacts.get(event.placeId ?? ''));
   const mapsUrl = buildEventMapsUrl(event.locationText, place);
   const isPrivate = event.visibility === 'private';
-  const details = [
+  const timeText = formatOccurrenceTime(occurrence, date, { timeZone, uses24HourClock });
+  const location = formatEventLocation(event, place);
+  const labelParts = [
+    event.title,
     dateText,
-    formatOccurrenceTime(occurrence, date, { timeZone, uses24HourClock }),
-    formatEventLocation(event, place),
-  ].filter(Boolean);
-  const labelParts = [event.title, ...details, ...members.map(({ name }) => name), isPrivate && 'Private'];
+    timeText,
+    location,
+    ...members.map(({ name }) => name),
+    isPrivate && 'Private',
+  ];
   const openEditor = (): void =>
     navigation.navigate('EventEditor', { eventId: event.id, date: formatDay(seriesDay) });
 
@@ -78,9 +82,14 @@ export const OccurrenceRow = memo(function OccurrenceRow({
             </AppText>
             {isPrivate && <Icon name="lock-closed" size={14} colour={colours.quietText} />}
           </View>
-          <AppText variant="detail" isQuiet numberOfLines={2}>
-            {details.join(' · ')}
+          <AppText variant="detail" isQuiet>
+            {dateText ? `${dateText} · ${timeText}` : timeText}
           </AppText>
+          {location !== '' && (
+            <AppText variant="detail" isQuiet numberOfLines={1} style={styles.location}>
+              {location}
+            </AppText>
+          )}
         </View>
       </Touchable>
       {/* Outside the button, whose label has the names, so that the initials are not part of its text. */}
@@ -123,6 +132,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
+  location: { alignSelf: 'flex-start', maxWidth: '100%' },
   discs: {
     flexDirection: 'row',
     flexWrap: 'wrap',

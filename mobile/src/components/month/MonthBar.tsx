@@ -8,6 +8,9 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
 
+// With larger text a month's name would break in the middle.
+const MAX_FONT_SCALE = 1.3;
+
 interface MonthBarProps {
   /** Any date in the month. */
   month: IsoDate;
@@ -33,13 +36,18 @@ export function MonthBar({
         onPress={onToggleChooser}
         style={[styles.button, styles.titleButton]}
       >
-        <AppText variant="month" aria-live="polite" style={styles.title}>
+        <AppText
+          variant="month"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          aria-live="polite"
+          style={styles.title}
+        >
           {title}
         </AppText>
         <Icon name={isChooserOpen ? 'chevron-up' : 'chevron-down'} size={16} colour={colours.quietText} />
       </Touchable>
       <Touchable aria-label="Go to today" onPress={onToday} style={styles.button}>
-        <AppText variant="row" colour={colours.primary}>
+        <AppText variant="row" maxFontSizeMultiplier={MAX_FONT_SCALE} colour={colours.primary}>
           Today
         </AppText>
       </Touchable>

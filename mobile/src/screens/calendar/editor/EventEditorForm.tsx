@@ -11,7 +11,7 @@ import { ErrorText } from '../../../components/form/ErrorText';
 import { FormGroup } from '../../../components/form/FormGroup';
 import { TextRow } from '../../../components/form/TextRow';
 import { Page } from '../../../components/Page';
-import { showToast } from '../../../components/toasts';
+import { dismissToast, showToast } from '../../../components/toasts';
 import { useToday } from '../../../hooks/useClock';
 import { useEditorHeader } from '../../../hooks/useEditorHeader';
 import { useHousehold, useHouseholdData, useReplica } from '../../../hooks/useHousehold';
@@ -82,6 +82,8 @@ export function EventEditorForm({ initialValues, event }: EventEditorFormProps):
   }
 
   async function saveValues(values: EditorValues): Promise<void> {
+    // An earlier attempt's "Not saved" must not outlive this one.
+    dismissToast();
     if (!event) return createEvent(values);
     Keyboard.dismiss();
     const scope = await requestEditScope({
