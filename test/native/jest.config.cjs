@@ -19,8 +19,12 @@ function createProject(platform) {
     roots: ['<rootDir>/test/native'],
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    // The entry that Metro uses. The compiled one has worklets in a format that Reanimated no longer reads.
-    moduleNameMapper: { '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src' },
+    moduleNameMapper: {
+      // The entry that Metro uses. The compiled one has worklets in a format that Reanimated no longer reads.
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+      // Jest 29 does not resolve this package's export patterns.
+      '^chrono-node/en$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/en',
+    },
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
