@@ -128,3 +128,19 @@ CALL add_table_to_quota('purchases', '170 + count_json_bytes(text)');
 CALL add_table_to_quota('meals', '175 + count_json_bytes(dinner)');
 CALL add_table_to_quota('contacts', '280 + count_json_bytes(name) + count_json_bytes(note)
   + count_json_bytes(phone) + count_json_bytes(address)');
+
+-- Ticking a grocery item is the commonest write and changes no size. A row trigger's condition skips it at no cost.
+CREATE FUNCTION track_row_update() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  old_weight integer := (OLD.deleted_at IS NULL)::integer;
+  new_weight integer := (NEW.deleted_at IS NULL)::integer;
+BEGIN
+  PERFORM add_record_usage(NEW.household_id, TG_TABLE_NAME, new_weight - old_weight,
+                           new_weight * NEW.byte_count - old_weight * OLD.byte_count, NEW.byte_count - OLD.byte_count);
+  RETURN NULL;
+END $$;
+
+DROP TRIGGER track_updates ON groceries;
+CREATE TRIGGER track_updates AFTER UPDATE ON groceries FOR EACH ROW
+WHEN (OLD.byte_count <> NEW.byte_count OR (OLD.deleted_at IS NULL) <> (NEW.deleted_at IS NULL))
+EXECUTE FUNCTION track_row_update();

@@ -18,7 +18,7 @@ beforeEach(async () => {
   invite = await family.owner.callApi('POST', '/invites');
 });
 
-function joinHousehold(user, code = invite.code) {
+function sendJoinRequest(user, code = invite.code) {
   return user.http.post(`/invites/${encodeURIComponent(code)}/join`).send(PROFILE);
 }
 
@@ -34,19 +34,19 @@ test('looking an invite up shows the household name only', async () => {
 
 test('joining adds an adult who sees the same grocery list', async () => {
   const item = await addRecord(family.owner, 'groceries');
-  const { household, member } = (await joinHousehold(guest).expect(200)).body;
+  const { household, member } = (await sendJoinRequest(guest).expect(200)).body;
   assert.deepEqual([member.role, member.name, member.userId], ['adult', 'Robin', guest.user.id]);
   assert.deepEqual((await getSnapshot({ ...guest, householdId: household.id })).groceries, [item]);
 });
 
 test('a code ignores case, spaces and dashes', async () => {
-  await joinHousehold(guest, ` ${invite.code.slice(0, 4)}-${invite.code.slice(4).toLowerCase()} `).expect(
+  await sendJoinRequest(guest, ` ${invite.code.slice(0, 4)}-${invite.code.slice(4).toLowerCase()} `).expect(
     200,
   );
 });
 
 const SPENDING_ACTIONS = {
-  used: async () => joinHousehold(await createUser(server)).expect(200),
+  used: async () => sendJoinRequest(await createUser(server)).expect(200),
   expired: () => server.database.query('UPDATE invites SET expires_at = now()'),
   cancelled: () => family.owner.callApi('DELETE', `/invites/${invite.code}`),
 };
@@ -55,37 +55,37 @@ for (const [state, spendInvite] of Object.entries(SPENDING_ACTIONS)) {
   test(`an invite that is ${state} answers 410`, async () => {
     await spendInvite();
     await guest.http.get(`/invites/${invite.code}`).expect(410);
-    assert.equal((await joinHousehold(guest).expect(410)).body.error.message, 'Invite no longer valid');
+    assert.equal((await sendJoinRequest(guest).expect(410)).body.error.message, 'Invite no longer valid');
   });
 }
 
 test('of five users who join at once, one succeeds', async () => {
   const users = await Promise.all([1, 2, 3, 4, 5].map(() => createUser(server)));
-  const responses = await Promise.all(users.map((user) => joinHousehold(user)));
+  const responses = await Promise.all(users.map((user) => sendJoinRequest(user)));
   assert.deepEqual(listStatuses(responses), [200, 410, 410, 410, 410]);
 });
 
 test('a user who joins two households at once ends up in one', async () => {
   const otherInvite = await (await createFamily(server)).owner.callApi('POST', '/invites');
-  const responses = await Promise.all([joinHousehold(guest), joinHousehold(guest, otherInvite.code)]);
+  const responses = await Promise.all([sendJoinRequest(guest), sendJoinRequest(guest, otherInvite.code)]);
   assert.deepEqual(listStatuses(responses), [200, 409]);
 });
 
 test('a refused join does not spend the invite', async () => {
-  await joinHousehold(family.partner).expect(409);
-  await joinHousehold(guest).expect(200);
+  await sendJoinRequest(family.partner).expect(409);
+  await sendJoinRequest(guest).expect(200);
 });
 
 test('the owner of another household cannot cancel an invite', async () => {
   await (await createFamily(server)).owner.callApi('DELETE', `/invites/${invite.code}`);
-  await joinHousehold(guest).expect(200);
+  await sendJoinRequest(guest).expect(200);
 });
 
 test('a removed former owner cannot rejoin with a code that they kept', async () => {
   const { owner, partner, householdId, memberIds } = family;
   await owner.callApi('PATCH', `/households/${householdId}`, { ownerId: partner.user.id });
   await partner.callApi('DELETE', `/members/${memberIds.alex}`);
-  await joinHousehold(owner).expect(410);
+  await sendJoinRequest(owner).expect(410);
 });
 
 test('an invite that is requested while its household is being deleted answers 404', async () => {
@@ -100,5 +100,5 @@ test('an invite that is requested while its household is being deleted answers 4
 
 test('after 20 wrong codes in an hour even a right one answers 429', async () => {
   for (let index = 0; index < 20; index++) await guest.http.get('/invites/AAAAAAAA').expect(410);
-  await joinHousehold(guest).expect(429).expect('Retry-After', /^\d+$/);
+  await sendJoinRequest(guest).expect(429).expect('Retry-After', /^\d+$/);
 });

@@ -113,6 +113,24 @@ test('the counted size is close to the size of the snapshot', async () => {
   }
 });
 
+test('the recorded usage equals the rows after every kind of change', async () => {
+  const [renamed, cleared, restored, erased] = await Promise.all(
+    [1, 2, 3, 4].map(() => addRecord(owner, 'groceries', { checked: true })),
+  );
+  await owner.callApi('PATCH', `/groceries/${renamed.id}`, { text: 'Oat milk 🥛' });
+  await owner.callApi('POST', '/groceries/clear', { ids: [cleared.id, restored.id, erased.id] });
+  await owner.callApi('POST', `/groceries/${restored.id}/restore`);
+  await server.database.query('DELETE FROM groceries WHERE id = $1', [erased.id]);
+  const [recorded, expected] = await server.database.query(
+    `SELECT live_count, live_bytes, total_bytes FROM record_usage WHERE household_id = $1 AND kind = 'groceries'
+     UNION ALL
+     SELECT 2, sum(byte_count) FILTER (WHERE deleted_at IS NULL), sum(byte_count)
+     FROM groceries WHERE household_id = $1`,
+    [family.householdId],
+  );
+  assert.deepEqual(recorded, expected);
+});
+
 test('the count limit refuses a new record and a restored one', async () => {
   const deletedId = await addDeletedEvent();
   await server.database.query(
