@@ -22,8 +22,12 @@ export function createRequestSender({ serverUrl, token, onUnauthorized }: Backen
   });
 
   return async <Body>(config: AxiosRequestConfig): Promise<Body> => {
+    const deadlineMs = performance.now() + (config.timeout ?? REQUEST_TIMEOUT_MS);
     const response = await client.request<Body>(config).catch((error: unknown) => {
-      throw new UnreachableError(isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'network');
+      // React Native on Android reports a timeout as a network error.
+      const isTimeout =
+        (isAxiosError(error) && error.code === 'ETIMEDOUT') || performance.now() >= deadlineMs;
+      throw new UnreachableError(isTimeout ? 'timeout' : 'network');
     });
     // A captive portal can answer any request with 200 or 4xx, which must not confirm or drop a write.
     if (!response.headers[API_MARKER_HEADER]) throw new UnreachableError('network');
