@@ -3,11 +3,13 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 const FullDateTimeFormat = Intl.DateTimeFormat;
+const ZONE_MISSING_ON_OLD_DEVICES = 'Europe/Kyiv';
 let forcedHourCycle;
 
 // Hermes rejects longOffset and has formatToParts on Android only. A phone's clock setting can force the hour cycle.
 Intl.DateTimeFormat = function (locale, options) {
   if (options?.timeZoneName?.endsWith('Offset')) throw new RangeError('Invalid timeZoneName');
+  if (options?.timeZone === ZONE_MISSING_ON_OLD_DEVICES) throw new RangeError('Invalid timezone name');
   const formatter = new FullDateTimeFormat(locale, { ...options, hourCycle: forcedHourCycle });
   return { format: formatter.format };
 };
@@ -50,6 +52,13 @@ test('a series crosses both clock changes without longOffset', () => {
     '2027-11-06T06:00:00.000Z',
     '2027-11-07T07:00:00.000Z',
   ]);
+});
+
+test('a renamed zone works on a device that knows only its former name', () => {
+  assert.deepEqual(getZonedDateTime(Date.parse('2027-07-01T09:00:00Z'), ZONE_MISSING_ON_OLD_DEVICES), {
+    date: '2027-07-01',
+    time: '12:00',
+  });
 });
 
 test('an unknown zone is an error and never NaN', () => {

@@ -5,6 +5,17 @@ import { millisecondsInDay, millisecondsInMinute, millisecondsInSecond } from 'd
 const SPAN_MS = 4 * millisecondsInDay;
 const MAX_CACHED_SPANS = 50_000;
 
+// Hermes uses the system's zone database, which on an old tablet lacks these newer names.
+const EQUIVALENT_OLDER_ZONES = new Map([
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'Etc/GMT+3'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Qostanay', 'Asia/Almaty'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+]);
+
 interface OffsetSpan {
   offsetBefore: number;
   offsetAfter: number;
@@ -18,10 +29,9 @@ let cachedSpanCount = 0;
 // tzOffset needs Intl's longOffset, which Hermes lacks.
 const supportsLongOffset = tzOffset('America/St_Johns', new Date('2020-01-15T00:00:00Z')) === -210;
 
-function readOffsetFromWallClock(timeZone: string, epochMs: number): number {
-  let formatter = formattersByZone.get(timeZone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
+function createWallClockFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
       month: 'numeric',
@@ -30,6 +40,17 @@ function readOffsetFromWallClock(timeZone: string, epochMs: number): number {
       minute: 'numeric',
       second: 'numeric',
     });
+  } catch (error) {
+    const olderZone = EQUIVALENT_OLDER_ZONES.get(timeZone);
+    if (!olderZone) throw error;
+    return createWallClockFormatter(olderZone);
+  }
+}
+
+function readOffsetFromWallClock(timeZone: string, epochMs: number): number {
+  let formatter = formattersByZone.get(timeZone);
+  if (!formatter) {
+    formatter = createWallClockFormatter(timeZone);
     formattersByZone.set(timeZone, formatter);
   }
   const text = formatter.format(epochMs);
@@ -41,9 +62,10 @@ function readOffsetFromWallClock(timeZone: string, epochMs: number): number {
 }
 
 function readOffset(timeZone: string, epochMs: number): number {
-  const offset = supportsLongOffset
-    ? Math.round(tzOffset(timeZone, new Date(epochMs)) * millisecondsInMinute)
-    : readOffsetFromWallClock(timeZone, epochMs);
+  const offset =
+    supportsLongOffset && !EQUIVALENT_OLDER_ZONES.has(timeZone)
+      ? Math.round(tzOffset(timeZone, new Date(epochMs)) * millisecondsInMinute)
+      : readOffsetFromWallClock(timeZone, epochMs);
   if (Number.isNaN(offset)) throw new RangeError(`No UTC offset for timeZone ${timeZone} at ${epochMs}`);
   return offset;
 }
