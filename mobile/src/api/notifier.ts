@@ -12,4 +12,6 @@ export interface Notifier {
   scheduleReminder(event: ReminderEvent): Promise<void>;
   cancel(id: string): Promise<void>;
   notifyMembers(memberIds: string[], text: string): Promise<void>;
+  /** Removes the reminders already shown, where the system keeps them in a list. */
+  dismissDelivered?(): Promise<void>;
 }

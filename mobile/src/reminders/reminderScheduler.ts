@@ -28,6 +28,15 @@ export class ReminderScheduler {
     });
   }
 
+  /** Also dismisses delivered reminders, which would show private events to the device's next user. */
+  async removeAllReminders(): Promise<void> {
+    try {
+      await this.replaceReminders([]);
+    } finally {
+      await this.notifier.dismissDelivered?.();
+    }
+  }
+
   /** Makes the next replaceReminders schedule everything again, for when permission may have been granted. */
   invalidate(): void {
     this.scheduledJsonById.clear();

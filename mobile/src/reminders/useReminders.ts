@@ -25,12 +25,14 @@ export function useReminders(): void {
 
     function updateReminders(): void {
       clearTimeout(timer);
-      const reminders =
+      const update =
         replica && userId
-          ? planReminders(replica.getData(), { userId, nowMs: Date.now(), uses24HourClock })
-          : [];
+          ? scheduler?.replaceReminders(
+              planReminders(replica.getData(), { userId, nowMs: Date.now(), uses24HourClock }),
+            )
+          : scheduler?.removeAllReminders();
       // The next change or return to the foreground tries again.
-      scheduler?.replaceReminders(reminders).catch(() => undefined);
+      update?.catch(() => undefined);
     }
 
     const unsubscribeFromData = replica?.store.subscribe(({ data }, previous) => {
