@@ -43,7 +43,7 @@ export function App({ adapters, WelcomeFooter }: AppProps): ReactElement {
     };
   });
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  useAppLifecycle(services.sessionManager, queryClient);
+  useAppLifecycle(services, queryClient);
   useInviteLinks(services);
   // A phone keeps the system font for text that it lays out before the fonts have loaded.
   const canRenderText = Platform.OS === 'web' || areFontsLoaded || fontError !== null;

@@ -2,21 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import { printAsync } from 'expo-print';
-import * as SecureStore from 'expo-secure-store';
 import { fetch } from 'expo/fetch';
-import type { AppAdapters, SecretStorage } from '../../src/api/adapters';
+import type { AppAdapters } from '../../src/api/adapters';
 import { BUILT_IN_SERVER_URL } from '../../src/config';
 import { createHttpBackend } from '../http/backend';
-import { saveFile } from './files';
+import { deleteTemporaryFiles, saveFile } from './files';
+import { secretStorage } from './secretStorage';
 
-// Readable when the system starts the app behind the lock screen, and never copied to another device.
-const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
-
-const secretStorage: SecretStorage = {
-  getItem: (key) => SecureStore.getItemAsync(key, SECURE_STORE_OPTIONS),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value, SECURE_STORE_OPTIONS),
-  removeItem: (key) => SecureStore.deleteItemAsync(key, SECURE_STORE_OPTIONS),
-};
+// In points. expo-print takes margins from this option on iOS, and from the document's @page rule on Android.
+const IOS_PRINT_MARGINS = { top: 18, right: 18, bottom: 18, left: 18 };
 
 export function createPhoneAdapters(): Omit<AppAdapters, 'notifier'> {
   return {
@@ -29,6 +23,7 @@ export function createPhoneAdapters(): Omit<AppAdapters, 'notifier'> {
     createId: randomUUID,
     hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     saveFile,
-    printHtml: (html) => printAsync({ html }),
+    deleteTemporaryFiles,
+    printHtml: (html) => printAsync({ html, margins: IOS_PRINT_MARGINS }),
   };
 }

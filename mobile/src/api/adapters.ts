@@ -53,6 +53,8 @@ export interface AppAdapters extends StoreAdapters {
   hashText: (text: string) => Promise<string>;
   /** Downloads the file in a browser, and opens the share sheet on a phone. */
   saveFile: (file: TextFile) => Promise<void>;
+  /** Deletes the copies that exports and imports leave on a phone. */
+  deleteTemporaryFiles?: () => Promise<void>;
   /** Opens the system's print dialog for a whole HTML document. */
   printHtml: (html: string) => Promise<void>;
   /** Null on a platform without scheduled notifications. */

@@ -3,12 +3,12 @@ import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
+import type { AppServices } from '../appContext';
 import { dismissDialog } from '../components/dialogs';
 import { dismissToast } from '../components/toasts';
-import type { SessionManager } from '../store/sessionManager';
 
 /** Runs the session while the app is mounted, and resumes it when the network or the foreground returns. */
-export function useAppLifecycle(sessionManager: SessionManager, queryClient: QueryClient): void {
+export function useAppLifecycle({ adapters, sessionManager }: AppServices, queryClient: QueryClient): void {
   useEffect(() => {
     void sessionManager.start();
     let previousNetwork: NetworkState = {};
@@ -26,6 +26,8 @@ export function useAppLifecycle(sessionManager: SessionManager, queryClient: Que
       queryClient.clear();
       dismissToast();
       dismissDialog();
+      // The next start of the app tries again.
+      adapters.deleteTemporaryFiles?.().catch(() => undefined);
     });
     return () => {
       networkSubscription.remove();
@@ -33,5 +35,5 @@ export function useAppLifecycle(sessionManager: SessionManager, queryClient: Que
       unsubscribeFromSession();
       void sessionManager.stop();
     };
-  }, [sessionManager, queryClient]);
+  }, [adapters, sessionManager, queryClient]);
 }
