@@ -18,8 +18,13 @@ export const CALENDAR_SCREENS: ScreenDefinition[] = [
     path: 'calendar',
     gates: ['household'],
     component: createLazyScreen(async () => (await import('./MonthScreen')).MonthScreen),
-    // Three header buttons leave no room for a centred title on a small phone.
-    options: { title: 'Calendar', headerTitleAlign: 'left' },
+    options: {
+      title: 'Calendar',
+      // Three header buttons leave no room for a centred title on a small phone.
+      headerTitleAlign: 'left',
+      // Since iOS 26 a swipe to the right anywhere goes back, which would take the swipe that turns the month.
+      fullScreenGestureEnabled: false,
+    },
   },
   {
     name: 'EventEditor',
