@@ -1,5 +1,5 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Animated, Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useBrowserBack } from '../navigation/browserBack';
@@ -23,6 +23,11 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
   const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : RISE_DISTANCE));
   useBrowserBack(onClose);
 
+  useLayoutEffect(() => {
+    // A field that kept the focus would cost the sheet its first tap, and reopen the keyboard afterwards.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+
   useEffect(() => {
     Animated.timing(offset, {
       toValue: 0,
@@ -42,6 +47,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
     >
       <KeyboardInsetView style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
         <Animated.View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             { paddingBottom: insets.bottom + spacing.md, transform: [{ translateY: offset }] },
@@ -55,7 +61,13 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
           </View>
           {children}
         </Animated.View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
       </KeyboardInsetView>
     </Modal>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colours, fonts, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -19,6 +20,7 @@ export function StatusStrip({
   fill = colours.warning,
   action,
 }: StatusStripProps): ReactElement {
+  useAnnouncement(Platform.OS === 'ios' ? message : null);
   return (
     <View role="status" aria-live="polite" style={[styles.strip, { backgroundColor: fill }]}>
       <Icon name={icon} size={16} colour={colours.onFill} />

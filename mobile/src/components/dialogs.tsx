@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useDeferredValue, type ReactElement } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { colours, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -52,7 +52,11 @@ export async function confirmAction({
 }
 
 export function DialogHost(): ReactElement | null {
-  const dialog = useDialogStore((state) => state.dialog);
+  const openDialog = useDialogStore((state) => state.dialog);
+  // A dialog that directly follows another reuses its sheet, because iOS can refuse to present a modal
+  // while it dismisses one.
+  const previousDialog = useDeferredValue(openDialog);
+  const dialog = openDialog ?? (Platform.OS === 'ios' ? previousDialog : null);
   if (!dialog) return null;
   return (
     <Sheet title={dialog.title} onClose={dismissDialog}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colours } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -9,6 +10,7 @@ interface ErrorTextProps {
 }
 
 export function ErrorText({ message, style }: ErrorTextProps): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <AppText role="alert" aria-live="polite" variant="detail" colour={colours.error} style={style}>

@@ -10,8 +10,12 @@ interface ToggleRowProps {
   onChange: (value: boolean) => void;
 }
 
-// react-native-web has its own prop for the thumb of a switch that is on.
-const WEB_SWITCH_PROPS = Platform.OS === 'web' ? { activeThumbColor: colours.text } : {};
+/** A phone's Switch ignores aria-label. react-native-web has its own prop for the thumb of a switch that is on. */
+function getPlatformSwitchProps(label: string): object {
+  return Platform.OS === 'web'
+    ? { 'aria-label': label, activeThumbColor: colours.text }
+    : { accessibilityLabel: label };
+}
 
 export function ToggleRow({ label, value, onChange }: ToggleRowProps): ReactElement {
   return (
@@ -22,8 +26,7 @@ export function ToggleRow({ label, value, onChange }: ToggleRowProps): ReactElem
       {/* Claims presses on the switch, which would otherwise toggle the row a second time. */}
       <Pressable accessible={false} tabIndex={-1}>
         <Switch
-          {...WEB_SWITCH_PROPS}
-          aria-label={label}
+          {...getPlatformSwitchProps(label)}
           value={value}
           onValueChange={onChange}
           thumbColor={colours.text}

@@ -19,7 +19,7 @@ export function DragHandle({ label, onDragStart }: DragHandleProps): ReactElemen
       {icon}
     </View>
   ) : (
-    <Pressable aria-hidden onPressIn={onDragStart} style={styles.handle}>
+    <Pressable aria-hidden accessible={false} onPressIn={onDragStart} style={styles.handle}>
       {icon}
     </Pressable>
   );

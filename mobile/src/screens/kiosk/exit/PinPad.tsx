@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { TextBox } from '../../../components/TextBox';
 import { Touchable } from '../../../components/Touchable';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../../lib/pinHash';
 import { formatCount } from '../../../lib/plurals';
 import { useBrowserBack } from '../../../navigation/browserBack';
@@ -26,6 +27,8 @@ export function PinPad({ onClose }: { onClose: () => void }): ReactElement {
   const { isIdle, activityProps } = useIdleState(CLOSE_TIMEOUT_MS);
   const lockSeconds = useLockCountdown(kiosk);
   const isLocked = lockSeconds > 0;
+  const message = isLocked ? 'Too many wrong tries' : errorMessage;
+  useAnnouncement(message);
   useBrowserBack(onClose);
 
   useEffect(() => {
@@ -82,7 +85,7 @@ export function PinPad({ onClose }: { onClose: () => void }): ReactElement {
               colour={colours.error}
               style={[styles.centred, styles.message]}
             >
-              {isLocked ? 'Too many wrong tries' : errorMessage}
+              {message}
             </AppText>
             <Keypad
               isDisabled={isLocked}
