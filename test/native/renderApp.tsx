@@ -14,7 +14,7 @@ beforeEach(() => void jest.useFakeTimers({ now: new Date('2027-03-16T14:00:00.00
 afterEach(() => void jest.clearAllTimers());
 
 /** Renders the real App against the in-memory server, whose household holds `writes`. A null email is signed out. */
-export async function renderApp({ writes = [], email = OWNER_EMAIL, notifier = null } = {}) {
+export async function renderApp({ writes = [], email = OWNER_EMAIL, ...adapterOverrides } = {}) {
   const { server, household, ownerHandlers } = createMemoryFamily(SYSTEM_CLOCK);
   const sendWrite = (write) =>
     ownerHandlers.sendWrite(household.id, { id: randomUUID(), editedAt: new Date().toISOString(), write });
@@ -26,7 +26,8 @@ export async function renderApp({ writes = [], email = OWNER_EMAIL, notifier = n
     ...device.createAdapters(),
     canChangeServer: true,
     hashText: async (text) => createHash('sha256').update(text).digest('hex'),
-    notifier,
+    notifier: null,
+    ...adapterOverrides,
   };
   render(<App adapters={adapters} />);
   await act(() => jest.advanceTimersByTimeAsync(0));
