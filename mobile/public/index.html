@@ -38,6 +38,16 @@
       textarea:focus-visible {
         outline-color: #4f9df5;
       }
+      /* A switch's own input is transparent. */
+      div:has(> input[role='switch']:focus-visible) {
+        outline: 2px solid #ecedee;
+        outline-offset: 2px;
+        border-radius: 999px;
+      }
+      /* A screen's title takes the focus only as the starting point for Tab. */
+      h1:focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

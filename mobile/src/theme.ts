@@ -35,7 +35,7 @@ export const MEMBER_COLOURS = [
   { name: 'Sand', value: '#D7BFA8' },
 ] as const;
 
-export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
+export const spacing = { xs: 4, sm: 8, row: 12, md: 16, lg: 24, xl: 32 };
 export const radii = { segment: 8, control: 12, card: 16, round: 999 };
 export const sizes = {
   target: 44,

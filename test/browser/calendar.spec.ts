@@ -150,7 +150,7 @@ for (const [weekStart, firstDate] of [
     }
     const page = await openDevice(family.owner, CALENDAR);
     await getButton(page, 'Calendar options').click();
-    await getButton(page, 'Week and clock').click();
+    await getButton(page, 'Week and Clock').click();
     await chooseOption(page, 'Week starts on', weekStart);
     await getButton(page, 'Back').click();
     await expectWeekStart(page);
@@ -188,7 +188,7 @@ test('search finds events, chores and contacts, but not another adult’s privat
   await family.owner.callApi('POST', '/contacts', { kind: 'person', name: 'Zoë', note: 'Piano teacher' });
   const page = await openDevice(family.owner, { path: 'calendar', now: '2027-03-04T15:00:00Z' });
   await getButton(page, 'Search').click();
-  await page.getByRole('searchbox').fill(' PIANO ');
+  await getField(page, 'Search').fill(' PIANO ');
   await expect(getButton(page, /piano|Zoë/i)).toHaveText([/Zoë/, /Dust the piano/, /Piano.*Tue 9 Mar/]);
   await getEventRow(page, 'Piano').click();
   await expect(getField(page, 'Start date')).toHaveValue('2027-03-09');

@@ -108,7 +108,7 @@ test('a PIN that the owner resets from a phone replaces the old one on the wall'
   const stateBeforeReset = await readKioskState();
   const phone = await openDevice(family.owner, { path: 'household' });
 
-  await phone.getByRole('button', { name: 'Reset kiosk PIN' }).click();
+  await phone.getByRole('button', { name: 'Reset Kiosk PIN' }).click();
   await fillPinForm(phone, '005678');
   await phone.getByRole('button', { name: 'Save PIN' }).click();
 

@@ -19,7 +19,7 @@ function expectServerEvent(app, expectedFields) {
 async function openEditorWithSetting(settingName, optionName) {
   await pressControl('Calendar');
   await pressControl('Calendar options');
-  await pressControl('Week and clock');
+  await pressControl('Week and Clock');
   await pressControl(settingName);
   await pressControl(optionName, 'radio');
   // The header's back button is native, so it is not rendered here.

@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   main: {
     flex: 1,
     flexDirection: 'row',
-    gap: 12,
+    gap: spacing.row,
     minHeight: sizes.target,
     paddingVertical: spacing.sm,
     borderRadius: radii.segment,

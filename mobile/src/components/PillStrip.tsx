@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { getArrowKeyProps } from '../lib/arrowKeys';
 import { spacing } from '../theme';
 
 interface PillStripProps {
@@ -18,6 +19,7 @@ export function PillStrip({
       horizontal
       role={role}
       aria-label={label}
+      {...getArrowKeyProps()}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}

@@ -2,7 +2,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Animated, Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { colours, radii, sizes } from '../theme';
+import { colours, radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: spacing.row,
     minHeight: sizes.target,
     minWidth: sizes.target,
     borderRadius: radii.segment,

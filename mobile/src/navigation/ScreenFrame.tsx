@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { SyncNotices } from '../components/SyncNotices';
 import { CrashBoundary } from './CrashBoundary';
 import { usePendingInviteRedirect } from './useInviteLinks';
+import { useScreenFocus } from './useScreenFocus';
 
 /** Wraps every screen. */
 export function ScreenFrame({
@@ -12,6 +13,7 @@ export function ScreenFrame({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   usePendingInviteRedirect();
+  useScreenFocus();
   return (
     <>
       {showsSyncNotices && isFocused && <SyncNotices />}

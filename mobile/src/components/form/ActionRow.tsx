@@ -11,8 +11,12 @@ interface ActionRowProps {
   /** A second line under the label. */
   detail?: string;
   value?: string;
+  icon?: IconName;
+  /** In place of an icon. */
   leading?: ReactNode;
+  /** Of the label, and by default of the icon. */
   colour?: string;
+  iconColour?: string;
   /** Null hides the chevron, for a row that acts instead of opening something. */
   trailingIcon?: IconName | null;
   isBusy?: boolean;
@@ -24,15 +28,19 @@ export function ActionRow({
   label,
   detail,
   value,
+  icon,
   leading,
   colour,
+  iconColour = colour ?? colours.quietText,
   trailingIcon = 'chevron-forward',
   isBusy = false,
   onPress,
 }: ActionRowProps): ReactElement {
   const content = (
     <>
-      {leading !== undefined && <View style={styles.leading}>{leading}</View>}
+      {(icon !== undefined || leading !== undefined) && (
+        <View style={styles.leading}>{icon ? <Icon name={icon} colour={iconColour} /> : leading}</View>
+      )}
       <View style={styles.texts}>
         <View style={styles.shrinking}>
           <AppText variant="field" colour={colour}>

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { getArrowKeyProps } from '../../lib/arrowKeys';
 import { AppText } from '../AppText';
 import { ErrorText } from './ErrorText';
 import { rowStyles } from './rowStyles';
@@ -20,7 +21,7 @@ export function ChoicesRow({
   return (
     <View style={rowStyles.stackedRow}>
       <AppText variant="field">{label}</AppText>
-      <View role={role} aria-label={label} style={rowStyles.wrappingContent}>
+      <View role={role} aria-label={label} {...getArrowKeyProps()} style={rowStyles.wrappingContent}>
         {children}
       </View>
       <ErrorText message={error} />

@@ -1,11 +1,12 @@
 import { getSearchKey } from '@fridgeside/shared/text';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { getArrowKeyProps } from '../../lib/arrowKeys';
 import { colours, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { SearchBox } from '../SearchBox';
 import { Sheet } from '../Sheet';
-import { TextBox } from '../TextBox';
 import { Touchable } from '../Touchable';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 15;
@@ -53,18 +54,11 @@ export function OptionSheet<Value>({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {isSearchable && (
-        <TextBox
-          label="Search"
-          placeholder="Search"
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-        />
-      )}
+      {isSearchable && <SearchBox value={query} onChangeText={setQuery} />}
       <FlatList
         role="radiogroup"
         aria-label={title}
+        {...getArrowKeyProps()}
         data={matches}
         keyExtractor={({ value }) => String(value)}
         keyboardShouldPersistTaps="handled"
@@ -101,7 +95,7 @@ const styles = StyleSheet.create({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: spacing.row,
     minHeight: 48,
     paddingVertical: spacing.xs,
     borderRadius: radii.segment,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import { colours } from '../../theme';
 import { confirmAction } from '../dialogs';
-import { Icon, type IconName } from '../Icon';
+import { type IconName } from '../Icon';
 import { ActionRow } from './ActionRow';
 import { ErrorText } from './ErrorText';
 import { rowStyles } from './rowStyles';
@@ -37,7 +37,7 @@ export function RequestRow({
     <>
       <ActionRow
         {...text}
-        leading={<Icon name={icon} colour={isDestructive ? colours.error : colours.quietText} />}
+        icon={icon}
         colour={isDestructive ? colours.error : undefined}
         trailingIcon={null}
         isBusy={request.isPending}

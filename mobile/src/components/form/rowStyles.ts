@@ -10,13 +10,18 @@ export const rowStyles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   /** A label above its content. */
-  stackedRow: { paddingHorizontal: spacing.md, paddingTop: 12, paddingBottom: spacing.sm, gap: spacing.xs },
-  wrappingContent: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  stackedRow: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.row,
+    paddingBottom: spacing.sm,
+    gap: spacing.xs,
+  },
+  wrappingContent: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   /** A compact value in an InputsRow, such as a date. */
   valueBox: {
     minHeight: sizes.target,
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: spacing.row,
     borderRadius: radii.segment,
     backgroundColor: colours.border,
   },

@@ -2,6 +2,7 @@ import { getFirstOfMonth } from '@fridgeside/shared/dates/days';
 import type { IsoDate } from '@fridgeside/shared/records';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getArrowKeyProps } from '../../lib/arrowKeys';
 import { formatDate } from '../../lib/dateFormats';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -33,7 +34,7 @@ export function MonthChooser({ month, onTurn, onClose }: MonthChooserProps): Rea
         <IconButton icon="chevron-forward" label="Next year" onPress={() => onTurn(12)} />
         <Pill label="+10" accessibilityLabel="10 years later" onPress={() => onTurn(120)} />
       </View>
-      <View role="radiogroup" aria-label="Month" style={styles.months}>
+      <View role="radiogroup" aria-label="Month" {...getArrowKeyProps(3)} style={styles.months}>
         {monthOffsets.map((monthOffset) => {
           const name = formatDate(getFirstOfMonth(month, monthOffset), 'month');
           return (

@@ -3,6 +3,7 @@ import type { IsoDate } from '@fridgeside/shared/records';
 import { useCallback, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useClock';
+import { spacing } from '../../theme';
 import { MonthBar } from './MonthBar';
 import { MonthChooser } from './MonthChooser';
 import { MonthTable } from './MonthTable';
@@ -49,4 +50,4 @@ export function MonthPanel({ onMonthChange, ...tableProps }: MonthPanelProps): R
 }
 
 // The panel reaches into its parent's padding, so that seven 44-point targets fit a 320-point screen.
-const styles = StyleSheet.create({ panel: { marginHorizontal: -12 } });
+const styles = StyleSheet.create({ panel: { marginHorizontal: -spacing.row } });

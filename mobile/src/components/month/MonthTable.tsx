@@ -4,6 +4,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { PanResponder, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useToday } from '../../hooks/useClock';
 import { useDisplaySettings } from '../../hooks/useDisplaySettings';
+import { getArrowKeyProps } from '../../lib/arrowKeys';
 import { formatDate, listWeekdays, WEEKDAY_NAMES } from '../../lib/dateFormats';
 import { colours, fonts, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -29,16 +30,19 @@ interface DateButtonProps {
   isInMonth: boolean;
   isToday: boolean;
   isSelected: boolean;
+  /** Tab reaches one date, and the arrow keys the others. */
+  isTabStop: boolean;
   marks: DayMarks | undefined;
   onSelect: (date: IsoDate) => void;
 }
 
 const DateButton = memo(function DateButton(props: DateButtonProps): ReactElement {
-  const { date, isInMonth, isToday, isSelected, marks, onSelect } = props;
+  const { date, isInMonth, isToday, isSelected, isTabStop, marks, onSelect } = props;
   const labelParts = [formatDate(date, 'long'), isToday && 'today', marks?.summary, isSelected && 'selected'];
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
+      tabIndex={isTabStop || Platform.OS !== 'web' ? 0 : -1}
       onPress={() => onSelect(date)}
       style={styles.cell}
     >
@@ -80,6 +84,7 @@ export function MonthTable(props: MonthTableProps): ReactElement {
   const { from, to } = getMonthWeeksRange(month, firstWeekday);
   const dates = listDates(from, countDaysBetween(from, to) + 1);
   const weeks = Array.from({ length: dates.length / 7 }, (_, index) => dates.slice(7 * index, 7 * index + 7));
+  const tabStopDate = dates.includes(selectedDate) ? selectedDate : from;
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
@@ -95,7 +100,7 @@ export function MonthTable(props: MonthTableProps): ReactElement {
 
   // Keys are positions, so that turning the month updates the cells instead of replacing them.
   return (
-    <View {...panHandlers} style={WEB_SWIPE_STYLE}>
+    <View {...panHandlers} {...getArrowKeyProps(7)} style={WEB_SWIPE_STYLE}>
       <View aria-hidden style={styles.week}>
         {listWeekdays(firstWeekday).map((weekday) => (
           <AppText
@@ -119,6 +124,7 @@ export function MonthTable(props: MonthTableProps): ReactElement {
                 isInMonth={date.slice(0, 7) === month.slice(0, 7)}
                 isToday={date === today}
                 isSelected={date === selectedDate}
+                isTabStop={date === tabStopDate}
                 marks={marksByDate?.get(date)}
                 onSelect={onSelect}
               />

@@ -6,7 +6,7 @@ import { EmptyNotice } from '../../components/EmptyNotice';
 import { IconButton } from '../../components/IconButton';
 import { KeyboardInsetView } from '../../components/keyboard';
 import { usePageContentStyle } from '../../components/Page';
-import { TextBox } from '../../components/TextBox';
+import { SearchBox } from '../../components/SearchBox';
 import { useHeaderActions } from '../../hooks/useHeaderActions';
 import { useHouseholdData } from '../../hooks/useHousehold';
 import type { ScreenProps } from '../../navigation/types';
@@ -64,17 +64,7 @@ export function AddressBookScreen({ navigation }: ScreenProps<'AddressBook'>): R
     <KeyboardInsetView style={styles.screen}>
       <View style={[contentStyle, styles.controls]}>
         <KindTabs selectedKind={kind} onSelect={setKind} />
-        {(contacts.size > 0 || query !== '') && (
-          <TextBox
-            label="Search"
-            placeholder="Search"
-            value={query}
-            onChangeText={setQuery}
-            autoCorrect={false}
-            returnKeyType="search"
-            clearButtonMode="while-editing"
-          />
-        )}
+        {(contacts.size > 0 || query !== '') && <SearchBox value={query} onChangeText={setQuery} />}
       </View>
       <FlatList
         // Each tab starts at the top.

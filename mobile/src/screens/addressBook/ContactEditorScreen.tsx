@@ -5,9 +5,9 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { requestChoice } from '../../components/dialogs';
-import { EmptyNotice } from '../../components/EmptyNotice';
 import { FormGroup } from '../../components/form/FormGroup';
 import { TextRow } from '../../components/form/TextRow';
+import { MissingNotice } from '../../components/MissingNotice';
 import { Page } from '../../components/Page';
 import { useToday } from '../../hooks/useClock';
 import { useEditorHeader } from '../../hooks/useEditorHeader';
@@ -56,7 +56,7 @@ function ContactEditor({ contact, kind }: ContactEditorProps): ReactElement {
   });
 
   const closeEditor = useEditorHeader({
-    title: `${contact ? 'Edit' : 'New'} ${kind}`,
+    title: `${contact ? 'Edit' : 'New'} ${kind === 'person' ? 'Person' : 'Place'}`,
     isDirty: formState.isDirty,
     onSave: () => void handleSubmit(saveContact)(),
   });
@@ -142,13 +142,10 @@ function ContactEditor({ contact, kind }: ContactEditorProps): ReactElement {
   );
 }
 
-export function ContactEditorScreen({ navigation, route }: ScreenProps<'ContactEditor'>): ReactElement {
+export function ContactEditorScreen({ route }: ScreenProps<'ContactEditor'>): ReactElement {
   const { contactId, kind } = route.params ?? {};
   const contact = useOpenedRecord('contacts', contactId);
-  if (contactId !== undefined && !contact) {
-    const action = { label: 'Go back', onPress: () => navigation.goBack() };
-    return <EmptyNotice icon="trash-outline" title="This is no longer in the address book" action={action} />;
-  }
+  if (contactId !== undefined && !contact) return <MissingNotice noun="person or place" />;
   return (
     <ContactEditor
       key={contactId ?? kind}

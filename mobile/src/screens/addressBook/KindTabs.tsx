@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
+import { getArrowKeyProps } from '../../lib/arrowKeys';
 import { colours, radii, sizes, spacing } from '../../theme';
 
 const KINDS: ContactKind[] = ['person', 'place'];
@@ -16,7 +17,7 @@ interface KindTabsProps {
 
 export function KindTabs({ selectedKind, onSelect }: KindTabsProps): ReactElement {
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View role="tablist" {...getArrowKeyProps()} style={styles.tabs}>
       {KINDS.map((kind) => (
         <Touchable
           key={kind}

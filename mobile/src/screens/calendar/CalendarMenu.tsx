@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
-import { Icon, type IconName } from '../../components/Icon';
+import { type IconName } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
-import { colours } from '../../theme';
 
 interface CalendarMenuProps {
   selectedDate: IsoDate;
@@ -15,19 +14,20 @@ interface CalendarMenuProps {
 
 export function CalendarMenu({ selectedDate, onClose }: CalendarMenuProps): ReactElement {
   const navigation = useNavigation();
-  const items: { label: string; icon: IconName; openScreen: () => void }[] = [
+  const items: { label: string; detail?: string; icon: IconName; openScreen: () => void }[] = [
     {
-      label: 'Print the week',
+      label: 'Print the Week',
       icon: 'print-outline',
       openScreen: () => navigation.navigate('PrintWeek', { date: selectedDate }),
     },
     {
-      label: 'Import, subscribe or export',
-      icon: 'swap-vertical-outline',
+      label: 'Other Calendars',
+      detail: 'Import, subscribe or share',
+      icon: 'swap-horizontal-outline',
       openScreen: () => navigation.navigate('CalendarExchange'),
     },
     {
-      label: 'Week and clock',
+      label: 'Week and Clock',
       icon: 'time-outline',
       openScreen: () => navigation.navigate('DisplaySettings'),
     },
@@ -36,11 +36,10 @@ export function CalendarMenu({ selectedDate, onClose }: CalendarMenuProps): Reac
     <Sheet title="Calendar options" onClose={onClose}>
       <ScrollView>
         <FormGroup>
-          {items.map(({ label, icon, openScreen }) => (
+          {items.map(({ openScreen, ...item }) => (
             <ActionRow
-              key={label}
-              label={label}
-              leading={<Icon name={icon} colour={colours.primary} />}
+              key={item.label}
+              {...item}
               onPress={() => {
                 onClose();
                 openScreen();

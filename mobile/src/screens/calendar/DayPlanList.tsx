@@ -64,7 +64,7 @@ export function DayPlanList({ plan, member, header, quickLine, onAdd }: DayPlanL
         <EmptyNotice
           icon="calendar-clear-outline"
           title={member ? `Nothing scheduled for ${member.name}` : 'Nothing scheduled'}
-          action={{ label: 'Plan something', onPress: onAdd }}
+          action={{ label: 'Add an event', onPress: onAdd }}
         />
       }
       renderItem={({ item }) => (
@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingTop: spacing.sm,
   },
-  card: { paddingVertical: spacing.xs, paddingLeft: 12 },
+  card: { paddingVertical: spacing.xs, paddingLeft: spacing.row },
   item: { marginTop: spacing.sm },
 });

@@ -4,11 +4,9 @@ import type { IsoDate } from '@fridgeside/shared/records';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { MemberPill } from '../../components/MemberPill';
+import { MemberFilter } from '../../components/MemberFilter';
 import { MonthPanel } from '../../components/month/MonthPanel';
 import { usePageContentStyle } from '../../components/Page';
-import { Pill } from '../../components/Pill';
-import { PillStrip } from '../../components/PillStrip';
 import { useToday } from '../../hooks/useClock';
 import { useDayPlans } from '../../hooks/useDayPlans';
 import { useDisplaySettings } from '../../hooks/useDisplaySettings';
@@ -91,18 +89,12 @@ export function MonthScreen({ navigation, route }: ScreenProps<'Calendar'>): Rea
   const monthSection = (
     <View style={styles.monthSection}>
       {members.length > 1 && (
-        <PillStrip label="Show events for" role="radiogroup">
-          <Pill role="radio" label="All" isSelected={!member} onPress={() => setMemberId(null)} />
-          {members.map((option) => (
-            <MemberPill
-              key={option.id}
-              role="radio"
-              member={option}
-              isSelected={option === member}
-              onPress={() => setMemberId(option.id)}
-            />
-          ))}
-        </PillStrip>
+        <MemberFilter
+          label="Whose events"
+          accent={colours.primary}
+          memberId={member?.id ?? null}
+          onChange={setMemberId}
+        />
       )}
       <MonthPanel
         month={getFirstOfMonth(selectedDate)}

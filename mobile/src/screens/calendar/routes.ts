@@ -45,6 +45,6 @@ export const CALENDAR_SCREENS: ScreenDefinition[] = [
     path: 'display',
     gates: ['household'],
     component: createLazyScreen(async () => (await import('./DisplaySettingsScreen')).DisplaySettingsScreen),
-    options: { title: 'Week and clock' },
+    options: { title: 'Week and Clock' },
   },
 ];

@@ -1,15 +1,13 @@
 import type { Visibility } from '@fridgeside/shared/records';
 import type { ReactElement } from 'react';
-import { ActionRow } from '../../components/form/ActionRow';
-import { ChoicesRow } from '../../components/form/ChoicesRow';
 import { FormGroup } from '../../components/form/FormGroup';
 import { MembersRow } from '../../components/form/MembersRow';
-import { Pill } from '../../components/Pill';
+import { VisibilityRow } from '../../components/form/VisibilityRow';
 
-const VISIBILITY_TEXTS = {
-  family: { label: 'Family', footer: 'Everyone sees these events, and they show on the wall.' },
-  private: { label: 'Private', footer: 'Only you see these events. They never show on the wall.' },
-  unset: { label: '', footer: 'Choose who sees these events to continue.' },
+const VISIBILITY_NOTES = {
+  family: 'Everyone at home sees these events, on the wall too.',
+  private: 'Only you see these events. They never show on the wall.',
+  unset: 'Choose who sees these events to continue.',
 };
 
 interface AudienceGroupProps {
@@ -25,25 +23,13 @@ export function AudienceGroup({
   visibility,
   canChangeVisibility = true,
 }: AudienceGroupProps): ReactElement {
-  const { label, footer } = VISIBILITY_TEXTS[visibility.value ?? 'unset'];
   return (
-    <FormGroup footer={footer}>
-      <MembersRow label="Who is it for?" memberIds={memberIds.value} onChange={memberIds.onChange} />
-      {canChangeVisibility ? (
-        <ChoicesRow label="Who sees it?" role="radiogroup">
-          {(['family', 'private'] as const).map((choice) => (
-            <Pill
-              key={choice}
-              role="radio"
-              label={VISIBILITY_TEXTS[choice].label}
-              isSelected={visibility.value === choice}
-              onPress={() => visibility.onChange(choice)}
-            />
-          ))}
-        </ChoicesRow>
-      ) : (
-        <ActionRow label="Who sees it?" value={label} />
-      )}
+    <FormGroup footer={VISIBILITY_NOTES[visibility.value ?? 'unset']}>
+      <MembersRow label="Members" memberIds={memberIds.value} onChange={memberIds.onChange} />
+      <VisibilityRow
+        value={visibility.value}
+        onChange={canChangeVisibility ? visibility.onChange : undefined}
+      />
     </FormGroup>
   );
 }

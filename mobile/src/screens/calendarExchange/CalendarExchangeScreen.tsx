@@ -59,24 +59,24 @@ export function CalendarExchangeScreen({ navigation }: ScreenProps<'CalendarExch
           <ActionRow
             label="Subscribe to a calendar"
             colour={colours.primary}
-            leading={<Icon name="add" colour={colours.primary} />}
+            icon="add"
             onPress={() => navigation.navigate('NewSubscription')}
           />
         )}
       </FormGroup>
       <FormGroup title="Move in">
         <ActionRow
-          label="Import a file"
+          label="Import a File"
           detail="Copy events from Google, Apple, Outlook or any .ics file"
-          leading={<Icon name="download-outline" colour={colours.quietText} />}
+          icon="download-outline"
           onPress={() => navigation.navigate('CalendarImport')}
         />
       </FormGroup>
       <FormGroup title="Share">
         <ActionRow
-          label="Calendar link"
+          label="Calendar Link"
           detail="Show family events in someone else’s calendar app"
-          leading={<Icon name="link-outline" colour={colours.quietText} />}
+          icon="link-outline"
           onPress={() => navigation.navigate('PublishedFeed')}
         />
         <RequestRow

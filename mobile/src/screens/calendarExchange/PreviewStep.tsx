@@ -11,7 +11,6 @@ import { ActionRow } from '../../components/form/ActionRow';
 import { ErrorText } from '../../components/form/ErrorText';
 import { FormGroup } from '../../components/form/FormGroup';
 import { ToggleRow } from '../../components/form/ToggleRow';
-import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { useOpenHousehold } from '../../hooks/useHousehold';
 import { useBackend } from '../../hooks/useSession';
@@ -103,7 +102,7 @@ export function PreviewStep({ file, onImported, onRestart }: PreviewStepProps): 
                   : 'With this many events, the app may not open without a signal.'
               }
               colour={colours.warning}
-              leading={<Icon name="alert-circle-outline" colour={colours.warning} />}
+              icon="alert-circle-outline"
             />
           )}
           {preview.recent && (

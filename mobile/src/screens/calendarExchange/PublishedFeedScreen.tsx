@@ -7,7 +7,6 @@ import { EmptyNotice } from '../../components/EmptyNotice';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
 import { RequestRow } from '../../components/form/RequestRow';
-import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { QueryNotice } from '../../components/QueryNotice';
 import { useActiveMembers, useHousehold } from '../../hooks/useHousehold';
@@ -35,7 +34,8 @@ function FeedDetails({ feed: { url, createdAt, createdBy } }: { feed: PublishedF
         <ActionRow
           label="The link is on"
           detail={`Made by ${creatorName} on ${createdOn}`}
-          leading={<Icon name="checkmark-circle" colour={colours.success} />}
+          icon="checkmark-circle"
+          iconColour={colours.success}
         />
         {url !== undefined && <UrlRow label="Address" url={url} />}
       </FormGroup>

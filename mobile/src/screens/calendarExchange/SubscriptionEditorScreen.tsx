@@ -3,11 +3,11 @@ import { subscriptionSchema } from '@fridgeside/shared/schemas/calendarExchange'
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { EmptyNotice } from '../../components/EmptyNotice';
 import { ErrorText } from '../../components/form/ErrorText';
 import { FormGroup } from '../../components/form/FormGroup';
 import { RequestRow } from '../../components/form/RequestRow';
 import { TextRow } from '../../components/form/TextRow';
+import { MissingNotice } from '../../components/MissingNotice';
 import { Page } from '../../components/Page';
 import { useEditorHeader } from '../../hooks/useEditorHeader';
 import { useOpenHousehold } from '../../hooks/useHousehold';
@@ -73,17 +73,8 @@ function SubscriptionForm({ subscription }: { subscription: Subscription }): Rea
   );
 }
 
-export function SubscriptionEditorScreen({
-  route,
-  navigation,
-}: ScreenProps<'SubscriptionEditor'>): ReactElement {
+export function SubscriptionEditorScreen({ route }: ScreenProps<'SubscriptionEditor'>): ReactElement {
   const subscription = useOpenedRecord('subscriptions', route.params.subscriptionId);
   if (subscription) return <SubscriptionForm key={subscription.id} subscription={subscription} />;
-  return (
-    <EmptyNotice
-      icon="calendar-outline"
-      title="This subscription is no longer here"
-      action={{ label: 'See other calendars', onPress: () => navigation.popTo('CalendarExchange') }}
-    />
-  );
+  return <MissingNotice noun="subscription" />;
 }

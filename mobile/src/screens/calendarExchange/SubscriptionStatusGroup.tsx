@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
 import { RequestRow } from '../../components/form/RequestRow';
-import { Icon } from '../../components/Icon';
 import { showToast } from '../../components/toasts';
 import { useCurrentMinuteMs } from '../../hooks/useClock';
 import { useHouseholdData, useOpenHousehold } from '../../hooks/useHousehold';
@@ -52,23 +51,18 @@ export function SubscriptionStatusGroup({
           label={`Showing the copy from ${formatCopyAge(subscription, nowMs)}`}
           detail={refreshError}
           colour={colours.warning}
-          leading={<Icon name="alert-circle-outline" colour={colours.warning} />}
+          icon="alert-circle-outline"
         />
       )}
       {omittedCount > 0 && (
         <ActionRow
           label={`${formatCount(omittedCount, 'event')} left out`}
           detail="Unreadable, or too many to fit on a phone. The nearest dates are kept."
-          leading={<Icon name="information-circle-outline" colour={colours.quietText} />}
+          icon="information-circle-outline"
         />
       )}
       {details?.skipped.map(({ title, reason }, index) => (
-        <ActionRow
-          key={index}
-          label={title}
-          detail={reason}
-          leading={<Icon name="remove-circle-outline" colour={colours.quietText} />}
-        />
+        <ActionRow key={index} label={title} detail={reason} icon="remove-circle-outline" />
       ))}
       <RequestRow
         icon="refresh"

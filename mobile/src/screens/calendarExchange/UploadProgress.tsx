@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { colours, radii, spacing } from '../../theme';
+import { ProgressBar } from '../../components/ProgressBar';
+import { colours, spacing } from '../../theme';
 
 interface UploadProgressProps {
   /** From 0 to 1. */
@@ -15,9 +16,7 @@ export function UploadProgress({ fraction, waitingLabel }: UploadProgressProps):
   const label = percent < 100 ? `Sending the file… ${percent}%` : waitingLabel;
   return (
     <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent}>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar fraction={fraction} colour={colours.primary} />
       <AppText variant="detail" isQuiet style={styles.label}>
         {label}
       </AppText>
@@ -26,7 +25,5 @@ export function UploadProgress({ fraction, waitingLabel }: UploadProgressProps):
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radii.round, backgroundColor: colours.border, overflow: 'hidden' },
-  fill: { height: spacing.sm, backgroundColor: colours.primary },
   label: { marginTop: spacing.sm, textAlign: 'center' },
 });

@@ -17,14 +17,14 @@ export const CALENDAR_EXCHANGE_SCREENS: ScreenDefinition[] = [
     component: createLazyScreen(
       async () => (await import('./CalendarExchangeScreen')).CalendarExchangeScreen,
     ),
-    options: { title: 'Other calendars' },
+    options: { title: 'Other Calendars' },
   },
   {
     name: 'CalendarImport',
     path: 'calendars/import',
     gates: ['household'],
     component: createLazyScreen(async () => (await import('./CalendarImportScreen')).CalendarImportScreen),
-    options: { title: 'Import a file' },
+    options: { title: 'Import a File' },
   },
   {
     name: 'NewSubscription',
@@ -47,6 +47,6 @@ export const CALENDAR_EXCHANGE_SCREENS: ScreenDefinition[] = [
     path: 'calendars/link',
     gates: ['household'],
     component: createLazyScreen(async () => (await import('./PublishedFeedScreen')).PublishedFeedScreen),
-    options: { title: 'Calendar link' },
+    options: { title: 'Calendar Link' },
   },
 ];

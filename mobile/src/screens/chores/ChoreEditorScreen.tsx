@@ -6,9 +6,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
-import { EmptyNotice } from '../../components/EmptyNotice';
 import { FormGroup } from '../../components/form/FormGroup';
 import { TextRow } from '../../components/form/TextRow';
+import { MissingNotice } from '../../components/MissingNotice';
 import { Page } from '../../components/Page';
 import { useToday } from '../../hooks/useClock';
 import { useEditorHeader } from '../../hooks/useEditorHeader';
@@ -65,7 +65,7 @@ function ChoreEditor(props: ChoreEditorProps): ReactElement {
   const values = useWatch({ control }) as ChoreValues;
 
   const closeEditor = useEditorHeader({
-    title: chore ? 'Edit chore' : 'New chore',
+    title: chore ? 'Edit Chore' : 'New Chore',
     accent: colours.chores,
     isDirty: formState.isDirty,
     onSave: () => void handleSubmit(saveChore)(),
@@ -119,19 +119,9 @@ function ChoreEditor(props: ChoreEditorProps): ReactElement {
   );
 }
 
-export function ChoreEditorScreen({ navigation, route }: ScreenProps<'ChoreEditor'>): ReactElement {
+export function ChoreEditorScreen({ route }: ScreenProps<'ChoreEditor'>): ReactElement {
   const { choreId, memberId } = route.params ?? {};
   const chore = useOpenedRecord('chores', choreId);
-  if (choreId !== undefined && !chore) {
-    const action = { label: 'Go back', onPress: () => navigation.goBack() };
-    return (
-      <EmptyNotice
-        icon="trash-outline"
-        accent={colours.chores}
-        title="This chore has been deleted"
-        action={action}
-      />
-    );
-  }
+  if (choreId !== undefined && !chore) return <MissingNotice noun="chore" />;
   return <ChoreEditor key={choreId} chore={chore} memberId={memberId} />;
 }

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: spacing.xs,
-    paddingRight: 12,
+    paddingRight: spacing.row,
     borderRadius: radii.segment,
   },
 });

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
 import { EmptyNotice } from '../../components/EmptyNotice';
 import { IconButton } from '../../components/IconButton';
+import { MemberFilter } from '../../components/MemberFilter';
 import { usePageContentStyle } from '../../components/Page';
 import { useToday } from '../../hooks/useClock';
 import { useHeaderActions } from '../../hooks/useHeaderActions';
@@ -13,7 +14,6 @@ import { toggleItem } from '../../lib/lists';
 import type { ScreenProps } from '../../navigation/types';
 import { colours } from '../../theme';
 import { ChoreEntryRow } from './ChoreEntryRow';
-import { ChoreFilter } from './ChoreFilter';
 import { MemberProgress } from './MemberProgress';
 import { sectionStyles } from './sectionStyles';
 import { useChoreSections, type ChoreSection } from './useChoreSections';
@@ -78,7 +78,12 @@ export function ChoreListScreen({ navigation }: ScreenProps<'Chores'>): ReactEle
   return (
     <GestureHandlerRootView>
       <View style={[contentStyle, styles.filter]}>
-        <ChoreFilter memberId={memberId} onChange={setFilterId} />
+        <MemberFilter
+          label="Whose chores"
+          accent={colours.chores}
+          memberId={memberId}
+          onChange={setFilterId}
+        />
       </View>
       <SectionList<ChoreEntry, ChoreSection>
         // A new filter starts at the top.

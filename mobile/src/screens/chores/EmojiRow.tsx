@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { ActionRow } from '../../components/form/ActionRow';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
+import { getArrowKeyProps } from '../../lib/arrowKeys';
 import { colours, radii, spacing } from '../../theme';
 
 const EMOJI_BY_NAME = {
@@ -65,7 +66,7 @@ export function EmojiRow({ emoji, onChange }: EmojiRowProps): ReactElement {
         <Sheet title="Picture" onClose={() => setIsOpen(false)}>
           <ScrollView contentContainerStyle={styles.content}>
             <AppText isQuiet>For children who cannot read yet.</AppText>
-            <View role="radiogroup" aria-label="Picture" style={styles.grid}>
+            <View role="radiogroup" aria-label="Picture" {...getArrowKeyProps(6)} style={styles.grid}>
               {Object.entries(EMOJI_BY_NAME).map(([name, value]) => (
                 <Touchable
                   key={name}

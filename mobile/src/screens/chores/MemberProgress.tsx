@@ -3,7 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MemberDisc } from '../../components/MemberDisc';
-import { colours, radii, spacing } from '../../theme';
+import { ProgressBar } from '../../components/ProgressBar';
+import { colours, spacing } from '../../theme';
 
 interface MemberProgressProps {
   /** Null is "Unassigned". */
@@ -20,7 +21,6 @@ export const MemberProgress = memo(function MemberProgress({
   dueCount,
   headingLevel,
 }: MemberProgressProps): ReactElement {
-  const backgroundColor = member?.colour ?? colours.quietText;
   return (
     <View style={styles.row}>
       <View style={styles.member}>
@@ -34,9 +34,11 @@ export const MemberProgress = memo(function MemberProgress({
           <AppText variant="detail" isQuiet>
             {doneCount === dueCount ? 'All done' : `${doneCount} of ${dueCount} done`}
           </AppText>
-          <View style={styles.track}>
-            <View style={[styles.bar, { backgroundColor, width: `${(100 * doneCount) / dueCount}%` }]} />
-          </View>
+          <ProgressBar
+            fraction={doneCount / dueCount}
+            colour={member?.colour ?? colours.quietText}
+            style={styles.bar}
+          />
         </View>
       )}
     </View>
@@ -51,15 +53,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  member: { flexDirection: 'row', alignItems: 'center', gap: 12, maxWidth: '100%' },
+  member: { flexDirection: 'row', alignItems: 'center', gap: spacing.row, maxWidth: '100%' },
   name: { flexShrink: 1 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  track: {
-    width: 48,
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: radii.round,
-    backgroundColor: colours.border,
-  },
-  bar: { height: '100%', borderRadius: radii.round },
+  bar: { width: 48 },
 });

@@ -9,22 +9,21 @@ import { getOpenDate } from '@fridgeside/shared/chores/dueChores';
 import { addDays } from '@fridgeside/shared/dates/days';
 import type { IsoDate } from '@fridgeside/shared/records';
 import { useState, type ReactElement } from 'react';
-import { ChoicesRow } from '../../components/form/ChoicesRow';
 import { DateInput } from '../../components/form/DateInput';
 import { FormGroup } from '../../components/form/FormGroup';
 import { InputsRow } from '../../components/form/InputsRow';
+import { PillsRow } from '../../components/form/PillsRow';
 import { ToggleRow } from '../../components/form/ToggleRow';
 import { WeekdaysRow } from '../../components/form/WeekdaysRow';
-import { Pill } from '../../components/Pill';
 import { colours } from '../../theme';
 import { describeNextDue, describeWeekInterval, SCHOOL_DAYS } from './choreText';
 import type { ChoreFieldsProps } from './choreValues';
 
 const DEFAULT_PAUSE_DAYS = 7;
 const REPEAT_OPTIONS = [
-  { repeat: 'none', label: 'Never' },
-  { repeat: 'daily', label: 'Daily' },
-  { repeat: 'weekly', label: 'Weekly' },
+  { value: 'none', label: 'None' },
+  { value: 'daily', label: 'Daily' },
+  { value: 'weekly', label: 'Weekly' },
 ] as const;
 
 interface ScheduleFieldsProps extends ChoreFieldsProps {
@@ -67,18 +66,13 @@ export function ScheduleFields({
       <InputsRow label="Due date" error={errors.dueDate?.message}>
         <DateInput label="Due date" value={dueDate} onChange={handleDueDateChange} />
       </InputsRow>
-      <ChoicesRow label="Repeat" role="radiogroup">
-        {REPEAT_OPTIONS.map((option) => (
-          <Pill
-            key={option.repeat}
-            label={option.label}
-            role="radio"
-            accent={colours.chores}
-            isSelected={option.repeat === repeat}
-            onPress={() => onChange({ repeat: option.repeat })}
-          />
-        ))}
-      </ChoicesRow>
+      <PillsRow
+        label="Repeat"
+        options={REPEAT_OPTIONS}
+        value={repeat}
+        accent={colours.chores}
+        onChange={(value) => onChange({ repeat: value })}
+      />
       {isWeekly && (
         <WeekdaysRow weekdays={weekdays} accent={colours.chores} onChange={handleWeekdaysChange} />
       )}

@@ -12,7 +12,7 @@ const slice = {
 export const sectionStyles = StyleSheet.create({
   header: {
     ...slice,
-    gap: 12,
+    gap: spacing.row,
     padding: spacing.md,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopLeftRadius: radii.card,

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.surface,
   },
   highlightedRow: { borderColor: colours.food, backgroundColor: colours.border },
-  tick: { flex: 1, paddingLeft: 12 },
+  tick: { flex: 1, paddingLeft: spacing.row },
   text: { flex: 1, paddingVertical: spacing.sm },
   checkedText: { textDecorationLine: 'line-through' },
   editButton: {

@@ -6,7 +6,6 @@ import { hasStatus } from '../../api/errors';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
 import { RequestRow } from '../../components/form/RequestRow';
-import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { QueryNotice } from '../../components/QueryNotice';
 import { useToday } from '../../hooks/useClock';
@@ -39,9 +38,7 @@ function DeviceRow({
   }
 
   if (device.current) {
-    return (
-      <ActionRow label={name} detail="This device" leading={<Icon name={icon} colour={colours.primary} />} />
-    );
+    return <ActionRow label={name} detail="This device" icon={icon} iconColour={colours.primary} />;
   }
   return (
     <RequestRow

@@ -1,11 +1,10 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppServices } from '../../appContext';
 import { AppText } from '../../components/AppText';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
 import { RequestRow } from '../../components/form/RequestRow';
-import { Icon, type IconName } from '../../components/Icon';
 import { LoadingNotice } from '../../components/LoadingNotice';
 import { Page } from '../../components/Page';
 import { useToday } from '../../hooks/useClock';
@@ -13,15 +12,11 @@ import { useHousehold, useOwnMember } from '../../hooks/useHousehold';
 import { formatTimeZone } from '../../lib/dateFormats';
 import type { ScreenProps } from '../../navigation/types';
 import { exportHousehold } from '../../store/householdActions';
-import { colours, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { SignOutRow } from './accountRows';
 import { DepartureGroup } from './departureRows';
 import { HolidayCountryRow } from './HolidayCountryRow';
 import { MembersGroup } from './MembersGroup';
-
-function IconRow({ icon, ...props }: ComponentProps<typeof ActionRow> & { icon: IconName }): ReactElement {
-  return <ActionRow {...props} leading={<Icon name={icon} colour={colours.quietText} />} />;
-}
 
 function ExportRow(): ReactElement {
   const { adapters, sessionManager } = useAppServices();
@@ -57,30 +52,30 @@ export function HouseholdScreen({ navigation }: ScreenProps<'Household'>): React
       <MembersGroup ownMember={ownMember} />
       {isOwner && (
         <FormGroup title="Wall tablet">
-          <IconRow
+          <ActionRow
             icon="tablet-landscape-outline"
             label="Kiosk Setup"
             onPress={() => navigation.navigate('KioskSetup')}
           />
           {household.kioskPinSet && (
-            <IconRow
+            <ActionRow
               icon="keypad-outline"
-              label="Reset kiosk PIN"
+              label="Reset Kiosk PIN"
               onPress={() => navigation.navigate('KioskPinReset')}
             />
           )}
         </FormGroup>
       )}
       <FormGroup title="Calendar">
-        <IconRow
+        <ActionRow
           icon="swap-horizontal-outline"
-          label="Other calendars"
+          label="Other Calendars"
           detail="Import, subscribe or share"
           onPress={() => navigation.navigate('CalendarExchange')}
         />
-        <IconRow
+        <ActionRow
           icon="print-outline"
-          label="Print the week"
+          label="Print the Week"
           onPress={() => navigation.navigate('PrintWeek')}
         />
       </FormGroup>
@@ -88,16 +83,16 @@ export function HouseholdScreen({ navigation }: ScreenProps<'Household'>): React
         <ActionRow label="Household name" value={household.name} onPress={openEditor} />
         <ActionRow label="Time zone" value={formatTimeZone(household.timeZone)} onPress={openEditor} />
         <HolidayCountryRow />
-        <ActionRow label="Week and clock" onPress={() => navigation.navigate('DisplaySettings')} />
+        <ActionRow label="Week and Clock" onPress={() => navigation.navigate('DisplaySettings')} />
       </FormGroup>
       <FormGroup title="Account">
-        <IconRow
+        <ActionRow
           icon="phone-portrait-outline"
           label="Devices"
           onPress={() => navigation.navigate('Devices')}
         />
         <ExportRow />
-        <IconRow
+        <ActionRow
           icon="scan-outline"
           label="Join another household"
           onPress={() => navigation.navigate('ScanInvite')}

@@ -3,13 +3,11 @@ import { useAppServices } from '../../appContext';
 import { confirmAction } from '../../components/dialogs';
 import { ActionRow } from '../../components/form/ActionRow';
 import { RequestRow } from '../../components/form/RequestRow';
-import { Icon } from '../../components/Icon';
 import { useUser } from '../../hooks/useSession';
 import { formatCount } from '../../lib/plurals';
 import { deleteAccount } from '../../store/householdActions';
 import { signOut } from '../../store/sessionActions';
 import type { SessionManager } from '../../store/sessionManager';
-import { colours } from '../../theme';
 
 /** Asks before a sign-out, and warns of the unsent writes that it would discard. */
 export function confirmSignOut(manager: SessionManager): Promise<boolean> {
@@ -46,7 +44,7 @@ export function SignOutRow(): ReactElement {
     <ActionRow
       label="Sign out"
       detail={user?.email}
-      leading={<Icon name="log-out-outline" colour={colours.quietText} />}
+      icon="log-out-outline"
       trailingIcon={null}
       onPress={() => void handlePress()}
     />

@@ -3,7 +3,6 @@ import { useAppServices } from '../../appContext';
 import { EmptyNotice } from '../../components/EmptyNotice';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
-import { Icon } from '../../components/Icon';
 import { OwnerOnly } from '../../components/OwnerOnly';
 import { Page } from '../../components/Page';
 import { useHousehold } from '../../hooks/useHousehold';
@@ -26,7 +25,8 @@ export function KioskSetupScreen(): ReactElement {
         />
         <FormGroup>
           <ActionRow
-            leading={<Icon name="log-out-outline" colour={colours.warning} />}
+            icon="log-out-outline"
+            iconColour={colours.warning}
             label="You will be signed out of this device"
             detail="Your private events are removed from it. They stay in your account."
           />

@@ -27,6 +27,6 @@ export const KIOSK_SCREENS: ScreenDefinition[] = [
     path: 'kiosk/pin',
     gates: ['household'],
     component: createLazyScreen(async () => (await import('./KioskPinResetScreen')).KioskPinResetScreen),
-    options: { title: 'Reset kiosk PIN' },
+    options: { title: 'Reset Kiosk PIN' },
   },
 ];

@@ -6,21 +6,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
+import { WeekPager } from '../../components/WeekPager';
 import { useToday } from '../../hooks/useClock';
 import { formatDate, formatNearDate } from '../../lib/dateFormats';
 import { colours, radii, spacing } from '../../theme';
 import { DinnerField } from './DinnerField';
 
 const DATE_BADGE_SIZE = 48;
-
-function describeWeek(weekOffset: number): string {
-  if (weekOffset === 0) return 'This week';
-  if (weekOffset === 1) return 'Next week';
-  if (weekOffset === -1) return 'Last week';
-  return weekOffset > 0 ? `In ${weekOffset} weeks` : `${-weekOffset} weeks ago`;
-}
 
 /** Hidden from screen readers, because the field's label has the date. */
 function DateBadge({ date, isToday }: { date: IsoDate; isToday: boolean }): ReactElement {
@@ -47,39 +40,24 @@ export function MealsScreen(): ReactElement {
   const firstDate = addDays(today, weekOffset * daysInWeek);
   const lastDate = addDays(firstDate, daysInWeek - 1);
   return (
-    <Page contentStyle={styles.content}>
-      <View style={styles.pager}>
-        <View aria-live="polite" style={styles.weekTitle}>
-          <AppText variant="month" headingLevel={2}>
-            {describeWeek(weekOffset)}
-          </AppText>
-          <AppText isQuiet>
-            {formatNearDate(firstDate, today)} – {formatNearDate(lastDate, today)}
-          </AppText>
-        </View>
-        <IconButton
-          icon="chevron-back"
-          label="Previous week"
-          colour={colours.food}
-          onPress={() => setWeekOffset(weekOffset - 1)}
-        />
-        <IconButton
-          icon="chevron-forward"
-          label="Next week"
-          colour={colours.food}
-          onPress={() => setWeekOffset(weekOffset + 1)}
-        />
+    <Page>
+      <WeekPager
+        weekOffset={weekOffset}
+        dateRange={`${formatNearDate(firstDate, today)} – ${formatNearDate(lastDate, today)}`}
+        onChange={setWeekOffset}
+      />
+      <View style={styles.days}>
+        {listDates(firstDate, daysInWeek).map((date) => (
+          <Card key={date} style={styles.card}>
+            <DinnerField
+              date={date}
+              label={`Dinner on ${formatDate(date, 'long')}`}
+              emptyText={date === today ? 'Add tonight’s dinner' : 'Add dinner'}
+              leading={<DateBadge date={date} isToday={date === today} />}
+            />
+          </Card>
+        ))}
       </View>
-      {listDates(firstDate, daysInWeek).map((date) => (
-        <Card key={date} style={styles.card}>
-          <DinnerField
-            date={date}
-            label={`Dinner on ${formatDate(date, 'long')}`}
-            emptyText={date === today ? 'Add tonight’s dinner' : 'Add dinner'}
-            leading={<DateBadge date={date} isToday={date === today} />}
-          />
-        </Card>
-      ))}
       {weekOffset !== 0 && (
         <Button
           label="Show this week"
@@ -93,9 +71,7 @@ export function MealsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
-  pager: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm },
-  weekTitle: { flex: 1 },
+  days: { gap: spacing.sm },
   card: { padding: spacing.sm },
   badge: {
     minHeight: DATE_BADGE_SIZE,

@@ -1,15 +1,14 @@
-import { addDays, formatDay, getWeekStart, parseDay } from '@fridgeside/shared/dates/days';
+import { addDays, countDaysBetween, formatDay, getWeekStart, parseDay } from '@fridgeside/shared/dates/days';
 import { dateSchema } from '@fridgeside/shared/schemas/fields';
+import { daysInWeek } from 'date-fns/constants';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useAppServices } from '../../appContext';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
-import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { showToast } from '../../components/toasts';
+import { WeekPager } from '../../components/WeekPager';
 import { useToday } from '../../hooks/useClock';
 import { useDisplaySettings } from '../../hooks/useDisplaySettings';
 import { useHolidays } from '../../hooks/useHolidays';
@@ -34,6 +33,7 @@ export function PrintWeekScreen({ route }: ScreenProps<'PrintWeek'>): ReactEleme
   const holidays = useHolidays();
   const [date, setDate] = useState(dateSchema.safeParse(route.params?.date).data ?? today);
   const firstDate = formatDay(getWeekStart(parseDay(date), firstWeekday));
+  const currentWeekStart = formatDay(getWeekStart(parseDay(today), firstWeekday));
   const sheet = useMemo(
     () => buildWeekSheet(data, holidays, firstDate, { timeZone, uses24HourClock }),
     [data, holidays, firstDate, timeZone, uses24HourClock],
@@ -46,13 +46,11 @@ export function PrintWeekScreen({ route }: ScreenProps<'PrintWeek'>): ReactEleme
 
   return (
     <Page>
-      <View style={styles.pager}>
-        <AppText variant="month" headingLevel={2} style={styles.range}>
-          {sheet.dateRange}
-        </AppText>
-        <IconButton icon="chevron-back" label="Previous week" onPress={() => setDate(addDays(date, -7))} />
-        <IconButton icon="chevron-forward" label="Next week" onPress={() => setDate(addDays(date, 7))} />
-      </View>
+      <WeekPager
+        weekOffset={countDaysBetween(currentWeekStart, firstDate) / daysInWeek}
+        dateRange={sheet.dateRange}
+        onChange={(weekOffset) => setDate(addDays(today, weekOffset * daysInWeek))}
+      />
       <Button label="Print" icon="print" onPress={printSheet} />
       <FormGroup title="On one page" footer="Private events are never printed.">
         {sheet.days.map((day) => (
@@ -65,8 +63,3 @@ export function PrintWeekScreen({ route }: ScreenProps<'PrintWeek'>): ReactEleme
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center' },
-  range: { flex: 1 },
-});

@@ -11,6 +11,6 @@ export const PRINT_SCREENS: ScreenDefinition[] = [
     path: 'print',
     gates: ['household'],
     component: createLazyScreen(async () => (await import('./PrintWeekScreen')).PrintWeekScreen),
-    options: { title: 'Print the week' },
+    options: { title: 'Print the Week' },
   },
 ];

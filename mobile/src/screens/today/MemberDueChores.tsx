@@ -94,7 +94,7 @@ export function MemberDueChores({
 const styles = StyleSheet.create({
   group: {
     gap: spacing.xs,
-    paddingTop: 12,
+    paddingTop: spacing.row,
     paddingBottom: spacing.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colours.border,

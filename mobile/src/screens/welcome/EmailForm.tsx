@@ -30,7 +30,7 @@ export function EmailForm({ initialEmail, onSent }: EmailFormProps): ReactElemen
 
   return (
     <>
-      <FormGroup footer="No password needed. We mail you six digits.">
+      <FormGroup footer="No password needed. We email you a 6-digit code.">
         <TextRow
           control={form.control}
           name="email"

@@ -60,6 +60,6 @@ export const WELCOME_SCREENS: ScreenDefinition[] = [
     path: '',
     gates: ['firstSync'],
     component: FirstSyncScreen,
-    options: { title: 'Opening your household' },
+    options: { title: 'Opening Your Household' },
   },
 ];

@@ -64,6 +64,6 @@ export function BusyNote({ timing, memberIds, eventId }: BusyNoteProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.md, paddingBottom: 12 },
+  note: { flexDirection: 'row', gap: 6, paddingHorizontal: spacing.md, paddingBottom: spacing.row },
   text: { flex: 1 },
 });

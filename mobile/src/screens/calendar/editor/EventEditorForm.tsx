@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/form/ErrorText';
 import { FormGroup } from '../../../components/form/FormGroup';
 import { TextRow } from '../../../components/form/TextRow';
+import { MissingNotice } from '../../../components/MissingNotice';
 import { Page } from '../../../components/Page';
 import { dismissToast, showToast } from '../../../components/toasts';
 import { useToday } from '../../../hooks/useClock';
@@ -23,7 +24,6 @@ import type { EditorValues } from './editorValues';
 import { buildEditWrites } from './editWrites';
 import { LocationGroup } from './LocationGroup';
 import { MembersGroup } from './MembersGroup';
-import { MissingEventNotice } from './MissingEventNotice';
 import { saveNewPlace } from './newPlace';
 import { NotesGroup } from './NotesGroup';
 import { RepeatGroup } from './RepeatGroup';
@@ -61,7 +61,7 @@ export function EventEditorForm({ initialValues, event }: EventEditorFormProps):
   } = form;
   const submitForm = (): void => void form.handleSubmit(saveValues, announceTimingError)();
   const closeEditor = useEditorHeader({
-    title: event ? 'Edit event' : 'New event',
+    title: event ? 'Edit Event' : 'New Event',
     isDirty,
     onSave: submitForm,
   });
@@ -113,7 +113,7 @@ export function EventEditorForm({ initialValues, event }: EventEditorFormProps):
     closeEditor();
   }
 
-  if (isMissing && !isDirty) return <MissingEventNotice />;
+  if (isMissing && !isDirty) return <MissingNotice noun="event" />;
   return (
     <Page>
       {isMissing && (

@@ -4,6 +4,7 @@ import { formatDay, isSupportedDate, parseDay } from '@fridgeside/shared/dates/d
 import { getZonedDateTime } from '@fridgeside/shared/dates/zones';
 import type { HouseholdEvent } from '@fridgeside/shared/records';
 import { useState, type ReactElement } from 'react';
+import { MissingNotice } from '../../../components/MissingNotice';
 import { useHousehold, useReplica } from '../../../hooks/useHousehold';
 import { useOpenedRecord } from '../../../hooks/useOpenedRecord';
 import type { ScreenProps } from '../../../navigation/types';
@@ -11,7 +12,6 @@ import type { HouseholdData } from '../../../store/householdData';
 import type { CalendarParams } from '../routes';
 import { createEditorValues, readEditorValues, type EditorValues } from './editorValues';
 import { EventEditorForm } from './EventEditorForm';
-import { MissingEventNotice } from './MissingEventNotice';
 import { isDaySkipped } from './seriesEvents';
 import { SubscribedEventView } from './SubscribedEventView';
 
@@ -53,6 +53,6 @@ function EventEditor(props: EventEditorProps): ReactElement {
 
 export function EventEditorScreen({ route: { params = {} } }: ScreenProps<'EventEditor'>): ReactElement {
   const event = useOpenedRecord('events', params.eventId);
-  if (params.eventId !== undefined && !event) return <MissingEventNotice />;
+  if (params.eventId !== undefined && !event) return <MissingNotice noun="event" />;
   return <EventEditor key={`${params.eventId}:${params.date}`} event={event} params={params} />;
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ActionRow } from '../../../components/form/ActionRow';
-import { Icon } from '../../../components/Icon';
 import { openMapsUrl } from '../../../lib/maps';
 import { colours } from '../../../theme';
 
@@ -9,7 +8,7 @@ export function MapsRow({ url }: { url: string }): ReactElement {
     <ActionRow
       label="Open in maps"
       colour={colours.primary}
-      leading={<Icon name="location-outline" size={20} colour={colours.primary} />}
+      icon="location-outline"
       trailingIcon={null}
       onPress={() => openMapsUrl(url)}
     />

@@ -3,20 +3,17 @@ import type { HouseholdEvent } from '@fridgeside/shared/records';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-import { ActionRow } from '../../../components/form/ActionRow';
 import { FormGroup } from '../../../components/form/FormGroup';
-import { InputsRow } from '../../../components/form/InputsRow';
 import { MembersRow } from '../../../components/form/MembersRow';
-import { rowStyles } from '../../../components/form/rowStyles';
-import { Pill } from '../../../components/Pill';
+import { VisibilityRow } from '../../../components/form/VisibilityRow';
 import { useActiveMembers, useHousehold, useReplica } from '../../../hooks/useHousehold';
 import { BusyNote } from './BusyNote';
 import type { EditorValues } from './editorValues';
 
-const VISIBILITY_CHOICES = [
-  { value: 'family', label: 'Family', explanation: 'Everyone at home sees it, on the wall too.' },
-  { value: 'private', label: 'Private', explanation: 'Only you see it. It never shows on the wall.' },
-];
+const VISIBILITY_NOTES = {
+  family: 'Everyone at home sees it, on the wall too.',
+  private: 'Only you see it. It never shows on the wall.',
+};
 
 interface MembersGroupProps {
   control: Control<EditorValues>;
@@ -33,11 +30,10 @@ export function MembersGroup({ control, event }: MembersGroupProps): ReactElemen
   const { field: visibility } = useController({ control, name: 'details.visibility' });
   const [times, repeat, timeZone] = useWatch({ control, name: ['times', 'repeat', 'timeZone'] });
   const isCreator = !event || event.createdBy === userId;
-  const choice = VISIBILITY_CHOICES.find(({ value }) => value === visibility.value);
   const lockedNote = `Only ${creator?.name ?? 'the person who added it'} can change who sees it.`;
 
   return (
-    <FormGroup footer={isCreator ? choice?.explanation : lockedNote}>
+    <FormGroup footer={isCreator ? VISIBILITY_NOTES[visibility.value] : lockedNote}>
       <View>
         <MembersRow label="Members" memberIds={memberIds.value} onChange={memberIds.onChange} />
         <BusyNote
@@ -46,23 +42,7 @@ export function MembersGroup({ control, event }: MembersGroupProps): ReactElemen
           eventId={event?.id}
         />
       </View>
-      {isCreator ? (
-        <InputsRow label="Visibility">
-          <View role="radiogroup" aria-label="Visibility" style={rowStyles.wrappingContent}>
-            {VISIBILITY_CHOICES.map(({ value, label }) => (
-              <Pill
-                key={value}
-                role="radio"
-                label={label}
-                isSelected={value === visibility.value}
-                onPress={() => visibility.onChange(value)}
-              />
-            ))}
-          </View>
-        </InputsRow>
-      ) : (
-        <ActionRow label="Visibility" value={choice?.label} />
-      )}
+      <VisibilityRow value={visibility.value} onChange={isCreator ? visibility.onChange : undefined} />
     </FormGroup>
   );
 }

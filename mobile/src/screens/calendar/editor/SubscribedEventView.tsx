@@ -6,6 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ActionRow } from '../../../components/form/ActionRow';
 import { FormGroup } from '../../../components/form/FormGroup';
+import { VisibilityRow } from '../../../components/form/VisibilityRow';
+import { MissingNotice } from '../../../components/MissingNotice';
 import { Page } from '../../../components/Page';
 import { useToday } from '../../../hooks/useClock';
 import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
@@ -15,7 +17,6 @@ import { formatOccurrenceSpan } from '../../../lib/occurrenceText';
 import { spacing } from '../../../theme';
 import { describeSeries } from '../repeatText';
 import { MapsRow } from './MapsRow';
-import { MissingEventNotice } from './MissingEventNotice';
 
 /** An event of a subscribed calendar, which only its publisher can change. */
 export function SubscribedEventView({ eventId, date }: { eventId: string; date: IsoDate }): ReactElement {
@@ -25,7 +26,7 @@ export function SubscribedEventView({ eventId, date }: { eventId: string; date: 
   const event = useHouseholdData((data) => data.events.get(eventId));
   const subscription = useHouseholdData((data) => data.subscriptions.get(event?.subscriptionId ?? ''));
   const members = useActiveMembers().filter(({ id }) => event?.memberIds.includes(id));
-  if (!event) return <MissingEventNotice />;
+  if (!event) return <MissingNotice noun="event" />;
   const mapsUrl = buildEventMapsUrl(event.locationText, undefined);
 
   return (
@@ -61,7 +62,7 @@ export function SubscribedEventView({ eventId, date }: { eventId: string; date: 
         {members.length > 0 && (
           <ActionRow label="Members" value={members.map(({ name }) => name).join(', ')} />
         )}
-        <ActionRow label="Visibility" value={event.visibility === 'private' ? 'Private' : 'Family'} />
+        <VisibilityRow value={event.visibility} />
       </FormGroup>
     </Page>
   );

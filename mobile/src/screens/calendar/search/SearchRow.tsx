@@ -6,7 +6,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ActionRow } from '../../../components/form/ActionRow';
-import { Icon } from '../../../components/Icon';
 import { OccurrenceRow } from '../../../components/OccurrenceRow';
 import { useActiveMembers } from '../../../hooks/useHousehold';
 import { formatNearDate } from '../../../lib/dateFormats';
@@ -20,9 +19,8 @@ function ContactMatch({ contact }: { contact: Contact }): ReactElement {
     <ActionRow
       label={contact.name}
       detail={contact.phone ?? contact.address ?? undefined}
-      leading={
-        <Icon name={contact.kind === 'person' ? 'person' : 'location'} size={20} colour={colours.primary} />
-      }
+      icon={contact.kind === 'person' ? 'person' : 'location'}
+      iconColour={colours.primary}
       onPress={() => navigation.navigate('ContactEditor', { contactId: contact.id })}
     />
   );
@@ -40,7 +38,8 @@ function ChoreMatch({ chore, today }: { chore: Chore; today: IsoDate }): ReactEl
     <ActionRow
       label={chore.title}
       detail={`${schedule} · ${members.map(({ name }) => name).join(', ') || 'Unassigned'}`}
-      leading={<Icon name="checkmark-circle" size={20} colour={colours.chores} />}
+      icon="checkmark-circle"
+      iconColour={colours.chores}
       onPress={() => navigation.navigate('ChoreEditor', { choreId: chore.id })}
     />
   );
@@ -70,5 +69,5 @@ export const SearchRow = memo(function SearchRow({
 
 const styles = StyleSheet.create({
   card: { marginTop: spacing.sm, paddingVertical: spacing.xs, paddingHorizontal: 0 },
-  eventCard: { paddingLeft: 12, paddingRight: spacing.md },
+  eventCard: { paddingLeft: spacing.row, paddingRight: spacing.md },
 });

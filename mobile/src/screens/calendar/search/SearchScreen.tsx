@@ -4,14 +4,12 @@ import { AppText } from '../../../components/AppText';
 import { EmptyNotice } from '../../../components/EmptyNotice';
 import { KeyboardInsetView } from '../../../components/keyboard';
 import { usePageContentStyle } from '../../../components/Page';
-import { TextBox } from '../../../components/TextBox';
+import { SearchBox } from '../../../components/SearchBox';
 import { useToday } from '../../../hooks/useClock';
 import { useHousehold, useHouseholdData } from '../../../hooks/useHousehold';
 import { spacing } from '../../../theme';
 import { searchHousehold } from './searchHousehold';
 import { SearchRow, type SearchItem } from './SearchRow';
-
-const MAX_QUERY_LENGTH = 200;
 
 function useSearchSections(query: string): { key: string; data: SearchItem[] }[] {
   const householdData = useHouseholdData((data) => data);
@@ -41,13 +39,9 @@ export function SearchScreen(): ReactElement {
   return (
     <KeyboardInsetView style={styles.screen}>
       <View style={[contentStyle, styles.field]}>
-        <TextBox
+        <SearchBox
           autoFocus
-          label="Search"
-          placeholder="Events, chores, people and places"
-          inputMode="search"
-          autoCorrect={false}
-          maxLength={MAX_QUERY_LENGTH}
+          placeholder="Events, chores, people, places"
           value={text}
           onChangeText={setText}
         />

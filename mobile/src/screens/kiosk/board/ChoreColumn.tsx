@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: spacing.row,
     minHeight: sizes.kioskDisc,
     marginHorizontal: spacing.sm,
     marginTop: spacing.xs,

@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
-import { MemberPill } from '../../components/MemberPill';
-import { Pill } from '../../components/Pill';
-import { PillStrip } from '../../components/PillStrip';
-import { useActiveMembers, useOwnMember } from '../../hooks/useHousehold';
-import { colours } from '../../theme';
+import { useActiveMembers, useOwnMember } from '../hooks/useHousehold';
+import { MemberPill } from './MemberPill';
+import { Pill } from './Pill';
+import { PillStrip } from './PillStrip';
 
-interface ChoreFilterProps {
+interface MemberFilterProps {
+  label: string;
+  accent: string;
   /** Null is "All". */
   memberId: string | null;
   onChange: (memberId: string | null) => void;
 }
 
-export function ChoreFilter({ memberId, onChange }: ChoreFilterProps): ReactElement {
+/** All, Mine, then each other member. */
+export function MemberFilter({ label, accent, memberId, onChange }: MemberFilterProps): ReactElement {
   const ownMember = useOwnMember();
   const otherMembers = useActiveMembers().filter(({ id }) => id !== ownMember?.id);
   const getRadioProps = (id: string | null): { role: 'radio'; isSelected: boolean; onPress: () => void } => ({
@@ -20,9 +22,9 @@ export function ChoreFilter({ memberId, onChange }: ChoreFilterProps): ReactElem
     onPress: () => onChange(id),
   });
   return (
-    <PillStrip label="Whose chores" role="radiogroup">
-      <Pill label="All" accent={colours.chores} {...getRadioProps(null)} />
-      {ownMember && <Pill label="Mine" accent={colours.chores} {...getRadioProps(ownMember.id)} />}
+    <PillStrip label={label} role="radiogroup">
+      <Pill label="All" accent={accent} {...getRadioProps(null)} />
+      {ownMember && <Pill label="Mine" accent={accent} {...getRadioProps(ownMember.id)} />}
       {otherMembers.map((member) => (
         <MemberPill key={member.id} member={member} {...getRadioProps(member.id)} />
       ))}
