@@ -23,11 +23,15 @@ function isRecipientRejection(error: unknown): boolean {
   return command === 'RCPT TO' && [501, 550, 551, 553].includes(responseCode) && !isPolicyRefusal;
 }
 
+/** A relay on this machine usually has a self-signed certificate, and its traffic crosses no network. */
+export function getTlsOptions(smtpUrl: string): { rejectUnauthorized: boolean } {
+  return { rejectUnauthorized: !isLoopbackHost(new URL(smtpUrl).hostname) };
+}
+
 export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
-    // A relay on this machine usually has a self-signed certificate, and its traffic crosses no network.
-    tls: { rejectUnauthorized: !isLoopbackHost(new URL(smtpUrl).hostname) },
+    tls: getTlsOptions(smtpUrl),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
