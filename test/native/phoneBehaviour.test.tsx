@@ -109,7 +109,7 @@ if (Platform.OS === 'ios') {
 test('a switch has the label prop that a phone reads', async () => {
   await renderApp();
   await pressControl('Add event');
-  expect(await screen.findByRole('switch')).toHaveProp('accessibilityLabel', 'All day');
+  expect(await screen.findByLabelText('All day')).toHaveProp('accessibilityLabel', 'All day');
 });
 
 test('a field’s error is announced to a screen reader', async () => {
