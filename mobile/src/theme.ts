@@ -16,11 +16,14 @@ export const colours = {
   onFill: '#121212',
   inactiveTrack: '#6B7075',
   qrBackground: '#FFFFFF',
-  /** Behind the kiosk's next event. */
-  primaryTint: '#1C2E44',
   nightScrim: 'rgba(0, 0, 0, 0.82)',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
+
+/** A faint background in `colour`, which must be #RRGGBB. Quiet text keeps its contrast on it. */
+export function getTint(colour: string): string {
+  return `${colour}24`;
+}
 
 export const MEMBER_COLOURS = [
   { name: 'Blue', value: '#4F9DF5' },
@@ -69,6 +72,7 @@ export const typography = {
   field: { fontFamily: fonts.regular, fontSize: 16 },
   body: { fontFamily: fonts.regular, fontSize: 15 },
   detail: { fontFamily: fonts.regular, fontSize: 13 },
+  caption: { fontFamily: fonts.semiBold, fontSize: 12 },
   groupLabel: { fontFamily: fonts.semiBold, fontSize: 13, letterSpacing: 0.5, textTransform: 'uppercase' },
   kioskClock: { fontFamily: fonts.bold, fontSize: 72 },
   kioskTitle: { fontFamily: fonts.bold, fontSize: 32 },

@@ -96,11 +96,11 @@ test('the quick line shows what it understood and Return saves it, offline too',
   await getDay(page, 'Friday 5 March').click();
   await getField(page, 'Quick add').fill('Dentist 3pm Mia');
   await expect(page.getByRole('group', { name: 'Event to add' })).toContainText(
-    'Fri 5 Mar, 3:00 PM – 4:00 PM · Mia',
+    'Fri 5 Mar, 3:00 – 4:00 PM · Mia',
   );
   await page.context().setOffline(true);
   await page.keyboard.press('Enter');
-  await expect(getButton(page, 'Dentist, 3:00 PM – 4:00 PM, Mia')).toBeVisible();
+  await expect(getButton(page, 'Dentist, 3:00 – 4:00 PM, Mia')).toBeVisible();
   await expect(getField(page, 'Quick add')).toBeEmpty();
   await expect(getField(page, 'Quick add')).toBeFocused();
   await page.context().setOffline(false);

@@ -151,9 +151,7 @@ test('the busy note names a visible clash and never a private one', async ({ fam
   await page.getByRole('checkbox', { name: 'Mia' }).click();
   await page.getByRole('checkbox', { name: 'Sam' }).click();
   await getField(page, 'Start time').fill('2:30pm');
-  await expect(page.getByText(/already busy/)).toHaveText([
-    'Mia is already busy: Dentist, 3:00 PM – 3:30 PM',
-  ]);
+  await expect(page.getByText(/already busy/)).toHaveText(['Mia is already busy: Dentist, 3:00 – 3:30 PM']);
   await getField(page, 'Start time').fill('3:30pm');
   await expect(page.getByText(/already busy/)).toBeHidden();
 });

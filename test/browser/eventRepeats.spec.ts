@@ -73,9 +73,9 @@ test('a new time for this and following events leaves the earlier ones', async (
 
   const otherPage = await openDevice(family.owner, CALENDAR);
   await getDay(otherPage, 'Tuesday 16 March').click();
-  await expect(getEventRow(otherPage, 'Piano')).toHaveText([/5:00 PM – 5:45 PM/]);
+  await expect(getEventRow(otherPage, 'Piano')).toHaveText([/5:00 – 5:45 PM/]);
   await getDay(otherPage, 'Tuesday 9 March').click();
-  await expect(getEventRow(otherPage, 'Piano')).toHaveText([/4:00 PM – 4:45 PM/]);
+  await expect(getEventRow(otherPage, 'Piano')).toHaveText([/4:00 – 4:45 PM/]);
 });
 
 test('deleting all from a moved occurrence removes the series, and Undo restores it', async ({

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.row,
     paddingVertical: spacing.xs,
     borderRadius: radii.round,
     backgroundColor: colours.border,

@@ -30,4 +30,8 @@ export function PillStrip({
   );
 }
 
-const styles = StyleSheet.create({ strip: { flexGrow: 0, flexShrink: 0 }, content: { gap: spacing.sm } });
+// The strip reaches through its parent's padding, so that pills scroll off at the edge.
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.md },
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colours, radii } from '../theme';
+import { getTint, radii } from '../theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -12,13 +12,13 @@ interface ProgressBarProps {
 /** Decorative: give the progress in words beside it. */
 export function ProgressBar({ fraction, colour, style }: ProgressBarProps): ReactElement {
   return (
-    <View style={[styles.track, style]}>
+    <View style={[styles.track, { backgroundColor: getTint(colour) }, style]}>
       <View style={[styles.fill, { backgroundColor: colour, width: `${100 * fraction}%` }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { height: 6, overflow: 'hidden', borderRadius: radii.round, backgroundColor: colours.border },
+  track: { height: 6, overflow: 'hidden', borderRadius: radii.round },
   fill: { height: '100%', borderRadius: radii.round },
 });

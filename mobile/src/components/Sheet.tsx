@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Animated, Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasColumns } from '../hooks/useHasColumns';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { useBrowserBack } from '../navigation/browserBack';
 import { colours, radii, sizes, spacing } from '../theme';
@@ -16,9 +17,16 @@ interface SheetProps {
   onClose: () => void;
 }
 
+/** In a browser a Pressable is focusable, so the modal's focus trap would stop on it. */
+function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+  if (Platform.OS === 'web') return <View {...{ onClick: onPress }} style={StyleSheet.absoluteFill} />;
+  return <Pressable aria-hidden accessible={false} onPress={onPress} style={StyleSheet.absoluteFill} />;
+}
+
 /** Open while mounted. iOS presents one modal at a time, so close a sheet before opening a dialog. */
 export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps>): ReactElement {
   const insets = useSafeAreaInsets();
+  const isCentred = useHasColumns();
   const isMotionReduced = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : RISE_DISTANCE));
   useBrowserBack(onClose);
@@ -45,12 +53,19 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardInsetView style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
+      <KeyboardInsetView
+        style={[
+          styles.backdrop,
+          isCentred && styles.centredBackdrop,
+          { paddingTop: insets.top + spacing.xl },
+        ]}
+      >
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             { paddingBottom: insets.bottom + spacing.md, transform: [{ translateY: offset }] },
+            isCentred && styles.centredSheet,
           ]}
         >
           <View style={styles.header}>
@@ -61,13 +76,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
           </View>
           {children}
         </Animated.View>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
+        <Scrim onPress={onClose} />
       </KeyboardInsetView>
     </Modal>
   );
@@ -86,6 +95,13 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colours.surface,
+  },
+  centredBackdrop: { justifyContent: 'center' },
+  centredSheet: {
+    maxWidth: sizes.narrowContentWidth,
+    marginBottom: spacing.xl,
+    paddingBottom: spacing.md,
+    borderRadius: radii.card,
   },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   title: { flex: 1 },

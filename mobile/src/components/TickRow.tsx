@@ -55,8 +55,8 @@ export function TickRow({
       <Animated.View
         style={[
           styles.tick,
-          { width: tickSize, height: tickSize, transform: [{ scale }] },
-          isChecked && { backgroundColor: accent, borderColor: accent },
+          { width: tickSize, height: tickSize, borderColor: accent, transform: [{ scale }] },
+          isChecked && { backgroundColor: accent },
         ]}
       >
         {isChecked && <Icon name="checkmark-sharp" size={tickSize * 0.7} colour={colours.onFill} />}
@@ -80,6 +80,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round,
     borderWidth: 2,
-    borderColor: colours.quietText,
   },
 });

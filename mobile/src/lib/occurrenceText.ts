@@ -11,7 +11,7 @@ export interface ClockOptions {
   uses24HourClock: boolean;
 }
 
-/** The occurrence's time as seen on `date`: "All day", "16:00 – 16:45", "from 19:00" or "until 07:00". */
+/** The occurrence's time as seen on `date`: "All day", "4:00 – 4:45 PM", "from 19:00" or "until 07:00". */
 export function formatOccurrenceTime(
   { event, startMs, endMs, firstDay, lastDay }: Occurrence<EventTiming>,
   date: IsoDate,
@@ -24,7 +24,10 @@ export function formatOccurrenceTime(
   if (day > firstDay) return end.date === date ? `until ${endText}` : 'All day';
   const startText = formatClockTime(getZonedDateTime(startMs, timeZone).time, uses24HourClock);
   if (day < lastDay) return `from ${startText}`;
-  return startMs === endMs ? startText : `${startText} – ${endText}`;
+  if (startMs === endMs) return startText;
+  const [startDigits, startPeriod] = startText.split(' ');
+  const sharesPeriod = startPeriod !== undefined && end.date === date && endText.endsWith(startPeriod);
+  return `${sharesPeriod ? startDigits : startText} – ${endText}`;
 }
 
 /** The occurrence's whole extent with its dates, such as "Tue 16 Mar, 16:00 – 16:45". */

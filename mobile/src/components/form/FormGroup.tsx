@@ -15,7 +15,7 @@ export function FormGroup({ title, footer, children }: PropsWithChildren<FormGro
   return (
     <View style={styles.section}>
       {title !== undefined && (
-        <AppText variant="groupLabel" isQuiet headingLevel={2} style={styles.caption}>
+        <AppText variant="groupLabel" isQuiet headingLevel={2} style={[styles.caption, styles.title]}>
           {title}
         </AppText>
       )}
@@ -39,6 +39,7 @@ export function FormGroup({ title, footer, children }: PropsWithChildren<FormGro
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   caption: { paddingHorizontal: spacing.md },
+  title: { marginTop: spacing.row },
   group: {
     overflow: 'hidden',
     borderRadius: radii.control,

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { getArrowKeyProps } from '../../lib/arrowKeys';
 import { colours, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { EmptyNotice } from '../EmptyNotice';
 import { Icon } from '../Icon';
 import { SearchBox } from '../SearchBox';
 import { Sheet } from '../Sheet';
@@ -63,8 +64,8 @@ export function OptionSheet<Value>({
         keyExtractor={({ value }) => String(value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={MAX_OPTIONS_WITHOUT_SEARCH}
-        style={isSearchable && styles.searchableList}
-        ListEmptyComponent={<AppText isQuiet>Nothing matches.</AppText>}
+        style={[styles.list, isSearchable && styles.searchableList]}
+        ListEmptyComponent={<EmptyNotice icon="search-outline" title="Nothing matches" />}
         renderItem={({ item: { value, label, detail, leading } }) => (
           <Touchable
             role="radio"
@@ -91,13 +92,15 @@ export function OptionSheet<Value>({
 }
 
 const styles = StyleSheet.create({
+  // Aligns the options' text, not their padding, with the title.
+  list: { marginHorizontal: -spacing.sm },
   searchableList: { height: SEARCHABLE_LIST_HEIGHT },
   option: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.row,
     minHeight: 48,
-    paddingVertical: spacing.xs,
+    padding: spacing.sm,
     borderRadius: radii.segment,
   },
   texts: { flex: 1 },

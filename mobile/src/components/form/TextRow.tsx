@@ -1,7 +1,7 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
-import { spacing } from '../../theme';
+import { Platform, Pressable, StyleSheet, View, type TextInput } from 'react-native';
+import { colours, fonts, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { TextBox, type TextBoxProps } from '../TextBox';
 import { ErrorText } from './ErrorText';
@@ -12,7 +12,7 @@ interface TextRowProps<Values extends FieldValues, Output> extends Omit<TextBoxP
   name: FieldPath<Values>;
 }
 
-/** A text field of a react-hook-form form, with its label and its error. A multiline one stacks them. */
+/** A text field of a react-hook-form form, between its label and its error. */
 export function TextRow<Values extends FieldValues, Output>({
   control,
   name,
@@ -23,6 +23,8 @@ export function TextRow<Values extends FieldValues, Output>({
     field: { ref: registerInput, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const focusColour = fieldState.error ? colours.error : colours.primary;
   const inputRef = useRef<TextInput>(null);
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(registerInput, () => ({ focus: focusInput }), []);
@@ -32,37 +34,48 @@ export function TextRow<Values extends FieldValues, Output>({
     onChangeText?.(text);
   }
 
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur();
+  }
+
   return (
     <View>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={focusInput}
-        style={props.multiline ? rowStyles.stackedRow : [rowStyles.row, styles.inlineRow]}
-      >
-        <AppText variant="field">{props.label}</AppText>
+      <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.row}>
+        <AppText variant="detail" colour={isFocused ? focusColour : colours.quietText} style={styles.label}>
+          {props.label}
+        </AppText>
         <TextBox
           {...props}
           isBare
           ref={inputRef}
           value={value ?? ''}
+          aria-invalid={fieldState.invalid}
           onChangeText={handleChangeText}
-          onBlur={onBlur}
-          style={[props.multiline ? styles.multilineInput : styles.inlineInput, props.style]}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[styles.input, props.multiline && styles.multilineInput, props.style]}
         />
       </Pressable>
       <ErrorText message={fieldState.error?.message} style={rowStyles.error} />
+      {isFocused && (
+        <View style={[StyleSheet.absoluteFill, styles.focusRing, { borderColor: focusColour }]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  inlineRow: { flexWrap: 'wrap', paddingVertical: 2 },
-  inlineInput: { flexGrow: 1, flexBasis: 110, marginRight: -spacing.sm, textAlign: 'right' },
+  row: { paddingTop: spacing.row },
+  // The field's own height leaves room above its text.
+  label: { marginBottom: -spacing.sm, paddingHorizontal: spacing.md, fontFamily: fonts.semiBold },
+  // The row's ring replaces a browser's outline.
+  input: { paddingHorizontal: spacing.md, outlineWidth: 0 },
   multilineInput: {
-    minHeight: 72,
-    marginHorizontal: -spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.row,
+    paddingBottom: spacing.row,
     textAlignVertical: 'top',
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   },
+  focusRing: { borderWidth: 2, borderRadius: radii.control - 1, pointerEvents: 'none' },
 });

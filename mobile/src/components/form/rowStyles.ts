@@ -16,7 +16,7 @@ export const rowStyles = StyleSheet.create({
     paddingBottom: spacing.sm,
     gap: spacing.xs,
   },
-  wrappingContent: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  wrappingContent: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   /** A compact value in an InputsRow, such as a date. */
   valueBox: {
     minHeight: sizes.target,

@@ -9,8 +9,10 @@ import { formatDate, listWeekdays, WEEKDAY_NAMES } from '../../lib/dateFormats';
 import { colours, fonts, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
+import { DayTitles, type DayTitle } from './DayTitles';
 
 const WEEK_HEIGHT = 52;
+const TITLED_WEEK_HEIGHT = 100;
 const MAX_WEEK_COUNT = 6;
 // Seven columns leave no room for larger text.
 const MAX_FONT_SCALE = 1.4;
@@ -21,6 +23,7 @@ const WEB_SWIPE_STYLE = Platform.OS === 'web' && ({ touchAction: 'pan-y', userSe
 
 export interface DayMarks {
   dotColours: string[];
+  titles: DayTitle[];
   /** Says to a screen reader what the dots show. */
   summary: string;
 }
@@ -33,18 +36,19 @@ interface DateButtonProps {
   /** Tab reaches one date, and the arrow keys the others. */
   isTabStop: boolean;
   marks: DayMarks | undefined;
+  showsTitles: boolean;
   onSelect: (date: IsoDate) => void;
 }
 
 const DateButton = memo(function DateButton(props: DateButtonProps): ReactElement {
-  const { date, isInMonth, isToday, isSelected, isTabStop, marks, onSelect } = props;
+  const { date, isInMonth, isToday, isSelected, isTabStop, marks, showsTitles, onSelect } = props;
   const labelParts = [formatDate(date, 'long'), isToday && 'today', marks?.summary, isSelected && 'selected'];
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
       tabIndex={isTabStop || Platform.OS !== 'web' ? 0 : -1}
       onPress={() => onSelect(date)}
-      style={styles.cell}
+      style={[styles.cell, showsTitles && styles.titledCell]}
     >
       <View style={[styles.disc, isToday && styles.todayDisc, isSelected && styles.selectedDisc]}>
         <AppText
@@ -56,11 +60,15 @@ const DateButton = memo(function DateButton(props: DateButtonProps): ReactElemen
           {Number(date.slice(8))}
         </AppText>
       </View>
-      <View style={[styles.dots, !isInMonth && styles.outsideDots]}>
-        {marks?.dotColours.map((backgroundColor, index) => (
-          <View key={index} style={[styles.dot, { backgroundColor }]} />
-        ))}
-      </View>
+      {showsTitles ? (
+        <DayTitles titles={marks?.titles ?? []} />
+      ) : (
+        <View style={[styles.dots, !isInMonth && styles.outsideDots]}>
+          {marks?.dotColours.map((backgroundColor, index) => (
+            <View key={index} style={[styles.dot, { backgroundColor }]} />
+          ))}
+        </View>
+      )}
     </Touchable>
   );
 });
@@ -72,13 +80,15 @@ interface MonthTableProps {
   marksByDate?: ReadonlyMap<IsoDate, DayMarks>;
   /** Reserves six weeks, so that nothing around the table moves when the month turns. */
   hasFixedHeight?: boolean;
+  /** Taller cells, with titles in place of dots. */
+  showsTitles?: boolean;
   onSelect: (date: IsoDate) => void;
   /** Called by a sideways swipe, with 1 or -1. */
   onTurn: (monthCount: number) => void;
 }
 
 export function MonthTable(props: MonthTableProps): ReactElement {
-  const { month, selectedDate, marksByDate, hasFixedHeight, onSelect, onTurn } = props;
+  const { month, selectedDate, marksByDate, hasFixedHeight, showsTitles = false, onSelect, onTurn } = props;
   const { firstWeekday } = useDisplaySettings();
   const today = useToday();
   const { from, to } = getMonthWeeksRange(month, firstWeekday);
@@ -126,6 +136,7 @@ export function MonthTable(props: MonthTableProps): ReactElement {
                 isSelected={date === selectedDate}
                 isTabStop={date === tabStopDate}
                 marks={marksByDate?.get(date)}
+                showsTitles={showsTitles}
                 onSelect={onSelect}
               />
             ))}
@@ -147,6 +158,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 1,
     borderRadius: radii.control,
+  },
+  titledCell: {
+    height: TITLED_WEEK_HEIGHT,
+    justifyContent: 'flex-start',
+    paddingTop: 2,
+    borderRadius: 0,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colours.border,
   },
   disc: {
     minWidth: 30,

@@ -12,7 +12,7 @@ import { usePageContentStyle } from '../../components/Page';
 import { useIsAwayFromHome, useToday } from '../../hooks/useClock';
 import { formatDate } from '../../lib/dateFormats';
 import { getOccurrenceKey } from '../../lib/occurrenceText';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 interface DayPlanListProps {
   plan: DayPlan;
@@ -29,7 +29,7 @@ function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps>
 }
 
 export function DayPlanList({ plan, member, header, quickLine, onAdd }: DayPlanListProps): ReactElement {
-  const contentStyle = usePageContentStyle();
+  const contentStyle = usePageContentStyle(sizes.columnsWidth);
   const today = useToday();
   const isAway = useIsAwayFromHome();
   const notes = [plan.date === today && 'Today', isAway && 'home time'].filter(Boolean);
@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingTop: spacing.sm,
   },

@@ -2,7 +2,7 @@ import type { DayPlan } from '@fridgeside/shared/calendar/dayPlans';
 import { getFirstOfMonth, getMonthWeeksRange, isSupportedDate } from '@fridgeside/shared/dates/days';
 import type { IsoDate } from '@fridgeside/shared/records';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { MemberFilter } from '../../components/MemberFilter';
 import { MonthPanel } from '../../components/month/MonthPanel';
@@ -19,6 +19,9 @@ import { CalendarMenu } from './CalendarMenu';
 import { indexDayMarks } from './dayMarks';
 import { DayPlanList } from './DayPlanList';
 import { QuickLine } from './quickLine/QuickLine';
+
+// Excludes a phone on its side.
+const MIN_HEIGHT_FOR_TITLES = 600;
 
 /** The plans of the weeks that cover the month of `date`, with only memberId's events if it is given. */
 function useMonthPlans(date: IsoDate, memberId: string | undefined): DayPlan[] {
@@ -37,8 +40,11 @@ function useMonthPlans(date: IsoDate, memberId: string | undefined): DayPlan[] {
 export function MonthScreen({ navigation, route }: ScreenProps<'Calendar'>): ReactElement {
   const today = useToday();
   const members = useActiveMembers();
-  const monthColumnStyle = usePageContentStyle();
-  const hasColumns = useHasColumns();
+  const monthColumnStyle = usePageContentStyle(sizes.columnsWidth);
+  const { width, height } = useWindowDimensions();
+  const isWide = useHasColumns();
+  // An upright tablet gives the month its whole width.
+  const hasColumns = isWide && width > height;
   const [selectedDate, setSelectedDate] = useState(
     isSupportedDate(route.params?.date) ? route.params.date : today,
   );
@@ -100,6 +106,7 @@ export function MonthScreen({ navigation, route }: ScreenProps<'Calendar'>): Rea
         month={getFirstOfMonth(selectedDate)}
         selectedDate={selectedDate}
         marksByDate={marksByDate}
+        showsTitles={isWide && height >= MIN_HEIGHT_FOR_TITLES}
         onSelect={setSelectedDate}
         onMonthChange={showMonth}
       />
@@ -111,7 +118,7 @@ export function MonthScreen({ navigation, route }: ScreenProps<'Calendar'>): Rea
     <View style={[styles.screen, hasColumns && styles.columns]}>
       {hasColumns && (
         <ScrollView
-          style={styles.screen}
+          style={styles.monthColumn}
           contentContainerStyle={monthColumnStyle}
           keyboardShouldPersistTaps="handled"
         >
@@ -136,6 +143,7 @@ export function MonthScreen({ navigation, route }: ScreenProps<'Calendar'>): Rea
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  columns: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: sizes.columnsWidth },
+  columns: { flexDirection: 'row' },
+  monthColumn: { flex: 1.8 },
   monthSection: { gap: spacing.xs },
 });

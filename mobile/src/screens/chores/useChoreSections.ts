@@ -19,6 +19,11 @@ export interface ChoreSection {
   finishedCount: number;
 }
 
+/** A week with one such day only repeats that day's rows. */
+function hasSeveralChoreDays(week: DayProgress[] = []): boolean {
+  return week.filter(({ doneCount, openCount }) => doneCount + openCount > 0).length > 1;
+}
+
 /** One section per member who has chores, or only filterMember's. Finished chores show in the sections of expandedKeys. */
 export function useChoreSections(
   today: IsoDate,
@@ -44,11 +49,12 @@ export function useChoreSections(
         const key = member?.id ?? 'unassigned';
         const dueEntries = occurrences.filter(({ status }) => status === 'due');
         const unfinishedEntries = occurrences.filter(({ status }) => status !== 'finished');
+        const week = weeksByMemberId.get(member?.id ?? null);
         return {
           key,
           member,
           data: expandedKeys.includes(key) ? occurrences : unfinishedEntries,
-          week: weeksByMemberId.get(member?.id ?? null),
+          week: filterMember || hasSeveralChoreDays(week) ? week : undefined,
           dueCount: dueEntries.length,
           doneCount: countCompleted(dueEntries),
           finishedCount: occurrences.length - unfinishedEntries.length,

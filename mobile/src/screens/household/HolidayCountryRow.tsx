@@ -36,6 +36,7 @@ export function HolidayCountryRow(): ReactElement {
   if (!isOwner || !countries) {
     return (
       <ActionRow
+        icon="flag-outline"
         label={LABEL}
         value={options.find(({ value }) => value === countryCode)?.label ?? countryCode ?? undefined}
       />
@@ -43,7 +44,13 @@ export function HolidayCountryRow(): ReactElement {
   }
   return (
     <>
-      <OptionRow label={LABEL} options={options} value={countryCode} onChange={update.mutate} />
+      <OptionRow
+        icon="flag-outline"
+        label={LABEL}
+        options={options}
+        value={countryCode}
+        onChange={update.mutate}
+      />
       <ErrorText message={update.error && getErrorMessage(update.error)} style={rowStyles.error} />
     </>
   );

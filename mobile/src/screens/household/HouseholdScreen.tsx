@@ -45,7 +45,7 @@ export function HouseholdScreen({ navigation }: ScreenProps<'Household'>): React
   const openEditor = isOwner ? () => navigation.navigate('HouseholdEditor') : undefined;
 
   return (
-    <Page contentStyle={styles.content}>
+    <Page>
       <AppText variant="title" headingLevel={2} style={styles.name}>
         {household.name}
       </AppText>
@@ -80,10 +80,19 @@ export function HouseholdScreen({ navigation }: ScreenProps<'Household'>): React
         />
       </FormGroup>
       <FormGroup title="Settings">
-        <ActionRow label="Household name" value={household.name} onPress={openEditor} />
-        <ActionRow label="Time zone" value={formatTimeZone(household.timeZone)} onPress={openEditor} />
+        <ActionRow icon="home-outline" label="Household name" value={household.name} onPress={openEditor} />
+        <ActionRow
+          icon="globe-outline"
+          label="Time zone"
+          value={formatTimeZone(household.timeZone)}
+          onPress={openEditor}
+        />
         <HolidayCountryRow />
-        <ActionRow label="Week and Clock" onPress={() => navigation.navigate('DisplaySettings')} />
+        <ActionRow
+          icon="time-outline"
+          label="Week and Clock"
+          onPress={() => navigation.navigate('DisplaySettings')}
+        />
       </FormGroup>
       <FormGroup title="Account">
         <ActionRow
@@ -104,4 +113,4 @@ export function HouseholdScreen({ navigation }: ScreenProps<'Household'>): React
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg }, name: { marginBottom: -spacing.sm } });
+const styles = StyleSheet.create({ name: { marginBottom: -spacing.sm } });

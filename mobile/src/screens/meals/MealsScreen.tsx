@@ -72,9 +72,10 @@ export function MealsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   days: { gap: spacing.sm },
-  card: { padding: spacing.sm },
+  card: { paddingVertical: spacing.sm },
   badge: {
     minHeight: DATE_BADGE_SIZE,
+    marginLeft: -spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.xs,

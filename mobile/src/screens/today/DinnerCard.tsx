@@ -11,6 +11,7 @@ export function DinnerCard({ today }: { today: IsoDate }): ReactElement {
   return (
     <TodayCard
       title="Meals"
+      summary="Tonight"
       icon="restaurant"
       accent={colours.food}
       onOpen={() => navigation.navigate('Meals')}

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginRight: -spacing.sm,
   },
-  summary: { justifyContent: 'center', minHeight: sizes.target, paddingRight: spacing.xs },
+  summary: { justifyContent: 'center', minHeight: sizes.target, paddingRight: spacing.sm },
   heading: {
     flexGrow: 1,
     flexShrink: 1,

@@ -3,6 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { useAppServices } from '../../appContext';
 import { Button } from '../../components/Button';
@@ -56,8 +57,14 @@ export function CodeForm({ email, onResent, onChangeEmail }: CodeFormProps): Rea
       </FormGroup>
       <ErrorText message={errors.root?.message} />
       <Button label="Sign in" isBusy={isSubmitting} onPress={submitCode} />
-      <Button label="Resend" variant="text" isBusy={resend.isPending} onPress={resend.mutate} />
-      <Button label="Use another address" variant="text" onPress={onChangeEmail} />
+      <View style={styles.alternatives}>
+        <Button label="Resend" variant="text" isBusy={resend.isPending} onPress={resend.mutate} />
+        <Button label="Use another address" variant="text" onPress={onChangeEmail} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  alternatives: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -12,7 +12,7 @@ import { ToggleRow } from '../../../components/form/ToggleRow';
 import { IconButton } from '../../../components/IconButton';
 import { useHouseholdData } from '../../../hooks/useHousehold';
 import { buildEventMapsUrl } from '../../../lib/eventMaps';
-import { colours, sizes, spacing } from '../../../theme';
+import { colours, spacing } from '../../../theme';
 import type { EditorValues } from './editorValues';
 import { MapsRow } from './MapsRow';
 import { canSaveAsPlace } from './newPlace';
@@ -83,7 +83,6 @@ export function LocationGroup({ form }: { form: UseFormReturn<EditorValues> }): 
             placeholder="Address or name"
             // A place that was deleted meanwhile must not replace the new text if it is restored.
             onChangeText={() => setValue('details.placeId', null)}
-            style={styles.locationInput}
           />
         )}
         {!place && placeOptions.length > 0 && (
@@ -119,5 +118,4 @@ export function LocationGroup({ form }: { form: UseFormReturn<EditorValues> }): 
 const styles = StyleSheet.create({
   placeRow: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   place: { flex: 1 },
-  locationInput: { minHeight: sizes.target },
 });

@@ -59,7 +59,7 @@ export function SearchScreen(): ReactElement {
             variant="groupLabel"
             isQuiet
             headingLevel={2}
-            style={section !== sections[0] && styles.laterHeading}
+            style={[styles.heading, section !== sections[0] && styles.laterHeading]}
           >
             {section.key}
           </AppText>
@@ -84,5 +84,6 @@ export function SearchScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   field: { paddingBottom: spacing.sm },
+  heading: { paddingHorizontal: spacing.md },
   laterHeading: { marginTop: spacing.lg },
 });

@@ -7,7 +7,7 @@ import { MemberDisc } from '../../../components/MemberDisc';
 import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
 import { useActiveMembers, useHousehold, useHouseholdData } from '../../../hooks/useHousehold';
 import { formatEventLocation, formatOccurrenceTime } from '../../../lib/occurrenceText';
-import { colours, radii, sizes, spacing } from '../../../theme';
+import { colours, getTint, radii, sizes, spacing } from '../../../theme';
 import { formatNextBadge } from './durationText';
 import type { AgendaPhase } from './familyAgenda';
 
@@ -101,13 +101,7 @@ const styles = StyleSheet.create({
   },
   pastRow: { columnGap: spacing.md, rowGap: 0 },
   pastText: { flexShrink: 1, maxWidth: '100%' },
-  nextRow: {
-    marginVertical: 2,
-    paddingLeft: spacing.md,
-    borderLeftWidth: spacing.xs,
-    borderLeftColor: colours.primary,
-    backgroundColor: colours.primaryTint,
-  },
+  nextRow: { marginVertical: 2, backgroundColor: getTint(colours.primary) },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 230 },
   // Keeps a right-to-left title above its time.
   title: { width: '100%', textAlign: 'left' },

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { MemberDisc } from '../../../components/MemberDisc';
+import { ProgressBar } from '../../../components/ProgressBar';
 import type { MemberChores } from '../../../hooks/useDueChores';
 import { useReplica } from '../../../hooks/useHousehold';
 import { toggleChore } from '../../../store/recordActions';
-import { colours, radii, sizes, spacing } from '../../../theme';
+import { colours, getTint, sizes, spacing } from '../../../theme';
 import { getChoreLabelText } from '../../chores/ChoreLabel';
 import { describeLateness } from '../../chores/choreText';
 import { Cheer } from './Cheer';
@@ -46,7 +47,10 @@ export function ChoreColumn({ member, occurrences, today }: MemberChores & { tod
     <Card
       role="group"
       aria-label={`Chores: ${name}`}
-      style={[styles.column, isAllDone && { borderColor: accent }]}
+      style={[
+        styles.column,
+        { backgroundColor: getTint(accent), borderColor: isAllDone ? accent : 'transparent' },
+      ]}
     >
       <View style={styles.header}>
         {member && <MemberDisc member={member} size={sizes.kioskDisc} />}
@@ -59,10 +63,7 @@ export function ChoreColumn({ member, occurrences, today }: MemberChores & { tod
           </AppText>
         )}
       </View>
-      <View style={styles.track}>
-        <View style={{ flex: doneCount, backgroundColor: accent }} />
-        <View style={{ flex: dueCount - doneCount }} />
-      </View>
+      <ProgressBar fraction={doneCount / Math.max(dueCount, 1)} colour={accent} style={styles.bar} />
       <PanelScrollView>
         {occurrences.map((occurrence) => (
           <KioskChoreRow key={occurrence.chore.id} {...occurrence} today={today} accent={accent} />
@@ -89,14 +90,6 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
   },
   name: { flex: 1, textAlign: 'left' },
-  track: {
-    flexDirection: 'row',
-    height: spacing.xs,
-    margin: spacing.sm,
-    marginBottom: spacing.xs,
-    overflow: 'hidden',
-    borderRadius: radii.round,
-    backgroundColor: colours.border,
-  },
+  bar: { margin: spacing.sm, marginBottom: 2 },
   emptyText: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
 });

@@ -64,7 +64,10 @@ const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
     bottom: 0,
-    padding: spacing.xs,
+    width: spacing.xl,
+    height: spacing.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.round,
     backgroundColor: colours.border,
   },
