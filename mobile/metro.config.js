@@ -3,5 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 // The browser's QR decoder is served as an asset.
 config.resolver.assetExts.push('wasm');
+// With inline requires a module is evaluated at its first use, so start-up evaluates only what Today needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

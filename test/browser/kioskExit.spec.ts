@@ -90,7 +90,7 @@ test('the PIN works offline without a service worker', async ({ openWall }) => {
   const listLoadedUrls = () => performance.getEntriesByType('resource').map(({ name }) => name);
   await expect
     .poll(() => wall.evaluate(listLoadedUrls))
-    .toContainEqual(expect.stringContaining('/WelcomeScreen-'));
+    .toContainEqual(expect.stringContaining('/screenChunk-'));
   await wall.context().setOffline(true);
   await enterPin(wall, '1234');
   await expect(getReturnButton(wall)).toBeVisible();

@@ -1,5 +1,6 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { assertNoDevCode } from '../release/devMarkers';
+import { getFirstDownloadKilobytes, MAX_FIRST_DOWNLOAD_KILOBYTES } from '../release/firstDownload';
 
 test('the web app’s release build holds no dev code', () => {
   assertNoDevCode('mobile/dist/web', 'Send code');
@@ -7,4 +8,8 @@ test('the web app’s release build holds no dev code', () => {
 
 test('the server’s release build holds no dev code', () => {
   assertNoDevCode('server/dist', 'server listening');
+});
+
+test('the scripts that show Today fit the download budget', () => {
+  expect(getFirstDownloadKilobytes()).toBeLessThan(MAX_FIRST_DOWNLOAD_KILOBYTES);
 });

@@ -102,7 +102,7 @@ test('a page whose lazy chunk went with the old release reloads into the new one
 }) => {
   const page = await openDevice(family.owner, { serverUrl: getInsecureUrl(site) });
   const chunkRoute = new Promise((resolve) =>
-    page.route(`**/${FIRST_SCRIPT_DIRECTORY}KioskSetupScreen-*`, resolve),
+    page.route(`**/${FIRST_SCRIPT_DIRECTORY}screenChunk-*`, resolve),
   );
   await page.goto(`${getInsecureUrl(site)}/app/kiosk/setup`, { waitUntil: 'commit' });
   const route = await chunkRoute;

@@ -8,11 +8,11 @@ import { Platform } from 'react-native';
 import { HeaderActions } from '../components/HeaderActions';
 import { IconButton } from '../components/IconButton';
 import { colours, typography } from '../theme';
+import { usePreloadedScreens } from './lazyScreen';
 import { buildLinking } from './linking';
 import { ScreenFrame } from './ScreenFrame';
 import { listGateScreens } from './screens';
 import type { Gate, StackParams } from './types';
-import { usePreloadedScreens } from './usePreloadedScreens';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -54,7 +54,7 @@ function getScreenOptions({
 export function GateStack({ gate }: { gate: Gate }): ReactElement {
   const screens = useMemo(() => listGateScreens(gate), [gate]);
   const linking = useMemo(() => buildLinking(gate), [gate]);
-  usePreloadedScreens(gate);
+  usePreloadedScreens();
   return (
     <NavigationContainer
       theme={NAVIGATION_THEME}

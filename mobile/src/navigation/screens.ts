@@ -11,7 +11,7 @@ import { TODAY_SCREENS } from '../screens/today/routes';
 import { WELCOME_SCREENS } from '../screens/welcome/routes';
 import type { Gate, ScreenDefinition } from './types';
 
-// A gate's first screen is its root. Screens are preloaded in this order.
+// A gate's first screen is its root.
 const SCREENS: ScreenDefinition[] = [
   ...TODAY_SCREENS,
   ...GROCERIES_SCREENS,

@@ -31,17 +31,13 @@ export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackP
 /** The state of the session, which decides the screens that exist. */
 export type Gate = 'signedOut' | 'noHousehold' | 'firstSync' | 'household' | 'kiosk';
 
-export type ScreenComponent<Name extends ScreenName> = ComponentType<ScreenProps<Name>> & {
-  preload?: () => Promise<void>;
-};
-
 export type ScreenDefinition = {
   [Name in ScreenName]: {
     name: Name;
     /** The address under /app/. */
     path: string;
     gates: Gate[];
-    component: ScreenComponent<Name>;
+    component: ComponentType<ScreenProps<Name>>;
     options: NativeStackNavigationOptions;
   };
 }[ScreenName];

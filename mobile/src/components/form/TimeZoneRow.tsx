@@ -1,13 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { formatTimeZone } from '../../lib/dateFormats';
-import { createLazyScreen } from '../../navigation/lazyScreen';
 import { ActionRow } from './ActionRow';
 import { ErrorText } from './ErrorText';
 import { rowStyles } from './rowStyles';
-
-// A module that two screens import joins the web app's first download, and the zone list is 90 KB.
-const TimeZoneSheet = createLazyScreen(async () => (await import('./TimeZoneSheet')).TimeZoneSheet);
+import { TimeZoneSheet } from './TimeZoneSheet';
 
 interface TimeZoneRowProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -20,11 +17,6 @@ export function TimeZoneRow<Values extends FieldValues, Output>(
 ): ReactElement {
   const { field, fieldState } = useController(props);
   const [isOpen, setIsOpen] = useState(false);
-
-  useEffect(() => {
-    // A failed download is tried again when the sheet opens.
-    TimeZoneSheet.preload().catch(() => undefined);
-  }, []);
 
   return (
     <>

@@ -11,14 +11,14 @@ export const ADDRESS_BOOK_SCREENS: ScreenDefinition[] = [
     name: 'AddressBook',
     path: 'address-book',
     gates: ['household'],
-    component: createLazyScreen(async () => (await import('./AddressBookScreen')).AddressBookScreen),
+    component: createLazyScreen((chunk) => chunk.AddressBookScreen),
     options: { title: 'Address Book' },
   },
   {
     name: 'ContactEditor',
     path: 'address-book/edit',
     gates: ['household'],
-    component: createLazyScreen(async () => (await import('./ContactEditorScreen')).ContactEditorScreen),
+    component: createLazyScreen((chunk) => chunk.ContactEditorScreen),
     options: { title: 'Address Book' },
   },
 ];

@@ -17,7 +17,7 @@ export const CALENDAR_SCREENS: ScreenDefinition[] = [
     name: 'Calendar',
     path: 'calendar',
     gates: ['household'],
-    component: createLazyScreen(async () => (await import('./MonthScreen')).MonthScreen),
+    component: createLazyScreen((chunk) => chunk.MonthScreen),
     options: {
       title: 'Calendar',
       // Three header buttons leave no room for a centred title on a small phone.
@@ -30,21 +30,21 @@ export const CALENDAR_SCREENS: ScreenDefinition[] = [
     name: 'EventEditor',
     path: 'event',
     gates: ['household'],
-    component: createLazyScreen(async () => (await import('./editor/EventEditorScreen')).EventEditorScreen),
+    component: createLazyScreen((chunk) => chunk.EventEditorScreen),
     options: { title: 'Event' },
   },
   {
     name: 'Search',
     path: 'search',
     gates: ['household'],
-    component: createLazyScreen(async () => (await import('./search/SearchScreen')).SearchScreen),
+    component: createLazyScreen((chunk) => chunk.SearchScreen),
     options: { title: 'Search' },
   },
   {
     name: 'DisplaySettings',
     path: 'display',
     gates: ['household'],
-    component: createLazyScreen(async () => (await import('./DisplaySettingsScreen')).DisplaySettingsScreen),
+    component: createLazyScreen((chunk) => chunk.DisplaySettingsScreen),
     options: { title: 'Week and Clock' },
   },
 ];

@@ -12,14 +12,14 @@ export const CHORES_SCREENS: ScreenDefinition[] = [
     name: 'Chores',
     path: 'chores',
     gates: ['household'],
-    component: createLazyScreen(async () => (await import('./ChoreListScreen')).ChoreListScreen),
+    component: createLazyScreen((chunk) => chunk.ChoreListScreen),
     options: { title: 'Chores' },
   },
   {
     name: 'ChoreEditor',
     path: 'chores/edit',
     gates: ['household'],
-    component: createLazyScreen(async () => (await import('./ChoreEditorScreen')).ChoreEditorScreen),
+    component: createLazyScreen((chunk) => chunk.ChoreEditorScreen),
     options: { title: 'Chore' },
   },
 ];

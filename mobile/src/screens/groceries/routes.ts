@@ -10,7 +10,7 @@ export const GROCERIES_SCREENS: ScreenDefinition[] = [
     name: 'Groceries',
     path: 'groceries',
     gates: ['household'],
-    component: createLazyScreen(async () => (await import('./GroceriesScreen')).GroceriesScreen),
+    component: createLazyScreen((chunk) => chunk.GroceriesScreen),
     options: { title: 'Groceries' },
   },
 ];

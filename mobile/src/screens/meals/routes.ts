@@ -10,7 +10,7 @@ export const MEALS_SCREENS: ScreenDefinition[] = [
     name: 'Meals',
     path: 'meals',
     gates: ['household'],
-    component: createLazyScreen(async () => (await import('./MealsScreen')).MealsScreen),
+    component: createLazyScreen((chunk) => chunk.MealsScreen),
     options: { title: 'Meals' },
   },
 ];

@@ -10,7 +10,7 @@ export const PRINT_SCREENS: ScreenDefinition[] = [
     name: 'PrintWeek',
     path: 'print',
     gates: ['household'],
-    component: createLazyScreen(async () => (await import('./PrintWeekScreen')).PrintWeekScreen),
+    component: createLazyScreen((chunk) => chunk.PrintWeekScreen),
     options: { title: 'Print the Week' },
   },
 ];

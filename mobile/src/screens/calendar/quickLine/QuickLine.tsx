@@ -1,8 +1,7 @@
 import { getOccurrence } from '@fridgeside/shared/calendar/occurrences';
 import { formatDay } from '@fridgeside/shared/dates/days';
 import type { IsoDate } from '@fridgeside/shared/records';
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorText } from '../../../components/form/ErrorText';
 import { IconButton } from '../../../components/IconButton';
@@ -13,18 +12,8 @@ import { useActiveMembers, useHousehold, useReplica } from '../../../hooks/useHo
 import { useUnloadWarning } from '../../../hooks/useUnloadWarning';
 import { getDeviceCountryCode } from '../../../lib/deviceLocale';
 import { colours, spacing } from '../../../theme';
+import { parseQuickLine } from './parseQuickLine';
 import { QuickLinePreview } from './QuickLinePreview';
-
-// Lets the month open and settle before the date parser loads.
-const PARSER_PRELOAD_DELAY_MS = 1500;
-
-const parserQuery = queryOptions({
-  queryKey: ['quickLineParser'],
-  queryFn: () => import('./parseQuickLine'),
-  staleTime: Infinity,
-  gcTime: Infinity,
-  structuralSharing: false,
-});
 
 const isMonthFirst = getDeviceCountryCode() === 'US';
 
@@ -37,39 +26,29 @@ interface QuickLineProps {
 
 export function QuickLine({ selectedDate, defaultMemberId, onAdded }: QuickLineProps): ReactElement {
   const replica = useReplica();
-  const queryClient = useQueryClient();
   const { timeZone } = useHousehold();
   const members = useActiveMembers();
   const today = useToday();
   const [text, setText] = useState('');
   const [submitError, setSubmitError] = useState<string>();
   const hasText = text.trim() !== '';
-  const { data: loadedParser } = useQuery({ ...parserQuery, enabled: hasText });
   const context = { today, selectedDate, isMonthFirst, timeZone, members, defaultMemberId };
-  const preview = hasText ? loadedParser?.parseQuickLine(text, context).content : undefined;
+  const preview = hasText ? parseQuickLine(text, context).content : undefined;
   useUnloadWarning(hasText);
-
-  useEffect(() => {
-    const timer = setTimeout(() => void queryClient.prefetchQuery(parserQuery), PARSER_PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [queryClient]);
 
   function handleChangeText(nextText: string): void {
     setText(nextText);
     setSubmitError(undefined);
   }
 
-  async function addEvent(): Promise<void> {
+  function addEvent(): void {
     if (!hasText) return;
-    // Clearing first keeps a second Return from adding the event again while the parser loads.
-    setText('');
-    const parser = loadedParser ?? (await queryClient.fetchQuery(parserQuery).catch(() => undefined));
-    const { content, error } = parser?.parseQuickLine(text, context) ?? {};
+    const { content, error } = parseQuickLine(text, context);
     if (!content) {
-      setText(text);
-      setSubmitError(error ?? 'Quick add could not be loaded. Try again, or use + at the top.');
+      setSubmitError(error);
       return;
     }
+    setText('');
     const id = replica.createId();
     replica.enqueue({ type: 'create', kind: 'events', id, content });
     showToast(`Added “${content.title}”`, () => replica.enqueue({ type: 'delete', kind: 'events', id }));

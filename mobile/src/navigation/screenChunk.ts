@@ -1,0 +1,33 @@
+// The screens that the web app downloads after Today. They form one chunk, because Expo moves every module
+// that two chunks share, such as zod or Reanimated, into the first download.
+export { AddressBookScreen } from '../screens/addressBook/AddressBookScreen';
+export { ContactEditorScreen } from '../screens/addressBook/ContactEditorScreen';
+export { DisplaySettingsScreen } from '../screens/calendar/DisplaySettingsScreen';
+export { MonthScreen } from '../screens/calendar/MonthScreen';
+export { EventEditorScreen } from '../screens/calendar/editor/EventEditorScreen';
+export { SearchScreen } from '../screens/calendar/search/SearchScreen';
+export { CalendarExchangeScreen } from '../screens/calendarExchange/CalendarExchangeScreen';
+export { CalendarImportScreen } from '../screens/calendarExchange/CalendarImportScreen';
+export { NewSubscriptionScreen } from '../screens/calendarExchange/NewSubscriptionScreen';
+export { PublishedFeedScreen } from '../screens/calendarExchange/PublishedFeedScreen';
+export { SubscriptionEditorScreen } from '../screens/calendarExchange/SubscriptionEditorScreen';
+export { ChoreEditorScreen } from '../screens/chores/ChoreEditorScreen';
+export { ChoreListScreen } from '../screens/chores/ChoreListScreen';
+export { GroceriesScreen } from '../screens/groceries/GroceriesScreen';
+export { AddChildScreen } from '../screens/household/AddChildScreen';
+export { DevicesScreen } from '../screens/household/DevicesScreen';
+export { HouseholdEditorScreen } from '../screens/household/HouseholdEditorScreen';
+export { HouseholdScreen } from '../screens/household/HouseholdScreen';
+export { InviteAdultScreen } from '../screens/household/InviteAdultScreen';
+export { MemberEditorScreen } from '../screens/household/MemberEditorScreen';
+export { KioskDashboardScreen } from '../screens/kiosk/KioskDashboardScreen';
+export { KioskPinResetScreen } from '../screens/kiosk/KioskPinResetScreen';
+export { KioskSetupScreen } from '../screens/kiosk/KioskSetupScreen';
+export { MealsScreen } from '../screens/meals/MealsScreen';
+export { PrintWeekScreen } from '../screens/print/PrintWeekScreen';
+export { CreateHouseholdScreen } from '../screens/welcome/CreateHouseholdScreen';
+export { JoinHouseholdScreen } from '../screens/welcome/JoinHouseholdScreen';
+export { NoHouseholdScreen } from '../screens/welcome/NoHouseholdScreen';
+export { ScanInviteScreen } from '../screens/welcome/ScanInviteScreen';
+export { ServerAddressScreen } from '../screens/welcome/ServerAddressScreen';
+export { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
