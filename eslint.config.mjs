@@ -41,6 +41,7 @@ export default defineConfig(
   },
   { rules: { eqeqeq: 'error' } },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['test/bench/app/paintTimer.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['{shared,server,mobile,dev}/**/*.{ts,tsx,mts}'],
     rules: {

@@ -7,11 +7,13 @@ export { expect };
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 820, height: 1180 };
 
-function buildStoredSession(serverUrl, { token, user, householdId }) {
+/** The storageState of a browser context that is signed in as the actor. */
+export function buildStorageState(serverUrl, { token, user, householdId }) {
   const session = user
     ? { type: 'user', serverUrl, token, user, householdId }
     : { type: 'kiosk', serverUrl, token, householdId };
-  return { name: 'fridgeside.v1.session', value: JSON.stringify(session) };
+  const localStorage = [{ name: 'fridgeside.v1.session', value: JSON.stringify(session) }];
+  return { cookies: [], origins: [{ origin: serverUrl, localStorage }] };
 }
 
 export const test = baseTest.extend({
@@ -38,15 +40,12 @@ export const test = baseTest.extend({
     await server.database.query('DELETE FROM rate_limit_hits');
     await provide(
       async (actor, { path = '', now = undefined, serverUrl = server.url, ...contextOptions } = {}) => {
-        const origins = actor
-          ? [{ origin: serverUrl, localStorage: [buildStoredSession(serverUrl, actor)] }]
-          : [];
         const context = await browser.newContext({
           viewport: PHONE,
           locale: 'en-US',
           timezoneId: 'America/New_York',
           serviceWorkers: 'block',
-          storageState: { cookies: [], origins },
+          storageState: actor ? buildStorageState(serverUrl, actor) : undefined,
           ...contextOptions,
         });
         contexts.push(context);
