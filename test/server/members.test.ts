@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { getAssigneeId } from '@fridgeside/shared/chores/schedule';
+import { addDays, listDates } from '@fridgeside/shared/dates/days';
+import { getZonedDate } from '@fridgeside/shared/dates/zones';
 import { createFamily, getSnapshot } from '../support/accounts';
 import { addAdult, addRecord, findRecord, NEW_HOUSEHOLD, startFileServer } from './helpers';
+
+const TODAY = getZonedDate(Date.now(), NEW_HOUSEHOLD.timeZone);
 
 const server = await startFileServer();
 let family, owner, partner, memberIds;
@@ -50,12 +55,42 @@ test('removing a member unassigns their open chores and leaves the done ones', a
   assert.deepEqual((await getSnapshot(partner, cursor)).chores, [{ ...openChore, assigneeId: null }]);
 });
 
-test('removing a member takes them out of rotations', async () => {
-  const { id } = await addRecord(owner, 'chores', {
-    rotationIds: [memberIds.mia, memberIds.leo, memberIds.sam],
+/** A daily chore that started with Mia's turn, followed by Leo's and Sam's. */
+function addRotatingChore(elapsedDayCount) {
+  const rotationIds = [memberIds.mia, memberIds.leo, memberIds.sam];
+  return addRecord(owner, 'chores', {
+    repeat: 'daily',
+    dueDate: addDays(TODAY, -elapsedDayCount),
+    rotationIds,
   });
+}
+
+async function listNextAssignees(choreId, from) {
+  const chore = await findRecord(owner, 'chores', choreId);
+  return listDates(from, 3).map((date) => getAssigneeId(chore, date));
+}
+
+test('removing a member from a rotation leaves today’s turn with the member who has it', async () => {
+  const { id } = await addRotatingChore(1);
   await removeMember(memberIds.mia);
-  assert.deepEqual((await findRecord(owner, 'chores', id)).rotationIds, [memberIds.leo, memberIds.sam]);
+  assert.deepEqual(await listNextAssignees(id, TODAY), [memberIds.leo, memberIds.sam, memberIds.leo]);
+});
+
+test('a removed member’s open turn passes to the next member', async () => {
+  const { id } = await addRotatingChore(4);
+  await removeMember(memberIds.leo);
+  assert.deepEqual(await listNextAssignees(id, TODAY), [memberIds.sam, memberIds.mia, memberIds.sam]);
+});
+
+test('a removed member’s completed turn does not count as the next member’s', async () => {
+  const { id } = await addRotatingChore(0);
+  await owner.callApi('POST', `/chores/${id}/completions`, { date: TODAY });
+  await removeMember(memberIds.mia);
+  assert.deepEqual(await listNextAssignees(id, addDays(TODAY, 1)), [
+    memberIds.leo,
+    memberIds.sam,
+    memberIds.leo,
+  ]);
 });
 
 test('removing a member takes them out of events, including the private events of others', async () => {

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@fridgeside/shared/records';
 import { selectRows, type Row } from './records';
 import type { HouseholdTransaction } from './revisions';
 
@@ -35,4 +36,21 @@ export function listOpenChoreRows(
        WHERE chore_id = record.id AND household_id = $1 AND date >= record.due_date AND deleted_at IS NULL))`,
     [memberId],
   );
+}
+
+/** The date of the chore's latest completion on or before `today`. */
+export async function findLastDoneDate(
+  transaction: HouseholdTransaction,
+  choreId: string,
+  today: IsoDate,
+): Promise<IsoDate | null> {
+  const [row] = await selectRows(
+    transaction,
+    'completions',
+    `record.chore_id = $2 AND record.date = (
+       SELECT max(date) FROM completions
+       WHERE chore_id = $2 AND household_id = $1 AND date <= $3 AND deleted_at IS NULL)`,
+    [choreId, today],
+  );
+  return row?.record.date ?? null;
 }

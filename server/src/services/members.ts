@@ -1,8 +1,12 @@
+import { getOpenDate } from '@fridgeside/shared/chores/dueChores';
+import { hasRotation, removeAssignee } from '@fridgeside/shared/chores/schedule';
+import { getZonedDate } from '@fridgeside/shared/dates/zones';
 import type { Member } from '@fridgeside/shared/records';
 import type { MemberContent } from '@fridgeside/shared/schemas/households';
 import { removeMemberFromCalendars } from '../db/calendarAccess';
+import { getHousehold } from '../db/households';
 import { deleteInvitesByCreator } from '../db/invites';
-import { listMemberEventRows, listOpenChoreRows } from '../db/members';
+import { findLastDoneDate, listMemberEventRows, listOpenChoreRows } from '../db/members';
 import { saveRows, type Row } from '../db/records';
 import type { HouseholdTransaction } from '../db/revisions';
 import { ApiError, createForbiddenError, createNotFoundError } from '../errors';
@@ -24,12 +28,17 @@ export async function editMember(write: Write, id: string, changes: Partial<Memb
   return saveLiveRow(write, 'members', mergeChanges('members', row, changes, write.stamp));
 }
 
-function unassignChore(row: Row<'chores'>, memberId: string): Row<'chores'> {
-  const remainingIds = row.record.rotationIds.filter((id) => id !== memberId);
-  return overwriteFields(row, {
-    assigneeId: remainingIds[0] ?? null,
-    rotationIds: remainingIds.length >= 2 ? remainingIds : [],
-  });
+async function unassignChores(transaction: HouseholdTransaction, memberId: string): Promise<void> {
+  const { timeZone } = await getHousehold(transaction.client, transaction.householdId);
+  const today = getZonedDate(transaction.stamp, timeZone);
+  const unassignedRows: Row<'chores'>[] = [];
+  for (const row of await listOpenChoreRows(transaction, memberId)) {
+    const chore = row.record;
+    const lastDoneDate = hasRotation(chore) ? await findLastDoneDate(transaction, chore.id, today) : null;
+    const openDate = getOpenDate(chore, lastDoneDate, today);
+    unassignedRows.push(overwriteFields(row, removeAssignee(chore, memberId, openDate)));
+  }
+  await saveRows(transaction, 'chores', unassignedRows);
 }
 
 function removeFromEvent(row: Row<'events'>, memberId: string): Row<'events'> {
@@ -42,12 +51,7 @@ export async function deactivateMember(
 ): Promise<void> {
   const { id, userId } = row.record;
   await saveRows(transaction, 'members', [overwriteFields(row, { active: false })]);
-  const choreRows = await listOpenChoreRows(transaction, id);
-  await saveRows(
-    transaction,
-    'chores',
-    choreRows.map((choreRow) => unassignChore(choreRow, id)),
-  );
+  await unassignChores(transaction, id);
   const eventRows = await listMemberEventRows(transaction, id);
   await saveRows(
     transaction,

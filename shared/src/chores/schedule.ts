@@ -67,3 +67,10 @@ export function applyTurnOrder(chore: ChoreContent, turnOrder: string[], date: I
   const rotationIds = rotateIds(turnOrder, -getTurnIndex({ ...chore, rotationIds: turnOrder }, date));
   return { ...chore, rotationIds, assigneeId: rotationIds[0] ?? null };
 }
+
+/** Takes a member off the chore. The others keep their order, starting with the occurrence on `date`. */
+export function removeAssignee(chore: ChoreContent, memberId: string, date: IsoDate): ChoreContent {
+  const turnOrder = listTurnOrder(chore, date).filter((id) => id !== memberId);
+  if (turnOrder.length >= 2) return applyTurnOrder(chore, turnOrder, date);
+  return { ...chore, assigneeId: turnOrder[0] ?? null, rotationIds: [] };
+}
