@@ -97,3 +97,11 @@ test('the in-memory server has the same methods as the HTTP adapter', async (con
   const handlers = new MemoryServer(new FakeClock()).createHandlers(null);
   assert.deepEqual(Object.keys(handlers).sort(), Object.keys(backend).sort());
 });
+
+test('a refused calendar export reports the server’s reason', async (context) => {
+  const { backend } = await connectToServer(
+    context,
+    createResponder(429, ERROR_JSON, { [API_MARKER_HEADER]: '1' }),
+  );
+  await assert.rejects(backend.exportCalendar(HOUSEHOLD_ID), { status: 429, message: 'Not now.' });
+});

@@ -11,6 +11,16 @@ export function getAuthorizationHeaders(token: string | null): Record<string, st
   return token === null ? {} : { Authorization: `Bearer ${token}` };
 }
 
+/** An error body is always JSON, but axios leaves it unparsed for a request that expects text. */
+function readErrorDetail(body: unknown): ErrorDetail | undefined {
+  try {
+    const parsedBody = (typeof body === 'string' ? JSON.parse(body) : body) as { error?: ErrorDetail } | null;
+    return parsedBody?.error;
+  } catch {
+    return undefined;
+  }
+}
+
 export function createRequestSender({ serverUrl, token, onUnauthorized }: BackendConnection): SendRequest {
   const client = createAxios({
     baseURL: serverUrl,
@@ -32,7 +42,7 @@ export function createRequestSender({ serverUrl, token, onUnauthorized }: Backen
     // A captive portal can answer any request with 200 or 4xx, which must not confirm or drop a write.
     if (!response.headers[API_MARKER_HEADER]) throw new UnreachableError('network');
     if (response.status < 300) return response.data;
-    const detail = (response.data as { error?: ErrorDetail } | null)?.error;
+    const detail = readErrorDetail(response.data);
     if (!detail) throw new UnreachableError('network');
     if (response.status === 401) onUnauthorized?.();
     const retryAfterSeconds = Number(response.headers['retry-after']) || 0;

@@ -39,7 +39,7 @@ export function createCalendarHandlers({ getHousehold, getUser }, clock) {
       getRow(id).exists = false;
       getHousehold().commitChange();
     },
-    getSubscriptionUrl: (id) => getRow(id).url,
+    getSubscriptionDetails: (id) => ({ url: getRow(id).url, skipped: [] }),
     getPublishedFeed: (householdId) => getHousehold(householdId).publishedFeed,
     publishFeed(householdId) {
       const feed = { createdBy: getUser().id, createdAt: new Date(clock.getTimeMs()).toISOString() };
