@@ -27,7 +27,10 @@ function summarizeLine(line, context = CONTEXT) {
     uses24HourClock: true,
   });
   const names = content.memberIds.map((memberId) => context.members.find(({ id }) => id === memberId).name);
-  return [content.title, span, names.join(), content.rrule].filter(Boolean).join(' | ');
+  const { title, rrule, recurrenceEnd, visibility } = content;
+  return [title, span, names.join(), rrule, recurrenceEnd, visibility === 'private' && 'private']
+    .filter(Boolean)
+    .join(' | ');
 }
 
 const EXAMPLES = {
@@ -88,6 +91,23 @@ const EXAMPLES = {
   'Judo every Tue and Thu 5pm Leo': 'Judo | Tue 16 Mar, 17:00 – 18:00 | Leo | FREQ=WEEKLY;BYDAY=TU,TH',
   'Bins every other Monday': 'Bins | Mon 15 Mar, all day | FREQ=WEEKLY;INTERVAL=2;BYDAY=MO',
   'Pills 8am every day': 'Pills | Fri 12 Mar, 08:00 – 09:00 | FREQ=DAILY',
+  'Judo Tuesdays 5pm': 'Judo | Tue 16 Mar, 17:00 – 18:00 | FREQ=WEEKLY;BYDAY=TU',
+  'Judo on Mondays and Fridays 4-5': 'Judo | Fri 12 Mar, 16:00 – 17:00 | FREQ=WEEKLY;BYDAY=MO,FR',
+  'Sunday school Sundays': 'Sunday school | Sun 14 Mar, all day | FREQ=WEEKLY;BYDAY=SU',
+  'Judo Tues 5pm': 'Judo | Tue 16 Mar, 17:00 – 18:00',
+  'Judo Tuesdays 5pm until June 1': 'Judo | Tue 16 Mar, 17:00 – 18:00 | FREQ=WEEKLY;BYDAY=TU | 2027-06-01',
+  'Judo Tuesdays until 4 May 5pm Leo':
+    'Judo | Tue 16 Mar, 17:00 – 18:00 | Leo | FREQ=WEEKLY;BYDAY=TU | 2027-05-04',
+  'Course Mondays 9am till 5': 'Course | Mon 15 Mar, 09:00 – 17:00 | FREQ=WEEKLY;BYDAY=MO',
+  'Kit every Monday for 3 weeks': 'Kit | Mon 15 Mar, all day | FREQ=WEEKLY;BYDAY=MO | 2027-04-04',
+  'Judo Tuesdays until 13 March': 'The repeat ends before it starts.',
+  'Dinner out tomorrow 7': 'Dinner out | Thu 11 Mar, 19:00 – 20:00',
+  'swim every saturday 9 zoe': 'swim | Sat 13 Mar, 09:00 – 10:00 | Zoë | FREQ=WEEKLY;BYDAY=SA',
+  'Trip for Year 7 tomorrow': 'Trip for Year 7 | Thu 11 Mar, all day',
+  'Therapy Mon 10am private': 'Therapy | Mon 15 Mar, 10:00 – 11:00 | private',
+  'Private: interview 4-5': 'interview | Fri 12 Mar, 16:00 – 17:00 | private',
+  'Buy the ring (private) tomorrow': 'Buy the ring | Thu 11 Mar, all day | private',
+  'Private piano lesson 4pm Mia': 'Private piano lesson | Fri 12 Mar, 16:00 – 17:00 | Mia',
   'tomorrow 3pm': 'Give the event a title.',
 };
 

@@ -19,6 +19,7 @@ export function QuickLinePreview({ content }: { content: EventContent }): ReactE
   const today = useToday();
   const members = useActiveMembers().filter(({ id }) => content.memberIds.includes(id));
   const details = [
+    content.visibility === 'private' && 'Private',
     formatOccurrenceSpan(getOccurrence(content, timeZone), today, { timeZone, uses24HourClock }),
     members.map(({ name }) => name).join(', '),
     describeSeries(getSeries(content, timeZone), today),

@@ -1,9 +1,10 @@
 import { MASK, type Span } from './spans';
 
 export const WEEKDAY_PATTERN = '(?:sun|mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?)(?:days?)?';
+export const MONTH_PATTERN =
+  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|(?:nov|dec)(?:ember)?)';
 
-const MONTH_NAME =
-  /^(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?)$/i;
+const MONTH_NAME = new RegExp(`^${MONTH_PATTERN}$`, 'i');
 const DATE_WORD = new RegExp(
   `^(${WEEKDAY_PATTERN}|today|tonight|tomorrow|tmrw?|yesterday|noon|midday|midnight|[ap]\\.?m|o'clock|st|nd|rd|th|` +
     'at|on|in|of|from|to|till|until|through|next|this)$',
@@ -18,6 +19,16 @@ const DAY_NUMBER_AFTER = /^\.? ?\d{1,2}(st|nd|rd|th)?\b(?!( ?[-–] ?\d{1,2})?([
 const STREET_ADDRESS =
   /\b\d+(?= (?:[a-z]+ ){1,2}(?:road|rd|street|st|avenue|ave|lane|drive)\b)(?! (?:[ap]m|at|in|on)\b)/gi;
 const SUN_AS_NOUN = new RegExp(`\\bsun(?= ${MASK})`, 'gi');
+const UNMARKED_WEEKDAY = new RegExp(`(?<!(?:starting|from|next|this) )\\b${WEEKDAY_PATTERN}\\b`, 'gi');
+
+function maskWord(word: string): string {
+  return MASK.repeat(word.length);
+}
+
+/** Beside a repeat's own weekdays, another one is part of the title, as in "Sunday school every Sunday". */
+export function maskTitleWeekdays(text: string): string {
+  return text.replace(UNMARKED_WEEKDAY, maskWord);
+}
 
 /** True when the span is a month's name beside a day number, as in "5 May" but not in "3pm May". */
 export function isMonthOfDate(text: string, { start, end }: Span): boolean {
@@ -41,7 +52,6 @@ function isDateWord(text: string, word: string, start: number): boolean {
  * "a day out" as tomorrow and "3pm cat" as Central Africa Time.
  */
 export function maskOtherWords(text: string): string {
-  const maskWord = (word: string): string => MASK.repeat(word.length);
   return text
     .replace(STREET_ADDRESS, (number, start: number) =>
       /[:./-]/.test(text.charAt(start - 1)) ? number : maskWord(number),

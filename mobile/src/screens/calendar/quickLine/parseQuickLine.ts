@@ -2,14 +2,18 @@ import { buildTiming, NO_REPEAT } from '@fridgeside/shared/calendar/repeatFields
 import type { EventContent } from '@fridgeside/shared/records';
 import { eventSchema } from '@fridgeside/shared/schemas/events';
 import { collapseWhitespace } from '@fridgeside/shared/text';
-import { EMPTY_DETAILS } from '../editor/editorValues';
+import { EMPTY_DETAILS, hasAnyOccurrence } from '../editor/editorValues';
+import { maskTitleWeekdays } from './dateWords';
 import { findMentions, removeClosingNames, type NamedMember } from './memberMentions';
+import { findRepeatEnd } from './repeatEnd';
 import { findRepeatPhrase } from './repeatPhrase';
-import { fillSpans, type Span } from './spans';
+import { fillSpans, getMatchSpan, type Span } from './spans';
 import { findTimePhrases, type DateContext } from './timePhrases';
 
 // The line is parsed on every keystroke, so a long paste is refused before any parsing.
 const MAX_LINE_LENGTH = 600;
+// In "private piano lesson" the word describes the lesson, and not who may see the event.
+const PRIVATE_WORD = /[([]?\bprivate\b[)\]]?(?! (?:[a-z]+ )?(?:lessons?|class|tutor\w*|tuition|school)\b)/i;
 
 interface QuickLineContext extends DateContext {
   timeZone: string;
@@ -18,9 +22,10 @@ interface QuickLineContext extends DateContext {
   defaultMemberId?: string;
 }
 
-/** `error` is user-facing. */
+/** `error` is user-facing. hasTiming is false when the line names no date, time or repeat. */
 export type QuickLineResult =
-  { content: EventContent; error?: undefined } | { content?: undefined; error: string };
+  | { content: EventContent; hasTiming: boolean; error?: undefined }
+  | { content?: undefined; hasTiming?: undefined; error: string };
 
 function includePreposition(line: string, span: Span): Span {
   const preposition = /\b(on|at|from|starting)( the)? $/i.exec(line.slice(0, span.start));
@@ -32,24 +37,37 @@ export function parseQuickLine(text: string, context: QuickLineContext): QuickLi
   if (text.length > MAX_LINE_LENGTH) return { error: 'This is too long for one line. Use + to add notes.' };
   const fullLine = collapseWhitespace(text);
   const repeatPhrase = findRepeatPhrase(fullLine);
-  const line = fillSpans(fullLine, repeatPhrase ? [repeatPhrase.span] : [], ' ');
+  const repeatEnd = repeatPhrase && findRepeatEnd(fullLine, context);
+  const privateMatch = PRIVATE_WORD.exec(fullLine) ?? undefined;
+  const phraseSpans = [repeatPhrase?.span, repeatEnd?.span, privateMatch && getMatchSpan(privateMatch)];
+  const line = fillSpans(
+    fullLine,
+    phraseSpans.filter((span) => span !== undefined),
+    ' ',
+  );
   const mentions = findMentions(line, context.members);
   const removeNames = (remainder: string): string => removeClosingNames(remainder, mentions);
-  const { times, spans } = findTimePhrases(line, context, removeNames);
+  const dateLine = repeatPhrase?.repeat.weekdays ? maskTitleWeekdays(line) : line;
+  const { times, spans } = findTimePhrases(dateLine, context, removeNames);
   const remainder = fillSpans(
     line,
     spans.map((span) => includePreposition(line, span)),
     ' ',
   );
   const memberIds = mentions.map(({ memberId }) => memberId);
-  const repeat = { ...NO_REPEAT, ...repeatPhrase?.repeat };
+  const repeat = { ...NO_REPEAT, ...repeatPhrase?.repeat, ...repeatEnd?.repeat };
+  const timingFields = { times, repeat, timeZone: null };
+  if (repeatEnd && !hasAnyOccurrence(timingFields, context.timeZone))
+    return { error: 'The repeat ends before it starts.' };
   const result = eventSchema.safeParse({
     ...EMPTY_DETAILS,
-    ...buildTiming({ times, repeat, timeZone: null }, context.timeZone),
+    ...buildTiming(timingFields, context.timeZone),
+    visibility: privateMatch ? 'private' : 'family',
     title: collapseWhitespace(removeNames(remainder))
       .replace(/^[ ,.:;@–-]+|( \.|[ ,:;@–-])+$/g, '')
       .replace(/,? ,/g, ','),
     memberIds: memberIds.length === 0 && context.defaultMemberId ? [context.defaultMemberId] : memberIds,
   });
-  return result.success ? { content: result.data } : { error: result.error.issues[0]?.message ?? '' };
+  if (!result.success) return { error: result.error.issues[0]?.message ?? '' };
+  return { content: result.data, hasTiming: spans.length > 0 || repeatPhrase !== undefined };
 }

@@ -8,6 +8,7 @@ const WEEKLY_PHRASE = new RegExp(
   `\\bevery (other |[2-9] )?(weekday|weeks?(?: on ${WEEKDAY_LIST})?|${WEEKDAY_LIST})\\b`,
   'i',
 );
+const WEEKDAYS_WITHOUT_EVERY = new RegExp(`\\b(?:on )?(weekdays|${WEEKDAY_LIST})\\b`, 'gi');
 const OTHER_PHRASE = /\bevery (day|month|year)\b/i;
 const FREQUENCY_BY_UNIT: Record<string, RepeatFields['frequency']> = {
   day: 'daily',
@@ -16,14 +17,14 @@ const FREQUENCY_BY_UNIT: Record<string, RepeatFields['frequency']> = {
 };
 
 function parseWeekdays(text: string): number[] | null {
-  if (text.toLowerCase() === 'weekday') return [1, 2, 3, 4, 5];
+  if (/^weekdays?$/i.test(text)) return [1, 2, 3, 4, 5];
   const names = text.match(new RegExp(WEEKDAY_PATTERN, 'gi'));
   return (
     names && [...new Set(names.map((name) => WEEKDAY_CODES.indexOf(name.slice(0, 2).toUpperCase())))].sort()
   );
 }
 
-/** Finds a phrase such as "every day" or "every other Tue and Thu". chrono has no notion of repeats. */
+/** Finds a phrase such as "every day", "Mondays" or "every other Tue and Thu". chrono has no notion of repeats. */
 export function findRepeatPhrase(text: string): { span: Span; repeat: Partial<RepeatFields> } | undefined {
   const weeklyMatch = WEEKLY_PHRASE.exec(text);
   if (weeklyMatch) {
@@ -32,6 +33,15 @@ export function findRepeatPhrase(text: string): { span: Span; repeat: Partial<Re
     return {
       span: getMatchSpan(weeklyMatch),
       repeat: { frequency: 'weekly', intervalWeeks, weekdays: parseWeekdays(daysText) },
+    };
+  }
+  const pluralMatch = Array.from(text.matchAll(WEEKDAYS_WITHOUT_EVERY)).find(([phrase]) =>
+    /days$/i.test(phrase),
+  );
+  if (pluralMatch) {
+    return {
+      span: getMatchSpan(pluralMatch),
+      repeat: { frequency: 'weekly', weekdays: parseWeekdays(pluralMatch[1] ?? '') },
     };
   }
   const match = OTHER_PHRASE.exec(text);

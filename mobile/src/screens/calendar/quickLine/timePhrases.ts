@@ -31,6 +31,8 @@ const DAYS_DURATION = /\bfor (a|[1-9]\d?) (day|week)s?\b/i;
 const OVERNIGHT_RANGE = /\b(?:1[3-9]|2\d)[:.]\d\d ?(?:[-–]|to|till|until) ?(0\d|1[01])[:.](\d\d)(?! ?p)/i;
 // chrono skips "4-5". It is a time unless a word follows, as in "Year 3-4 play".
 const BARE_HOUR_RANGE = /(?<=\s)\d{1,2} ?(?:-|–|to) ?\d{1,2}(?=[\s,]*$)/i;
+// The gap is what the removed day leaves in "tomorrow 7". Any other closing number is part of the title.
+const HOUR_AFTER_DAY = /(?<=\s\s)(?:1[0-2]|[1-9])(?=[\s,]*$)/;
 
 // chrono skips "the 15th" too. It is a date unless a word follows, as in "the 2nd floor".
 const BARE_DAY_OF_MONTH = /\b(?:on|the) ([1-9]|[12]\d|3[01])(?:st|nd|rd|th)(?=[\s,]*$)/i;
@@ -52,6 +54,11 @@ function parseDates(text: string, { today, isMonthFirst }: DateContext): ParsedR
   return results.filter(({ start, end }) =>
     [start, end ?? start].every((components) => isSupportedDate(formatDay(getDay(components)))),
   );
+}
+
+export function parseDate(text: string, context: DateContext): IsoDate | undefined {
+  const [result] = parseDates(text, context);
+  return result && formatDay(getDay(result.start));
 }
 
 function getResultSpan({ index, text }: ParsedResult): Span {
@@ -148,10 +155,10 @@ export function findTimePhrases(
   const matchRemainder = (pattern: RegExp): RegExpMatchArray | null =>
     pattern.exec(removeNames(fillSpans(line, spans, ' ')));
 
-  const hourRange = timeResult ? null : matchRemainder(BARE_HOUR_RANGE);
-  if (hourRange) {
-    timeResult = parseDates(`at ${hourRange[0]}`, context).find(({ end }) => end);
-    if (timeResult) spans.push(getMatchSpan(hourRange));
+  const bareHours = timeResult ? null : (matchRemainder(BARE_HOUR_RANGE) ?? matchRemainder(HOUR_AFTER_DAY));
+  if (bareHours) {
+    timeResult = parseDates(`at ${bareHours[0]}`, context).find(({ text }) => text.endsWith(bareHours[0]));
+    if (timeResult) spans.push(getMatchSpan(bareHours));
   }
 
   const dayOfMonth = dateResult?.start.isCertain('day') ? null : matchRemainder(BARE_DAY_OF_MONTH);
