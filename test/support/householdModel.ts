@@ -1,3 +1,4 @@
+import { getPlaceText } from '@fridgeside/shared/contacts/placeText';
 import { RECORD_DEFAULTS } from '@fridgeside/shared/recordDefaults';
 import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
 import {
@@ -110,18 +111,27 @@ export class HouseholdModel {
 
   #updateRecord({ kind, id, changes }, edit) {
     const row = this.#getRow(kind, id, edit);
-    const previousVisibility = row.record.visibility;
+    const previousRecord = { ...row.record };
     const fields = this.#authorizeChanges(row, changes, edit);
     const isMoveOrCheck = kind === 'groceries' && !('text' in fields) && fields.checked !== false;
     if (!isMoveOrCheck) mergeExistence(row, true, edit.stamp);
     requireExistence(row);
     mergeFields(row, fields, edit.stamp);
+    if (row.record.kind === 'place') this.#copyPlaceText(row.record, previousRecord);
     const { visibility } = row.record;
-    if (visibility === previousVisibility) return;
+    if (visibility === previousRecord.visibility) return;
     assignFields(row, { seriesId: null });
     for (const part of this.#listParts(id)) {
       assignFields(part, { visibility });
       if (isLatest(part, 'visibility', edit.stamp)) setStamp(part, 'visibility', edit.stamp);
+    }
+  }
+
+  #copyPlaceText(place, previousPlace) {
+    const locationText = getPlaceText(place);
+    if (locationText === getPlaceText(previousPlace)) return;
+    for (const row of this.rows.events.values()) {
+      if (row.record.placeId === place.id) assignFields(row, { locationText });
     }
   }
 

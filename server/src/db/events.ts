@@ -29,3 +29,10 @@ export function listExceptionRows(
 ): Promise<Row<'exceptions'>[]> {
   return selectRows(transaction, 'exceptions', 'record.event_id = $2 AND record.date >= $3', [eventId, from]);
 }
+
+export function listPlaceEventRows(
+  transaction: HouseholdTransaction,
+  placeId: string,
+): Promise<Row<'events'>[]> {
+  return selectRows(transaction, 'events', 'record.place_id = $2', [placeId]);
+}

@@ -4,7 +4,8 @@ import { Router } from 'express';
 import type { ServerContext } from '../context';
 import { getIdParam, parseInput } from '../middleware/input';
 import { createWriteHandler } from '../middleware/writes';
-import { createRecord, editRecord } from '../services/records';
+import { editContact } from '../services/contacts';
+import { createRecord } from '../services/records';
 import { addDeletionRoutes } from './deletion';
 
 export function createContactsRouter(context: ServerContext): Router {
@@ -25,7 +26,7 @@ export function createContactsRouter(context: ServerContext): Router {
   router.patch(
     '/:id',
     createWriteHandler(context, 'adult', (write, request) =>
-      editRecord(write, 'contacts', getIdParam(request), parseInput(contactChangesSchema, request.body)),
+      editContact(write, getIdParam(request), parseInput(contactChangesSchema, request.body)),
     ),
   );
 

@@ -1,3 +1,4 @@
+import { getPlaceText } from '@fridgeside/shared/contacts/placeText';
 import { TEXT_LIMITS } from '@fridgeside/shared/limits';
 import type { Contact } from '@fridgeside/shared/records';
 import { compareStrings, getSearchKey, truncateText } from '@fridgeside/shared/text';
@@ -49,7 +50,7 @@ export function LocationGroup({ form }: { form: UseFormReturn<EditorValues> }): 
   /** The event keeps a copy of the address, so that deleting the place blanks nothing. */
   function setPlace(contact: Contact | undefined): void {
     setValue('details.placeId', contact?.id ?? null, { shouldDirty: true });
-    setValue('details.locationText', contact ? (contact.address ?? contact.name) : null, {
+    setValue('details.locationText', contact ? getPlaceText(contact) : null, {
       shouldDirty: true,
     });
   }

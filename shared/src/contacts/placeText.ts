@@ -1,0 +1,6 @@
+import type { Contact } from '../records';
+
+/** The locationText of an event at the place. */
+export function getPlaceText({ address, name }: Pick<Contact, 'address' | 'name'>): string {
+  return address ?? name;
+}
