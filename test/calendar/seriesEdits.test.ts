@@ -45,6 +45,7 @@ async function startSeries(fields = {}) {
   }
 
   return {
+    alex,
     buildEdit,
     async saveEdit(monthAndDay, scope, changes) {
       const writes = buildEditWrites(buildEdit(monthAndDay, changes), scope, randomUUID());
@@ -75,6 +76,15 @@ test('moving one lesson and deleting another leaves the other weeks', async () =
   await saveEdit('03-11', 'one', { day: '03-12' });
   deleteFrom('03-18', 'one');
   await assertRows(['03-04 16:00', '03-12 16:00', '03-25 16:00']);
+});
+
+test('a save follows a lesson that was moved while the editor was open', async () => {
+  const { alex, buildEdit, saveEdit, assertRows } = await startSeries();
+  const openEdit = buildEdit('03-11', { title: 'Recital' });
+  await saveEdit('03-11', 'one', { day: '03-12' });
+  const { events, exceptions } = alex.data;
+  await alex.enqueue(...buildEditWrites({ ...openEdit, events, exceptions }, 'one', randomUUID()));
+  await assertRows(['03-04 16:00', '03-12 16:00 Recital', '03-18 16:00', '03-25 16:00']);
 });
 
 test('an edit of all sends only the changed field', async () => {

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
+import { getPartTiming } from '@fridgeside/shared/calendar/occurrences';
 import { createFamily, getSnapshot } from '../support/accounts';
-import { addRecord, findRecord, NEW_RECORDS, startFileServer } from './helpers';
+import { addRecord, buildStamp, findRecord, NEW_RECORDS, startFileServer } from './helpers';
 
 const server = await startFileServer();
 let owner, partner, memberIds, series;
@@ -127,4 +128,45 @@ test('a series is deleted and restored with its parts', async () => {
   assert.equal((await getSnapshot(owner)).events.length, 0);
   await owner.callApi('POST', `/events/${series.id}/restore`);
   assert.equal((await getSnapshot(owner)).events.length, 2);
+});
+
+test('an event keeps the latest address of a place that was edited and then deleted', async () => {
+  const place = await addRecord(owner, 'contacts', { address: '1 Old Road' });
+  const fields = { placeId: place.id, locationText: place.address, visibility: 'private' };
+  const { id } = await addRecord(partner, 'events', fields);
+  await owner.callApi('PATCH', `/contacts/${place.id}`, { address: '2 New Road' });
+  await owner.callApi('DELETE', `/contacts/${place.id}`);
+  assert.equal((await findRecord(partner, 'events', id)).locationText, '2 New Road');
+});
+
+for (const order of [
+  ['move', 'note'],
+  ['note', 'move'],
+]) {
+  test(`two splits of one occurrence merge into one part: ${order.join(', then ')}`, async () => {
+    const id = randomUUID();
+    const timing = getPartTiming(series, 'America/New_York', '2027-03-16', 'one');
+    const start = '2027-03-17T20:00:00.000Z';
+    const splits = {
+      move: () => splitSeries('one', { id, ...timing, start, end: start }, partner).set(buildStamp(1)),
+      note: () => splitSeries('one', { id, ...timing, notes: 'Gala' }).set(buildStamp(2)),
+    };
+    for (const name of order) await splits[name]().expect(200);
+    const parts = (await getSnapshot(owner)).events.filter(({ seriesId }) => seriesId === series.id);
+    assert.deepEqual(
+      parts.map((part) => [part.start, part.notes]),
+      [[start, 'Gala']],
+    );
+  });
+}
+
+test('a split cannot edit an event outside its series', async () => {
+  const { id } = await addRecord(owner, 'events', { visibility: 'private' });
+  await splitSeries('one', { id, notes: 'Gala' }, partner).expect(404);
+});
+
+test('a private split is never merged into a family part', async () => {
+  const id = randomUUID();
+  await splitSeries('one', { id }, partner).expect(200);
+  await splitSeries('one', { id, notes: 'Secret', visibility: 'private' }).expect(404);
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getPartTiming } from '@fridgeside/shared/calendar/occurrences';
 import { endSeriesBefore, findTimingError, getInheritedFields } from '@fridgeside/shared/calendar/timing';
 import { isValidDate } from '@fridgeside/shared/dates/days';
-import { RECORD_DEFAULTS } from '@fridgeside/shared/recordDefaults';
+import { EVENT_TIMING_FIELDS, RECORD_DEFAULTS } from '@fridgeside/shared/recordDefaults';
 import type {
   EventContent,
   EventException,
@@ -154,14 +154,36 @@ async function copyExceptions(
   );
 }
 
+/** Merges into the part if another device has already split off the same occurrence. */
+async function savePart(
+  write: UserWrite,
+  part: HouseholdEvent,
+  changes: EventChanges,
+): Promise<HouseholdEvent> {
+  const row = await findRow(write, 'events', part.id);
+  // A detached part can have another visibility than its series, so nothing is merged into or out of one.
+  if (row && part.seriesId !== null && row.record.seriesId === part.seriesId)
+    return editEvent(write, requireWritable(write, row), changes);
+  return insertRecord(write, 'events', part, { ...changes, visibility: part.visibility });
+}
+
+/** A timing that only repeats the occurrence's own is no edit, so it must not undo another person's move. */
+function omitUnchangedTiming(changes: EventChanges, timing: EventTiming): EventChanges {
+  if (EVENT_TIMING_FIELDS.some((field) => changes[field] !== timing[field])) return changes;
+  const { allDay, start, end, rrule, recurrenceEnd, timeZone, ...otherChanges } = changes;
+  return otherChanges;
+}
+
 export async function splitEvent(write: UserWrite, id: string, split: EventSplit): Promise<HouseholdEvent> {
   const { id: partId = randomUUID(), ...requestedChanges } = split.event;
   const storedRow = await getWritableRow(write, id);
   let seriesRow = mergeExistence(storedRow, true, write.stamp);
   const series = seriesRow.record;
-  const changes = await normalizeChanges(write, authorizeVisibility(write, series, requestedChanges));
   const { timeZone } = await getHousehold(write.client, write.householdId);
-  const content = { ...series, ...getPartTiming(series, timeZone, split.date, split.scope), ...changes };
+  const partTiming = getPartTiming(series, timeZone, split.date, split.scope);
+  const editedFields = omitUnchangedTiming(requestedChanges, partTiming);
+  const changes = await normalizeChanges(write, authorizeVisibility(write, series, editedFields));
+  const content = { ...series, ...partTiming, ...changes };
   const part = { ...content, ...getInheritedFields(series, changes.visibility), id: partId };
   parseInput(newEventSchema, part);
   requireValidTiming(part);
@@ -171,7 +193,7 @@ export async function splitEvent(write: UserWrite, id: string, split: EventSplit
     seriesRow = overwriteFields(mergeChanges('events', seriesRow, timing, write.stamp), timing);
   }
   await saveMergedRow(write, 'events', storedRow, seriesRow);
-  const storedPart = await insertRecord(write, 'events', part, { ...changes, visibility: part.visibility });
+  const storedPart = await savePart(write, part, changes);
   if (split.scope === 'one') await setException(write, id, split.date, true);
   else await copyExceptions(write, id, partId, split.date);
   return storedPart;

@@ -84,3 +84,12 @@ export function listSeriesParts<Part extends Pick<HouseholdEvent, 'id' | 'series
   }
   return parts;
 }
+
+/**
+ * The id of the part that replaces one occurrence. Every device derives the same id, so that two people who edit
+ * one occurrence edit one record. The date is added to the last 32 bits of the series' UUID.
+ */
+export function getOccurrencePartId(seriesId: string, date: IsoDate): string {
+  const suffix = (parseInt(seriesId.slice(-8), 16) + Number(date.replace(/-/g, ''))) % 2 ** 32;
+  return seriesId.slice(0, -8) + suffix.toString(16).padStart(8, '0');
+}

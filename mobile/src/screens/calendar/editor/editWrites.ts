@@ -1,7 +1,7 @@
 import { getPartTiming } from '@fridgeside/shared/calendar/occurrences';
 import { buildTiming } from '@fridgeside/shared/calendar/repeatFields';
 import { getSeries } from '@fridgeside/shared/calendar/series';
-import type { SplitScope } from '@fridgeside/shared/calendar/timing';
+import { getOccurrencePartId, type SplitScope } from '@fridgeside/shared/calendar/timing';
 import type { EventContent, EventTiming, HouseholdEvent } from '@fridgeside/shared/records';
 import type { Write } from '../../../api/writes';
 import { hasChangedFields, pickChangedFields } from '../../../store/changedFields';
@@ -51,12 +51,17 @@ function buildSkipWrites(
   }));
 }
 
-function buildSplitWrites(edit: EventEdit, scope: SplitScope, partId: string): Write[] {
-  const { event, date, after, timeZone } = edit;
+/** Undefined when the edit leaves the timing alone. */
+function buildChangedTiming(edit: EventEdit, scope: SplitScope): EventTiming | undefined {
+  if (!hasTimingChanged(edit)) return undefined;
+  const { after, timeZone } = edit;
   const repeat = scope === 'one' ? { ...after.repeat, frequency: 'none' as const } : after.repeat;
-  const timing = hasTimingChanged(edit)
-    ? buildTiming({ ...after, repeat }, timeZone)
-    : getPartTiming(event, timeZone, date, scope);
+  return buildTiming({ ...after, repeat }, timeZone);
+}
+
+function buildSplitWrites(edit: EventEdit, scope: SplitScope, partId: string): Write[] {
+  const { event, date, timeZone } = edit;
+  const timing = buildChangedTiming(edit, scope) ?? getPartTiming(event, timeZone, date, scope);
   const part = { ...pickScopedChanges(edit), ...timing, id: partId };
   return [
     { type: 'splitEvent', id: event.id, date, scope, part },
@@ -75,16 +80,25 @@ function buildUpdateWrites(
   return [{ type: 'update', kind: 'events', id: target.id, changes }, ...skipWrites];
 }
 
-/** Changes the open event from the open occurrence on, or that occurrence alone. */
-function buildOpenEventWrites(edit: EventEdit, scope: SplitScope, partId: string): Write[] {
-  const { event, after, timeZone } = edit;
-  const needsSplit = event.rrule !== null && (scope === 'one' || hasEarlierStart(event, edit));
-  if (needsSplit) return buildSplitWrites(edit, scope, partId);
-  return buildUpdateWrites(event, hasTimingChanged(edit) ? buildTiming(after, timeZone) : undefined, edit);
+/** Changes the open event from the open occurrence on. */
+function buildOpenEventWrites(edit: EventEdit, partId: string): Write[] {
+  const { event } = edit;
+  if (event.rrule !== null && hasEarlierStart(event, edit))
+    return buildSplitWrites(edit, 'following', partId);
+  return buildUpdateWrites(event, buildChangedTiming(edit, 'following'), edit);
+}
+
+/** Changes one occurrence of a repeating event. Another device may have split it off since the editor opened. */
+function buildOccurrenceWrites(edit: EventEdit): Write[] {
+  const partId = getOccurrencePartId(edit.event.id, edit.date);
+  const part = edit.events.get(partId);
+  if (part?.seriesId !== edit.event.id) return buildSplitWrites(edit, 'one', partId);
+  return buildUpdateWrites(part, buildChangedTiming(edit, 'one'), edit);
 }
 
 function buildScopedWrites(edit: EventEdit, scope: SeriesScope, partId: string): Write[] {
-  if (scope === 'one') return buildOpenEventWrites(edit, scope, partId);
+  if (scope === 'one')
+    return edit.event.rrule === null ? buildOpenEventWrites(edit, partId) : buildOccurrenceWrites(edit);
   const seriesEvents = listSeriesEvents(edit);
   const getStartDay = (event: HouseholdEvent): number => getSeries(event, edit.timeZone).startDay;
   const firstDay = Math.min(...seriesEvents.filter(({ rrule }) => rrule !== null).map(getStartDay));
@@ -92,8 +106,7 @@ function buildScopedWrites(edit: EventEdit, scope: SeriesScope, partId: string):
     const isFirstRecord = getStartDay(target) === firstDay;
     const isEarlier = hasEarlierStart(target, edit);
     const startsAtOpenOccurrence = scope === 'following' || (isFirstRecord && !isEarlier);
-    if (target.id === edit.event.id && startsAtOpenOccurrence)
-      return buildOpenEventWrites(edit, 'following', partId);
+    if (target.id === edit.event.id && startsAtOpenOccurrence) return buildOpenEventWrites(edit, partId);
     if (scope === 'following' && isEarlier) return [];
     const timing = hasTimingChanged(edit) ? carryTiming(target, edit, isFirstRecord) : undefined;
     return buildUpdateWrites(target, timing, edit);
