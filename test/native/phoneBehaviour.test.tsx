@@ -4,7 +4,7 @@ import { AccessibilityInfo, Keyboard, Modal, Platform } from 'react-native';
 import { confirmAction, DialogHost } from '../../mobile/src/components/dialogs';
 import { OWNER_EMAIL, PARTNER_EMAIL } from '../support/memoryServer/memoryFamily';
 import { buildCreate, buildUpdate } from '../support/writes';
-import { pressControl, renderApp, typeText } from './renderApp';
+import { pressControl, renderApp, startKiosk, typeText } from './renderApp';
 
 // 09:00 and 14:00 tomorrow in the household's zone.
 const MORNING = { start: '2027-03-17T13:00:00.000Z', end: '2027-03-17T14:00:00.000Z' };
@@ -34,15 +34,6 @@ async function signOut() {
   await pressControl('Sign out');
   await userEvent.press(await screen.findByLabelText('Sign out'));
   await screen.findByLabelText('Email');
-}
-
-async function startKiosk() {
-  await pressControl('Household');
-  await pressControl('Kiosk Setup');
-  await typeText('PIN', '1234');
-  await typeText('Confirm PIN', '1234');
-  await pressControl('Start Kiosk');
-  await screen.findByLabelText('Leave kiosk');
 }
 
 test('an event that another adult moves from 09:00 to 14:00 has one reminder, for 14:00', async () => {

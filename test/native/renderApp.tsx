@@ -49,3 +49,12 @@ export async function pressControl(name, role = 'button') {
 export async function typeText(label, text, options) {
   await userEvent.type(await screen.findByLabelText(label), text, options);
 }
+
+export async function startKiosk() {
+  await pressControl('Household');
+  await pressControl('Kiosk Setup');
+  await typeText('PIN', '1234');
+  await typeText('Confirm PIN', '1234');
+  await pressControl('Start Kiosk');
+  await screen.findByLabelText('Leave kiosk');
+}

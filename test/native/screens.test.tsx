@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
 import { buildCreate, buildDinner } from '../support/writes';
-import { pressControl, renderApp, typeText } from './renderApp';
+import { pressControl, renderApp, startKiosk, typeText } from './renderApp';
 
 const TODAY = '2027-03-16';
 
@@ -140,12 +140,7 @@ test('the kiosk shows the family event and not the private one', async () => {
     writes: [buildCreate('events'), buildCreate('events', { title: 'Therapy', visibility: 'private' })],
   });
   await expectText('Therapy');
-  await pressControl('Household');
-  await pressControl('Kiosk Setup');
-  await typeText('PIN', '1234');
-  await typeText('Confirm PIN', '1234');
-  await pressControl('Start Kiosk');
-  await screen.findByLabelText('Leave kiosk');
+  await startKiosk();
   await expectText('Swimming');
   expect(screen.queryByText('Therapy', { includeHiddenElements: true })).toBeNull();
 });
