@@ -1,32 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
-import { WEB_APP_DIRECTORY } from '@fridgeside/server/paths';
 import { getSnapshot } from '../support/accounts';
 import { buildCalendar, buildDailyEntries, buildSchoolCalendar } from '../support/calendarFiles';
-import { startInProcess, startTestServer } from '../support/servers';
-import { expect, test as baseTest } from './fixtures';
-
-// The release web build, on a server whose calendar fetcher is a mock.
-const test = baseTest.extend({
-  server: [
-    async ({}, provide) => {
-      const server = await startTestServer((options) =>
-        startInProcess({ ...options, webAppDirectory: WEB_APP_DIRECTORY }),
-      );
-      await provide(server);
-      await server.close();
-    },
-    { scope: 'worker' },
-  ],
-});
-
-async function chooseFile(page, text) {
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (
-    await chooser
-  ).setFiles({ name: 'school.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
-}
+import { chooseCalendarFile } from './calendarHelpers';
+import { expect, testWithMockCalendars as test } from './fixtures';
 
 function pressButton(page, name) {
   return page.getByRole('button', { name }).last().click();
@@ -34,8 +11,8 @@ function pressButton(page, name) {
 
 test('a file is previewed, then imported for the chosen members', async ({ family, openDevice }) => {
   const page = await openDevice(family.owner, { path: 'calendars' });
-  await pressButton(page, 'Import a file');
-  await chooseFile(page, buildSchoolCalendar());
+  await pressButton(page, 'Import a File');
+  await chooseCalendarFile(page, buildSchoolCalendar());
   await page.getByRole('checkbox', { name: 'Mia' }).click();
   await expect(page.getByRole('button', { name: 'Import 40 events' })).toBeDisabled();
   await page.getByRole('radio', { name: 'Family' }).click();
@@ -48,13 +25,13 @@ test('a file is previewed, then imported for the chosen members', async ({ famil
 
 test('a web page is refused with its cause', async ({ family, openDevice }) => {
   const page = await openDevice(family.owner, { path: 'calendars/import' });
-  await chooseFile(page, '<!doctype html><h1>Sign in</h1>');
+  await chooseCalendarFile(page, '<!doctype html><h1>Sign in</h1>');
   await expect(page.getByRole('alert')).toContainText('This is a web page');
 });
 
 test('a file too large for a phone leaves out old events', async ({ family, openDevice }) => {
   const page = await openDevice(family.owner, { path: 'calendars/import' });
-  await chooseFile(
+  await chooseCalendarFile(
     page,
     buildCalendar(buildDailyEntries(500, -1000, `DESCRIPTION:${'x'.repeat(8000)}`), buildDailyEntries(2, 1)),
   );

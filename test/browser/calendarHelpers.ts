@@ -51,3 +51,11 @@ export async function chooseOption(page, rowLabel, optionLabel) {
   await getButton(page, new RegExp(`^${rowLabel},`)).click();
   await page.getByRole('radio', { name: new RegExp(`^${optionLabel}(,|$)`) }).click();
 }
+
+export async function chooseCalendarFile(page, text) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Choose a file').click(),
+  ]);
+  await chooser.setFiles({ name: 'school.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
+}

@@ -1,3 +1,4 @@
+import { WEB_APP_DIRECTORY } from '@fridgeside/server/paths';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
@@ -30,6 +31,11 @@ export async function startInProcess({ database, mailbox, port = 0, webAppDirect
     port,
   });
   return { ...server, url: `http://127.0.0.1:${server.port}`, logLines, addCalendarSite: addSite };
+}
+
+/** Runs the server in this process, serving the release web build. */
+export function startWithWebApp(options) {
+  return startInProcess({ ...options, webAppDirectory: WEB_APP_DIRECTORY });
 }
 
 /** Runs the release build, or with fromSource the same entry point unbuilt, as a child process. */

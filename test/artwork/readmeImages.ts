@@ -1,0 +1,42 @@
+import { fileURLToPath } from 'node:url';
+import { createDeviceContext, PHONE } from '../browser/fixtures';
+import { WALL } from '../browser/kioskFixtures';
+import { createScreenHousehold } from '../browser/screenHouseholds';
+import { SCREEN_TABLE } from '../browser/screenTable';
+import { openScreen } from '../browser/screenVisits';
+import { getPinnedTimeMs } from './pinnedClock';
+
+const IMAGES = [
+  { fileName: 'phone.png', viewport: PHONE, rowNames: ['Today', 'Calendar', 'Groceries', 'Chores'] },
+  { fileName: 'wall.png', viewport: WALL, rowNames: ['KioskDashboard'] },
+];
+
+/** Puts the screenshots side by side, each in a bezel, on a transparent background. */
+async function saveFramedImage(browser, screenshots, fileName) {
+  const page = await browser.newPage();
+  await page.setContent(`
+    <style>
+      body { display: flex; gap: 20px; width: max-content; margin: 0 }
+      img { padding: 10px; border: 2px solid #48484a; border-radius: 36px; background: black }
+    </style>
+    ${screenshots.map((png) => `<img src="data:image/png;base64,${png.toString('base64')}">`).join('')}`);
+  const path = fileURLToPath(new URL(`../../docs/images/${fileName}`, import.meta.url));
+  await page.locator('body').screenshot({ path, omitBackground: true });
+  console.log(`Wrote ${path}`);
+}
+
+export async function renderReadmeImages(browser, server) {
+  const now = getPinnedTimeMs();
+  const { actors, ids } = await createScreenHousehold(server, 'usual', now);
+  for (const { fileName, viewport, rowNames } of IMAGES) {
+    const rows = rowNames.map((name) => SCREEN_TABLE.find((row) => row.name === name));
+    const context = await createDeviceContext(browser, server.url, actors[rows[0].actor], { viewport, now });
+    const page = await context.newPage();
+    const screenshots = [];
+    for (const row of rows) {
+      await openScreen(page, row, ids);
+      screenshots.push(await page.screenshot());
+    }
+    await saveFramedImage(browser, screenshots, fileName);
+  }
+}
