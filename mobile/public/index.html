@@ -30,7 +30,8 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      /* No specificity, so that a control can draw its own ring. */
+      :where(:focus-visible) {
         outline: 2px solid #ecedee;
         outline-offset: -2px;
       }
