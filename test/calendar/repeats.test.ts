@@ -108,6 +108,8 @@ for (const [rrule, sentence] of [
     'FREQ=MONTHLY;BYMONTHDAY=28,29,30;BYSETPOS=-1',
     'Every month on the 30th, or the last day of a shorter month.',
   ],
+  ['FREQ=YEARLY;BYWEEKNO=2,-1;BYDAY=TU', 'Every year on Tuesday in week 2 and the last week.'],
+  ['FREQ=YEARLY;BYYEARDAY=100', 'Every year on the 100th day of the year.'],
   ['FREQ=MONTHLY;BYDAY=2TU,-1FR', 'Every month on the second Tuesday and the last Friday.'],
   ['FREQ=MONTHLY;BYDAY=FR;BYMONTHDAY=13', 'Every month on the 13th, if that is Friday.'],
   ['FREQ=MONTHLY;BYDAY=SA,SU;BYSETPOS=-2', 'Every month on the second to last Saturday or Sunday.'],

@@ -119,10 +119,14 @@ function getPatternKey({
   byDay,
   byMonth,
   byMonthDay,
+  byYearDay,
+  byWeekNo,
   bySetPos,
 }: RecurrenceRule): string {
   const weekdays = byDay.map(({ ordinal, weekday }) => `${ordinal}:${weekday}`);
-  const lists = [weekdays, byMonth, byMonthDay, bySetPos].map((list) => [...list].sort());
+  const lists = [weekdays, byMonth, byMonthDay, byYearDay, byWeekNo, bySetPos].map((list) =>
+    [...list].sort(),
+  );
   return JSON.stringify([frequency, interval, lists]);
 }
 

@@ -11,6 +11,8 @@ const SUPPORTED_PARTS = [
   'BYDAY',
   'BYMONTH',
   'BYMONTHDAY',
+  'BYYEARDAY',
+  'BYWEEKNO',
   'BYSETPOS',
 ];
 const MAX_INTERVAL = 9999;
@@ -43,6 +45,8 @@ export interface RecurrenceRule {
   byDay: RuleWeekday[];
   byMonth: number[];
   byMonthDay: number[];
+  byYearDay: number[];
+  byWeekNo: number[];
   bySetPos: number[];
 }
 
@@ -102,6 +106,8 @@ function validateCombination(rule: RecurrenceRule): void {
   const spansMonth = rule.frequency === 'MONTHLY' || rule.frequency === 'YEARLY';
   if (!spansMonth && rule.byDay.some(({ ordinal }) => ordinal !== 0)) throw createValueError('BYDAY');
   if (rule.frequency === 'WEEKLY' && rule.byMonthDay.length > 0) throw createValueError('BYMONTHDAY');
+  if (rule.frequency !== 'YEARLY' && rule.byYearDay.length > 0) throw createValueError('BYYEARDAY');
+  if (rule.frequency !== 'YEARLY' && rule.byWeekNo.length > 0) throw createValueError('BYWEEKNO');
 }
 
 /** Canonical spelling of an RRULE value: upper case, without white space or a property name. */
@@ -131,6 +137,8 @@ export function parseRule(rrule: string): RecurrenceRule {
     byDay: splitList('BYDAY').map(parseRuleWeekday),
     byMonth: parseIntegers('BYMONTH', 1, 12),
     byMonthDay: parseIntegers('BYMONTHDAY', -31, 31),
+    byYearDay: parseIntegers('BYYEARDAY', -366, 366),
+    byWeekNo: parseIntegers('BYWEEKNO', -53, 53),
     bySetPos: parseIntegers('BYSETPOS', -366, 366),
   };
   validateCombination(rule);

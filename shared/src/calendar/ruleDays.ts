@@ -33,8 +33,11 @@ function getMonthStart(monthIndex: number): EpochDay {
 
 /** RFC 5545 takes the parts that a rule omits from DTSTART. */
 function fillImplicitParts(rule: RecurrenceRule, startDay: EpochDay): RecurrenceRule {
-  if (rule.frequency === 'DAILY' || rule.byDay.length > 0 || rule.byMonthDay.length > 0) return rule;
-  if (rule.frequency === 'WEEKLY') return { ...rule, byDay: [{ weekday: getWeekday(startDay), ordinal: 0 }] };
+  const namesDays = rule.byDay.length + rule.byMonthDay.length + rule.byYearDay.length > 0;
+  if (rule.frequency === 'DAILY' || namesDays) return rule;
+  if (rule.frequency === 'WEEKLY' || rule.byWeekNo.length > 0) {
+    return { ...rule, byDay: [{ weekday: getWeekday(startDay), ordinal: 0 }] };
+  }
   const { month, day } = getDateParts(startDay);
   const needsMonth = rule.frequency === 'YEARLY' && rule.byMonth.length === 0;
   return { ...rule, byMonthDay: [day], byMonth: needsMonth ? [month] : rule.byMonth };
@@ -89,6 +92,20 @@ function matchesWeekday(
   return byDay.length === 0;
 }
 
+/** True if `positions` is empty or selects the zero-based index among `length` items. -1 is the last. */
+function matchesPosition(positions: number[], index: number, length: number): boolean {
+  return positions.length === 0 || positions.includes(index + 1) || positions.includes(index - length);
+}
+
+/** A week belongs to the year that holds its fourth day. */
+function matchesWeekNumber({ byWeekNo, weekStart }: RecurrenceRule, day: EpochDay): boolean {
+  if (byWeekNo.length === 0) return true;
+  const { year } = getDateParts(getWeekStart(day, weekStart) + 3);
+  const firstDay = getWeekStart(getEpochDay(year, 1, 4), weekStart);
+  const endDay = getWeekStart(getEpochDay(year + 1, 1, 4), weekStart);
+  return matchesPosition(byWeekNo, Math.floor((day - firstDay) / 7), (endDay - firstDay) / 7);
+}
+
 function dependsOnMonth({ rule, countsMonths }: DayPattern): boolean {
   return countsMonths || rule.byMonth.length > 0 || rule.byMonthDay.length > 0;
 }
@@ -102,7 +119,7 @@ function filterByWeekday(rule: RecurrenceRule, periodStart: EpochDay, periodEnd:
 }
 
 function filterByMonthAndDay(rule: RecurrenceRule, periodStart: EpochDay, periodEnd: EpochDay): EpochDay[] {
-  const { byDay, byMonth, byMonthDay } = rule;
+  const { byDay, byMonth, byMonthDay, byYearDay } = rule;
   const ordinalsSpanYear = rule.frequency === 'YEARLY' && byMonth.length === 0;
   const days: EpochDay[] = [];
   let monthIndex = getMonthIndex(periodStart);
@@ -114,11 +131,12 @@ function filterByMonthAndDay(rule: RecurrenceRule, periodStart: EpochDay, period
     const scopeStart = ordinalsSpanYear ? periodStart : monthStart;
     const scopeEnd = ordinalsSpanYear ? periodEnd : monthEnd;
     for (let day = Math.max(monthStart, periodStart); day < monthEnd && day < periodEnd; day++) {
-      const matchesMonthDay =
-        byMonthDay.length === 0 ||
-        byMonthDay.includes(day - monthStart + 1) ||
-        byMonthDay.includes(day - monthEnd);
-      if (matchesMonthDay && matchesWeekday(byDay, day, scopeStart, scopeEnd)) days.push(day);
+      const isSelected =
+        matchesPosition(byMonthDay, day - monthStart, monthEnd - monthStart) &&
+        matchesWeekday(byDay, day, scopeStart, scopeEnd) &&
+        matchesPosition(byYearDay, day - periodStart, periodEnd - periodStart) &&
+        matchesWeekNumber(rule, day);
+      if (isSelected) days.push(day);
     }
   }
   return days;
@@ -135,10 +153,7 @@ function listPeriodDays(pattern: DayPattern, periodIndex: number): EpochDay[] {
   const days =
     rule.bySetPos.length === 0
       ? candidates
-      : candidates.filter(
-          (_, index) =>
-            rule.bySetPos.includes(index + 1) || rule.bySetPos.includes(index - candidates.length),
-        );
+      : candidates.filter((_, index) => matchesPosition(rule.bySetPos, index, candidates.length));
   return periodIndex === 0 ? days.filter((day) => day >= startDay) : days;
 }
 

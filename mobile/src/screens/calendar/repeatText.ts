@@ -40,11 +40,12 @@ function formatMonthDay(day: number): string {
   return day > 0 ? `the ${addOrdinalSuffix(day)}` : `the ${formatPosition(day)} day`;
 }
 
-function describeCandidateDays({ byDay, byMonthDay }: RecurrenceRule): string {
-  const monthDays = joinWords(byMonthDay.map(formatMonthDay));
+function describeCandidateDays({ byDay, byMonthDay, byYearDay }: RecurrenceRule): string {
+  const yearDays = byYearDay.map((day) => `the ${formatPosition(day)} day of the year`);
+  const numberedDays = joinWords([...byMonthDay.map(formatMonthDay), ...yearDays]);
   const weekdays = byDay.map(formatRuleWeekday);
-  if (!monthDays) return isMondayToFriday(byDay) ? 'weekdays' : joinWords(weekdays);
-  return byDay.length === 0 ? monthDays : `${monthDays}, if that is ${joinWords(weekdays, 'or')}`;
+  if (!numberedDays) return isMondayToFriday(byDay) ? 'weekdays' : joinWords(weekdays);
+  return byDay.length === 0 ? numberedDays : `${numberedDays}, if that is ${joinWords(weekdays, 'or')}`;
 }
 
 /** The days of a period on which the rule occurs, such as "the second Tuesday". Empty for every day. */
@@ -72,7 +73,15 @@ function describePattern(rule: RecurrenceRule): string {
     rule.byMonth.map((month) => formatDate(`2000-${padTwoDigits(month)}-01`, 'month')),
   );
   const monthPreposition = days.startsWith('the') ? 'of' : 'in';
-  return [`Every ${period}`, days && `on ${days}`, months && `${monthPreposition} ${months}`]
+  const weeks = joinWords(
+    rule.byWeekNo.map((week) => (week > 0 ? `week ${week}` : `the ${formatPosition(week)} week`)),
+  );
+  return [
+    `Every ${period}`,
+    days && `on ${days}`,
+    weeks && `in ${weeks}`,
+    months && `${monthPreposition} ${months}`,
+  ]
     .filter(Boolean)
     .join(' ');
 }
