@@ -4,7 +4,8 @@ import { parseCalendar } from '@fridgeside/server/ical/parseCalendar';
 export const HOME_ZONE = 'America/New_York';
 
 export function parseText(text, timeZone = HOME_ZONE) {
-  return parseCalendar({ bytes: Buffer.from(text), timeZone });
+  const { series, getSummary } = parseCalendar({ bytes: Buffer.from(text), timeZone });
+  return { series: [...series], ...getSummary() };
 }
 
 /** Lists occurrences as sorted "start end title" lines, with instants in UTC to the minute. */
@@ -45,4 +46,9 @@ export async function importText(actor, text, query = 'visibility=family') {
 export async function getAgenda(actor, from = '2027-03-01', to = '2027-03-31') {
   const path = `/households/${actor.householdId}/agenda?from=${from}&to=${to}`;
   return formatOccurrences((await actor.callApi('GET', path)).occurrences);
+}
+
+/** Lists the all-day occurrences of March 2027 as "day title" lines. */
+export async function listDays(actor) {
+  return (await getAgenda(actor)).map((line) => `${line.slice(8, 10)} ${line.slice(22)}`);
 }

@@ -7,7 +7,7 @@ import { MAX_CALENDAR_FILE_BYTES } from '@fridgeside/shared/limits';
 import { addRecord, startFileServer } from '../server/helpers';
 import { createFamily, getSnapshot } from '../support/accounts';
 import { buildCalendar, buildDailyEntries, buildEntry, buildSchoolCalendar } from '../support/calendarFiles';
-import { getAgenda, HOME_ZONE, importText, sendCalendar } from './helpers';
+import { getAgenda, HOME_ZONE, importText, listDays, sendCalendar } from './helpers';
 
 const server = await startFileServer();
 
@@ -20,10 +20,6 @@ async function createFamilyWithImport(entries, query) {
   await importText(family.owner, buildCalendar(entries), query);
   const { events, cursor } = await getSnapshot(family.owner);
   return { ...family, cursor, seriesPath: `/events/${events.find(({ rrule }) => rrule).id}` };
-}
-
-async function listDays(actor) {
-  return (await getAgenda(actor)).map((line) => `${line.slice(8, 10)} ${line.slice(22)}`);
 }
 
 /** Announces a body of byteCount bytes, sends none of it, and returns the status. */
@@ -101,6 +97,51 @@ for (const [name, method, subpath, body, expectedDays] of EDIT_CASES) {
     assert.deepEqual(await listDays(owner), expectedDays);
   });
 }
+
+test('a newly moved occurrence keeps the title, members and reminder that people gave its series', async () => {
+  const { owner, seriesPath, memberIds } = await createFamilyWithImport([buildSwim()]);
+  const edits = { title: 'Mia swims', memberIds: [memberIds.mia], reminderMinutes: 30 };
+  await owner.callApi('PUT', seriesPath, edits);
+  const text = buildCalendar(buildSwim(), buildEntry('Swim', 'RECURRENCE-ID:20270309', 'DTSTART:20270310'));
+  await importText(owner, text);
+  await importText(owner, text);
+  const part = (await getSnapshot(owner)).events.find(({ seriesId }) => seriesId);
+  assert.deepEqual(part, { ...part, ...edits });
+});
+
+test('importing again says why a deleted event does not return', async () => {
+  const { owner, seriesPath } = await createFamilyWithImport([buildSwim()]);
+  await owner.callApi('DELETE', seriesPath);
+  assert.match((await importText(owner, buildCalendar(buildSwim()))).warnings.join(), /stay deleted/);
+});
+
+test('importing again as family says why a private event is not shared', async () => {
+  const { owner } = await createFamilyWithImport([buildSwim()], '');
+  assert.match((await importText(owner, buildCalendar(buildSwim()))).warnings.join(), /stay private/);
+});
+
+const LONG_TEXT = buildCalendar(buildDailyEntries(60, 0, `DESCRIPTION:${'x'.repeat(8000)}`));
+
+function setContentQuota({ householdId }, byteCount) {
+  return server.database.query('UPDATE households SET max_content_bytes = $2 WHERE id = $1', [
+    householdId,
+    byteCount,
+  ]);
+}
+
+test('a file that would fill the household is refused before any of it is saved', async () => {
+  const { owner } = await createFamily(server);
+  await setContentQuota(owner, 300_000);
+  await sendCalendar(owner, '/imports/ics', LONG_TEXT).expect(413);
+  assert.deepEqual((await getSnapshot(owner)).events, []);
+});
+
+test('a nearly full household can import the same file again', async () => {
+  const { owner } = await createFamily(server);
+  await importText(owner, LONG_TEXT);
+  await setContentQuota(owner, 600_000);
+  assert.equal((await importText(owner, LONG_TEXT)).imported, 60);
+});
 
 test('a cancellation removes an imported series with its overrides', async () => {
   const { owner } = await createFamilyWithImport([buildSwim(), buildGala()]);

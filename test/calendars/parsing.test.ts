@@ -50,6 +50,10 @@ const START_CASES = [
   ['a midnight EXDATE applies to an all-day series', [ALL_DAY_START, THREE_WEEKS, 'EXDATE;TZID=Asia/Tokyo:20270309T000000', 'EXDATE:20270315T230000Z'], ['03-02']],
   ['an RDATE without a rule keeps the first date', [ALL_DAY_START, 'RDATE;VALUE=DATE:20270302,20270320'], ['03-02', '03-20']],
   ['an RDATE can add a second time on one day', [START, 'RDATE:20270302T230000Z'], ['03-02T21:00', '03-02T23:00']],
+  ['BYYEARDAY counts from either end of the year', ['DTSTART:20270410', 'RRULE:FREQ=YEARLY;BYYEARDAY=100,-1;COUNT=3'], ['04-10', '12-31', '2028-04-09']],
+  ['BYWEEKNO selects weeks by their ISO number', ['DTSTART:20270112', 'RRULE:FREQ=YEARLY;BYWEEKNO=2,4;BYDAY=TU;COUNT=3'], ['01-12', '01-26', '2028-01-11']],
+  ['BYWEEKNO alone keeps the weekday of the start', ['DTSTART:20270112', 'RRULE:FREQ=YEARLY;BYWEEKNO=2,-1;COUNT=2'], ['01-12', '12-28']],
+  ['a series that starts in a skipped hour keeps its written time', ['DTSTART;TZID=Europe/Berlin:20270328T023000', 'RRULE:FREQ=DAILY;COUNT=3'], ['03-28T01:30', '03-29T00:30', '03-30T00:30']],
   ['a cancelled entry is left out', [START, 'STATUS:CANCELLED'], []],
 ];
 for (const [name, lines, expectedStarts] of START_CASES) {
@@ -62,6 +66,7 @@ const END_CASES = [
   ['an all-day DTEND equal to the start is one day', [ALL_DAY_START, 'DTEND:20270302'], '2027-03-02'],
   ['a timed entry without an end has no length', [START], '2027-03-02T21:00'],
   ['a DURATION of a day follows a clock change', ['DTSTART:20270313T160000', 'DURATION:P1D'], '2027-03-14T20:00'],
+  ['a series that starts in a skipped hour keeps its written length', ['DTSTART:20270314T023000', 'DTEND:20270314T030000', THREE_WEEKS], '2027-03-28T07:00'],
   ['an RDATE period has its own length', [START, 'RDATE;VALUE=PERIOD:20270305T100000Z/PT3H'], '2027-03-05T13:00'],
 ];
 for (const [name, lines, expectedEnd] of END_CASES) {
@@ -168,17 +173,64 @@ test('a small file whose RDATEs multiply a long description is refused', () => {
   assert.throws(() => parseText(buildCalendar(entry)), { status: 413 });
 });
 
-test('a THISANDFUTURE override changes the later occurrences too', () => {
-  const override = buildEntry(
-    'Swim',
-    'RECURRENCE-ID;RANGE=THISANDFUTURE:20270309T210000Z',
-    'DTSTART:20270309T220000Z',
-  );
+function buildRangeOverride(recurrenceId, ...lines) {
+  return buildEntry('Swim', `RECURRENCE-ID;RANGE=THISANDFUTURE:${recurrenceId}`, ...lines);
+}
+
+test('a THISANDFUTURE override changes the time of the later occurrences', () => {
+  const override = buildRangeOverride('20270309T210000Z', 'DTSTART:20270309T220000Z');
   assert.deepEqual(listStarts(buildEntry('Swim', START, THREE_WEEKS), override), [
     '03-02T21:00',
     '03-09T22:00',
     '03-16T21:00',
   ]);
+});
+
+test('a THISANDFUTURE override moves the later weekdays, exclusions and end by its days', () => {
+  const weekends = buildEntry(
+    'Swim',
+    'DTSTART:20270306',
+    'RRULE:FREQ=WEEKLY;INTERVAL=2;BYDAY=SA,SU;UNTIL=20270404',
+    'EXDATE:20270403',
+  );
+  const starts = listStarts(weekends, buildRangeOverride('20270320', 'DTSTART:20270321'));
+  assert.deepEqual(starts, ['03-06', '03-07', '03-21', '03-22', '04-05']);
+});
+
+const SWIM_WITH_MOVED_END = [
+  buildEntry('Swim', ALL_DAY_START, THREE_WEEKS),
+  buildEntry('Swim', 'RECURRENCE-ID:20270316', 'DTSTART:20270317'),
+];
+
+test('a THISANDFUTURE cancellation removes a later moved occurrence', () => {
+  assert.deepEqual(listStarts(SWIM_WITH_MOVED_END, buildRangeOverride('20270309', 'STATUS:CANCELLED')), [
+    '03-02',
+  ]);
+});
+
+test('a private THISANDFUTURE override makes a later moved occurrence private', () => {
+  const text = buildCalendar(SWIM_WITH_MOVED_END, buildRangeOverride('20270309', 'CLASS:PRIVATE'));
+  assert.equal(parseText(text).series[0].parts[0].isPrivate, true);
+});
+
+test('of two overrides of one day, the higher SEQUENCE wins whatever time each names', () => {
+  const overrides = [
+    buildEntry('Swim', 'RECURRENCE-ID:20270302T210000Z', 'DTSTART:20270304T100000Z', 'SEQUENCE:2'),
+    buildEntry('Swim', 'RECURRENCE-ID:20270302T220000Z', 'DTSTART:20270303T100000Z'),
+  ];
+  assert.deepEqual(listStarts(buildEntry('Swim', START), overrides), ['03-04T10:00']);
+});
+
+test('entries without a UID all arrive, except exact copies', () => {
+  const entries = ['Year 3', 'Year 4', 'Year 4'].map((notes) =>
+    buildEntry('Swim', 'UID:', START, `DESCRIPTION:${notes}`),
+  );
+  assert.equal(listStarts(entries).length, 2);
+});
+
+test('a display name that is only an offset follows the summer time of the household', () => {
+  const text = buildCalendar(buildEntry('Fair', 'DTSTART;TZID="(GMT -05:00)":20270701T090000'));
+  assert.equal(parseText(text).series[0].main.start, '2027-07-01T13:00:00.000Z');
 });
 
 test('an override without its series is a single event', () => {

@@ -33,6 +33,8 @@ const ZONES = [
   'America/Santiago',
   'UTC',
 ];
+// Days of 2027, from 0, on and just before which New York and London change their clocks.
+const CLOCK_CHANGE_DAYS = [71, 72, 85, 86, 302, 303, 309, 310];
 const RULES = [
   'FREQ=DAILY;INTERVAL=3',
   'FREQ=DAILY;COUNT=40',
@@ -50,8 +52,8 @@ const eventArbitrary = fc
   .record({
     title: fc.constantFrom('Swim', 'a,b;c\\n', 'חלב 🌮'.repeat(15), 'x\nEND:VEVENT'),
     allDay: fc.boolean(),
-    startDay: fc.nat(365),
-    time: fc.constantFrom('03:30', '09:15', '16:00', '22:45'),
+    startDay: fc.oneof(fc.nat(365), fc.constantFrom(...CLOCK_CHANGE_DAYS)),
+    time: fc.constantFrom('01:30', '02:30', '09:15', '16:00', '22:45'),
     length: fc.nat(60),
     rrule: fc.option(fc.constantFrom(...RULES)),
     endDay: fc.option(fc.nat(300), { freq: 2 }),
@@ -70,16 +72,22 @@ const eventArbitrary = fc
     };
   });
 
+function assertRoundTrip(fields) {
+  const event = { ...fields, id: 'id', updatedAt: '2027-01-01T00:00:00.000Z' };
+  const exceptions = event.skippedDates.map((date) => ({ eventId: event.id, date }));
+  assert.deepEqual(
+    expandCalendar(parseText(buildCalendar(serializeEvent(event, event.skippedDates, HOME_ZONE)))),
+    expandEvents({ events: [event], exceptions, timeZone: HOME_ZONE }),
+  );
+}
+
 test('a serialized event parses back to the same occurrences', () => {
-  const property = fc.property(eventArbitrary, (fields) => {
-    const event = { ...fields, id: 'id', updatedAt: '2027-01-01T00:00:00.000Z' };
-    const exceptions = event.skippedDates.map((date) => ({ eventId: event.id, date }));
-    assert.deepEqual(
-      expandCalendar(parseText(buildCalendar(serializeEvent(event, event.skippedDates, HOME_ZONE)))),
-      expandEvents({ events: [event], exceptions, timeZone: HOME_ZONE }),
-    );
-  });
-  fc.assert(property, { seed: SEED, numRuns: 500 });
+  fc.assert(fc.property(eventArbitrary, assertRoundTrip), { seed: SEED, numRuns: 500 });
+});
+
+test('a series that starts in the second pass of a repeated hour parses back to the same occurrences', () => {
+  const timing = { allDay: false, start: '2027-11-07T06:30:00.000Z', end: '2027-11-07T07:30:00.000Z' };
+  assertRoundTrip({ title: 'Shift', ...timing, rrule: 'FREQ=DAILY;COUNT=3', skippedDates: [] });
 });
 
 test('export followed by import gives another household the same agenda', async () => {

@@ -1,6 +1,5 @@
-import { RECORD_LIMITS } from '@fridgeside/shared/limits';
 import ICAL from 'ical.js';
-import { createNotCalendarError, createTooManyEventsError } from './errors';
+import { decodeLine, findNextLine, readLineName } from './lineReader';
 
 const TEXT_PROPERTIES = ['uid', 'summary', 'description', 'location', 'tzid', 'x-wr-calname'];
 const LIST_PROPERTIES = ['exdate', 'rdate'];
@@ -40,11 +39,14 @@ export interface Component {
   children: Component[];
 }
 
-export interface CalendarComponents {
-  /** VCALENDAR and the components directly under it, in file order. */
-  components: Component[];
-  /** True if the file does not end with END:VCALENDAR. A component that it cuts is omitted. */
-  isTruncated: boolean;
+/** VCALENDAR, with only its own properties, or a component directly under it. */
+interface TopLevelComponent extends Component {
+  /** Of its BEGIN line, in bytes. */
+  offset: number;
+  /** True if END:VCALENDAR follows it. */
+  endsCalendar: boolean;
+  /** True if the file ends inside it. */
+  isCut: boolean;
 }
 
 export function listProperties(component: Component, name: string): Property[] {
@@ -53,22 +55,7 @@ export function listProperties(component: Component, name: string): Property[] {
 
 /** The first value of the named property, or '' without one. */
 export function getText(component: Component, name: string): string {
-  return listProperties(component, name)[0]?.values?.[0] ?? '';
-}
-
-/** Unfolds before decoding, because a fold can fall inside a UTF-8 sequence (RFC 5545, section 3.1). */
-function unfoldLines(bytes: Uint8Array): string {
-  const octets = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString('latin1');
-  return new TextDecoder().decode(Buffer.from(octets.replace(/(?:\r{0,2}\n|\r)[ \t]/g, ''), 'latin1'));
-}
-
-function describeOtherContent(text: string): string {
-  if (text.trim() === '') return 'This file is empty.';
-  if (text.startsWith('PK')) return 'This is a zip file. Unzip it, then choose the .ics file inside.';
-  if (/^\s*</.test(text)) return 'This is a web page, not a calendar. Look for an iCal or .ics link on it.';
-  if (text.includes('B\0E\0G\0I\0N'))
-    return 'This calendar was saved as UTF-16. Save it as UTF-8 and try again.';
-  return 'This is not a calendar. Calendar files end in .ics.';
+  return component.properties.find((property) => property.name === name)?.values?.[0] ?? '';
 }
 
 function parseProperty(name: string, line: string): Property {
@@ -89,41 +76,49 @@ function parseProperty(name: string, line: string): Property {
   }
 }
 
-/** Parses line by line, because ICAL.parse rejects a whole file for one malformed line. */
-export function parseComponents(bytes: Uint8Array): CalendarComponents {
-  const text = unfoldLines(bytes);
-  // An uncompressed zip holds its files' text verbatim.
-  if (text.startsWith('PK') || !/^[ \t\uFEFF]*BEGIN:VCALENDAR/im.test(text)) {
-    throw createNotCalendarError(describeOtherContent(text));
-  }
-  const components: Component[] = [];
+/**
+ * Parses line by line from startOffset, because ICAL.parse rejects a whole file for one malformed line.
+ * Of a VEVENT, only eventProperties are parsed.
+ */
+export function* iterateComponents(
+  bytes: Buffer,
+  startOffset: number,
+  eventProperties: Set<string> = USED_PROPERTIES,
+): Generator<TopLevelComponent> {
+  let current: TopLevelComponent | undefined;
   let openComponents: Component[] = [];
-  let eventCount = 0;
-  let isTruncated = true;
-  for (const [rawLine] of text.matchAll(/[^\r\n]+/g)) {
-    const line = rawLine.trim();
-    const [, marker, componentName = ''] =
-      /^(begin|end): ?([a-z-]+)$/.exec(line.slice(0, 60).toLowerCase()) ?? [];
-    if (marker === 'begin') {
-      const component: Component = { name: componentName, properties: [], children: [] };
-      // A top-level component also closes a predecessor whose END line is missing.
-      if (TOP_LEVEL_COMPONENTS.has(componentName)) openComponents = [];
-      (openComponents.at(-1)?.children ?? components).push(component);
-      openComponents.push(component);
-      isTruncated = true;
-      if (componentName === 'vevent' && ++eventCount > RECORD_LIMITS.events) throw createTooManyEventsError();
-    } else if (marker === 'end') {
-      if (openComponents.at(-1)?.name === componentName) openComponents.pop();
-      if (componentName === 'vcalendar') isTruncated = false;
-    } else {
-      const name = /^[\w-]+(?= ?[:;])/.exec(line)?.[0].toLowerCase() ?? '';
-      if (!USED_PROPERTIES.has(name)) continue;
-      const property = parseProperty(name, line);
+  for (let offset = startOffset, lineEnd; offset < bytes.length; offset = lineEnd) {
+    lineEnd = findNextLine(bytes, offset);
+    const lineName = readLineName(bytes, offset, lineEnd);
+    if (lineName !== 'begin' && lineName !== 'end') {
+      if (!(current?.name === 'vevent' ? eventProperties : USED_PROPERTIES).has(lineName)) continue;
+      const property = parseProperty(lineName, decodeLine(bytes, offset, lineEnd));
       // CLASS belongs to the entry even if a missing END:VALARM puts it inside an alarm.
-      const owner = name === 'class' ? openComponents[0] : openComponents.at(-1);
+      const owner = lineName === 'class' ? openComponents[0] : openComponents.at(-1);
       if (property.values?.length !== 0) owner?.properties.push(property);
+      continue;
+    }
+    const name = /^\w+: ?([a-z-]+)$/i.exec(decodeLine(bytes, offset, lineEnd))?.[1]?.toLowerCase();
+    if (name === undefined) continue;
+    if (lineName === 'end') {
+      if (openComponents.at(-1)?.name === name) openComponents.pop();
+      if (current && name === 'vcalendar') current.endsCalendar = true;
+    } else if (TOP_LEVEL_COMPONENTS.has(name)) {
+      // This also closes a predecessor whose END line is missing.
+      if (current) yield current;
+      current = { name, properties: [], children: [], offset, endsCalendar: false, isCut: false };
+      openComponents = [current];
+    } else {
+      const child: Component = { name, properties: [], children: [] };
+      openComponents.at(-1)?.children.push(child);
+      openComponents.push(child);
     }
   }
-  const cutComponent = isTruncated ? openComponents[0] : undefined;
-  return { components: components.filter((component) => component !== cutComponent), isTruncated };
+  if (current) yield { ...current, isCut: openComponents.length > 0 && !current.endsCalendar };
+}
+
+export function parseComponentAt(bytes: Buffer, offset: number): Component {
+  const [component] = iterateComponents(bytes, offset);
+  if (!component) throw new Error(`No component starts at offset ${offset}`);
+  return component;
 }

@@ -111,8 +111,8 @@ function buildAllDayTiming(startDay: number, endDay: number): EventTiming {
   return buildTiming(true, startDay * millisecondsInDay, lastDay * millisecondsInDay, null);
 }
 
-/** Reads DTSTART with DTEND or DURATION, and ignores any rule. */
-export function readTiming(component: Component, zones: ZoneResolver): EventTiming {
+/** Reads DTSTART with DTEND or DURATION. */
+export function readBoundaries(component: Component, zones: ZoneResolver): { start: Moment; end: Moment } {
   const { householdZone } = zones;
   const start = readMoment(component, { name: 'dtstart', label: 'start date' }, zones);
   if (!start) throw new EntryError('It has no start date.');
@@ -120,7 +120,13 @@ export function readTiming(component: Component, zones: ZoneResolver): EventTimi
   const end =
     readMoment(component, { name: 'dtend', label: 'end date' }, zones, start.timeZone ?? householdZone) ??
     (duration ? addDuration(start, duration, householdZone) : start);
+  return { start, end };
+}
 
+/** The timing of the first occurrence. Ignores any rule. */
+export function readTiming(component: Component, zones: ZoneResolver): EventTiming {
+  const { householdZone } = zones;
+  const { start, end } = readBoundaries(component, zones);
   const isMarkedAllDay = getText(component, 'x-microsoft-cdo-alldayevent').toUpperCase() === 'TRUE';
   if (start.isDate || (isMarkedAllDay && isMidnight(start.wallMs))) {
     return buildAllDayTiming(getWrittenDay(start), Math.ceil(end.wallMs / millisecondsInDay));
@@ -133,6 +139,9 @@ export function readTiming(component: Component, zones: ZoneResolver): EventTimi
   }
   // Sites write the start's own date, bare or at midnight, for an event with no stated end.
   const hasNoEnd = isMidnight(end.wallMs) && getWrittenDay(end) === getWrittenDay(start);
-  const endMs = hasNoEnd ? Math.max(start.epochMs, end.epochMs) : end.epochMs;
+  // A start that a clock change skips moves forward, and can pass its end.
+  const isInWrittenOrder =
+    end.timeZone === start.timeZone && end.timeZone !== 'UTC' && end.wallMs >= start.wallMs;
+  const endMs = hasNoEnd || isInWrittenOrder ? Math.max(start.epochMs, end.epochMs) : end.epochMs;
   return buildTiming(false, start.epochMs, endMs, start.timeZone);
 }

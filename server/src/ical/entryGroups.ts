@@ -1,4 +1,7 @@
+import { deriveId } from '../services/secrets';
 import { getText, listProperties, type Component } from './components';
+
+const CONTENT_PROPERTIES = ['summary', 'dtstart', 'dtend', 'rrule', 'location', 'description'];
 
 /** The VEVENTs of one series. */
 export interface EntryGroup {
@@ -17,9 +20,24 @@ function isOverride(component: Component): boolean {
   return listProperties(component, 'recurrence-id').length > 0;
 }
 
-/** Identifies an entry whose UID is missing or shared with unrelated entries. */
+function joinTexts(component: Component, names: string[]): string {
+  return JSON.stringify(names.map((name) => getText(component, name)));
+}
+
+/** Stands in for a missing UID. Only copies share it. */
+export function hashEntryContent(component: Component): string {
+  return deriveId(joinTexts(component, CONTENT_PROPERTIES));
+}
+
+export function getTitleAndStart({ master, overrides }: EntryGroup): string {
+  return (master ? [master] : overrides.slice(0, 1))
+    .map((entry) => joinTexts(entry, ['summary', 'dtstart']))
+    .join();
+}
+
+/** Tells apart unrelated entries that share a UID. */
 function getContentKey(component: Component): string {
-  return JSON.stringify(['summary', 'dtstart', 'location'].map((name) => getText(component, name)));
+  return joinTexts(component, ['summary', 'dtstart', 'location']);
 }
 
 /**
@@ -27,6 +45,7 @@ function getContentKey(component: Component): string {
  * as an older revision only if one with a higher SEQUENCE has its title or its start.
  */
 function listCurrentMasters(mastersBySequence: Component[]): Component[] {
+  if (mastersBySequence.length < 2) return mastersBySequence;
   const getIdentityKeys = (master: Component): string[] =>
     ['summary', 'dtstart'].map((name) => `${name}:${getText(master, name)}`);
   const latestSequences = new Map(
@@ -38,7 +57,8 @@ function listCurrentMasters(mastersBySequence: Component[]): Component[] {
   return [...new Map(currentMasters.map((master) => [getContentKey(master), master])).values()];
 }
 
-function splitUidGroup(uid: string, components: Component[]): EntryGroup[] {
+/** Groups the entries that have one UID. */
+export function groupEntries(uid: string, components: Component[]): EntryGroup[] {
   components.sort((left, right) => getSequence(left) - getSequence(right));
   const overrides = components.filter(isOverride);
   const masters = listCurrentMasters(components.filter((component) => !isOverride(component)));
@@ -49,15 +69,4 @@ function splitUidGroup(uid: string, components: Component[]): EntryGroup[] {
     master,
     overrides: master === repeatingMaster ? overrides : [],
   }));
-}
-
-export function groupEntries(events: Component[]): EntryGroup[] {
-  const componentsByUid = new Map<string, Component[]>();
-  for (const event of events) {
-    const uid = getText(event, 'uid') || getContentKey(event);
-    const components = componentsByUid.get(uid) ?? [];
-    components.push(event);
-    componentsByUid.set(uid, components);
-  }
-  return [...componentsByUid].flatMap(([uid, components]) => splitUidGroup(uid, components));
 }

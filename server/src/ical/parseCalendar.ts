@@ -1,26 +1,36 @@
 import { getSeries, listStartDays } from '@fridgeside/shared/calendar/series';
 import type { SkippedEntry } from '@fridgeside/shared/calendarExchange';
-import { formatDay, MAX_DATE, parseDay, type EpochDay } from '@fridgeside/shared/dates/days';
+import { formatDay, MAX_DATE, MIN_DATE, parseDay, type EpochDay } from '@fridgeside/shared/dates/days';
 import { getZonedDate } from '@fridgeside/shared/dates/zones';
 import { MAX_CALENDAR_FILE_BYTES, RECORD_LIMITS, TEXT_LIMITS } from '@fridgeside/shared/limits';
-import type { EventTiming } from '@fridgeside/shared/records';
+import type { EventTiming, IsoDate } from '@fridgeside/shared/records';
 import { removeUnstorableCharacters, truncateText } from '@fridgeside/shared/text';
-import { getText, listProperties, parseComponents, type Component } from './components';
+import { indexCalendar } from './calendarIndex';
+import { listProperties, parseComponentAt, type Component } from './components';
 import { isCancelled, readEventText, readMoment, readTiming } from './entries';
-import { groupEntries, type EntryGroup } from './entryGroups';
+import { getTitleAndStart, groupEntries, type EntryGroup } from './entryGroups';
 import { createTooComplexError, createTooManyEventsError, EntryError } from './errors';
 import { getWrittenDay, type Moment } from './moments';
-import { listSeriesEvents } from './parsedSeries';
-import { SeriesBuilder, type SeriesContent } from './seriesBuilder';
-import type { ParsedCalendar, ParsedPart, ParsedSeries, ParseRequest } from './types';
+import { estimateStoredBytes, listCountedEvents, listSeriesEvents } from './parsedSeries';
+import { SeriesBuilder } from './seriesBuilder';
+import type { CalendarSummary, ParsedPart, ParsedSeries, ParseRequest, SeriesContent } from './types';
 import { ZoneResolver } from './zoneResolver';
 
 const MAX_ZONE_WARNINGS = 5;
-const MAX_TEXT_LENGTH = 1.5 * MAX_CALENDAR_FILE_BYTES;
+const MAX_STORED_BYTES = 1.75 * MAX_CALENDAR_FILE_BYTES;
 
 interface ParseState {
   zones: ZoneResolver;
   skipped: SkippedEntry[];
+  totals: CalendarSummary['totals'];
+  hasInvalidUtf8: boolean;
+}
+
+interface CalendarReader {
+  /** Parses as it is iterated. */
+  series: Generator<ParsedSeries>;
+  /** Call it after iterating `series`. */
+  getSummary: () => CalendarSummary;
 }
 
 /** Returns null, and records the entry as skipped, if `read` throws an EntryError. */
@@ -73,9 +83,7 @@ function buildContents(state: ParseState, group: EntryGroup): SeriesContent[] {
   if (isCancelled(master)) return [{ uid, main: null, isCancelled: true, skippedDates: [], parts: [] }];
   const builder = readOrSkip(state, master, () => new SeriesBuilder(master, state.zones));
   if (!builder) return [];
-  const overrides = readOverrides(state, group, builder.timeZone);
-  overrides.sort((left, right) => left.recurrenceId.epochMs - right.recurrenceId.epochMs);
-  for (const { component, recurrenceId } of overrides) {
+  for (const { component, recurrenceId } of readOverrides(state, group, builder.timeZone)) {
     const isRange = listProperties(component, 'recurrence-id')[0]?.range === 'THISANDFUTURE';
     readOrSkip(state, component, () =>
       isRange
@@ -94,61 +102,82 @@ function getLastDay(timing: EventTiming, householdZone: string): EpochDay {
   return lastStartDay + series.extraDayCount;
 }
 
-function addLastDate(content: SeriesContent, householdZone: string): ParsedSeries {
+function getLastDate(content: SeriesContent, householdZone: string): IsoDate {
   const lastDays = listSeriesEvents(content).map((event) => getLastDay(event, householdZone));
   // A cancellation has no dates of its own, and applies however old it is.
   const lastDay = lastDays.length > 0 ? lastDays.reduce((left, right) => Math.max(left, right)) : Infinity;
-  return { ...content, lastDate: formatDay(Math.min(lastDay, parseDay(MAX_DATE))) };
+  return formatDay(Math.min(lastDay, parseDay(MAX_DATE)));
+}
+
+function* iterateGroups(bytes: Buffer, offsetsByUid: Map<string, number[]>): Generator<EntryGroup> {
+  for (const [uid, offsets] of offsetsByUid) {
+    const entries = offsets.map((offset) => parseComponentAt(bytes, offset));
+    yield* groupEntries(uid, entries);
+  }
+}
+
+function addToTotals(state: ParseState, content: SeriesContent): void {
+  const events = listSeriesEvents(content);
+  state.totals.eventCount += listCountedEvents(content).length;
+  state.totals.rowCount += events.length;
+  state.totals.byteCount += estimateStoredBytes(content);
+  state.hasInvalidUtf8 ||= events.some(({ title, notes, locationText }) =>
+    [title, notes, locationText].some((text) => text?.includes('\uFFFD')),
+  );
 }
 
 /** Bounds the result too, because a short list of RDATEs multiplies an entry's text. */
-function buildSeriesList(state: ParseState, entries: Component[]): ParsedSeries[] {
-  const seriesList: ParsedSeries[] = [];
-  let eventCount = 0;
+function* iterateSeries(
+  state: ParseState,
+  groups: Iterable<EntryGroup>,
+  from: IsoDate,
+): Generator<ParsedSeries> {
   let exceptionCount = 0;
-  let textLength = 0;
-  for (const group of groupEntries(entries)) {
+  for (const group of groups) {
     for (const content of buildContents(state, group)) {
-      for (const { title, notes, locationText } of listSeriesEvents(content)) {
-        eventCount++;
-        textLength += title.length + notes.length + (locationText?.length ?? 0);
-      }
+      const lastDate = getLastDate(content, state.zones.householdZone);
+      if (lastDate < from) continue;
+      addToTotals(state, content);
       exceptionCount += content.skippedDates.length;
-      if (eventCount > RECORD_LIMITS.events) throw createTooManyEventsError();
-      if (exceptionCount > RECORD_LIMITS.exceptions || textLength > MAX_TEXT_LENGTH)
+      if (state.totals.rowCount > RECORD_LIMITS.events) throw createTooManyEventsError();
+      if (exceptionCount > RECORD_LIMITS.exceptions || state.totals.byteCount > MAX_STORED_BYTES) {
         throw createTooComplexError();
-      seriesList.push(addLastDate(content, state.zones.householdZone));
+      }
+      // The series that a range override starts has its date after the group's UID.
+      const titleAndStart = getTitleAndStart(group) + content.uid.slice(group.uid.length);
+      yield { titleAndStart, lastDate, ...content };
     }
   }
-  return seriesList;
 }
 
-function listWarnings(events: Component[], zones: ZoneResolver, isTruncated: boolean): string[] {
+function listWarnings({ zones, hasInvalidUtf8 }: ParseState, isTruncated: boolean): string[] {
   const warnings = zones.unknownTzids
     .slice(0, MAX_ZONE_WARNINGS)
     .map((tzid) => `The time zone “${tzid}” is unknown, so check the times of its events.`);
   if (isTruncated)
     warnings.push('The file stops part-way, so some events may be missing. Download it again.');
-  if (events.some((event) => /\uFFFD/.test(getText(event, 'summary') + getText(event, 'location')))) {
-    warnings.push('Some letters show as \uFFFD because the file was not saved as UTF-8.');
-  }
+  if (hasInvalidUtf8) warnings.push('Some letters show as \uFFFD because the file was not saved as UTF-8.');
   return warnings;
 }
 
 /** Throws an ApiError if `bytes` is no calendar or has too many events. Unreadable entries are listed as skipped. */
-export function parseCalendar({ bytes, timeZone }: ParseRequest): ParsedCalendar {
-  const { components, isTruncated } = parseComponents(bytes);
-  const listComponents = (name: string): Component[] =>
-    components.filter((component) => component.name === name);
-  const events = listComponents('vevent');
-  const state: ParseState = { zones: new ZoneResolver(listComponents('vtimezone'), timeZone), skipped: [] };
-  const series = buildSeriesList(state, events);
-  const [name = ''] = listComponents('vcalendar').map((calendar) => getText(calendar, 'x-wr-calname'));
+export function parseCalendar({ bytes, timeZone, from = MIN_DATE }: ParseRequest): CalendarReader {
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  const { name, zones, offsetsByUid, isTruncated } = indexCalendar(buffer);
+  const state: ParseState = {
+    zones: new ZoneResolver(zones, timeZone),
+    skipped: [],
+    totals: { eventCount: 0, rowCount: 0, byteCount: 0 },
+    hasInvalidUtf8: false,
+  };
   return {
-    name: truncateText(removeUnstorableCharacters(name), TEXT_LIMITS.subscriptionName).trim() || null,
-    series,
-    isTruncated,
-    skipped: state.skipped,
-    warnings: listWarnings(events, state.zones, isTruncated),
+    series: iterateSeries(state, iterateGroups(buffer, offsetsByUid), from),
+    getSummary: () => ({
+      name: truncateText(removeUnstorableCharacters(name), TEXT_LIMITS.subscriptionName).trim() || null,
+      totals: state.totals,
+      isTruncated,
+      skipped: state.skipped,
+      warnings: listWarnings(state, isTruncated),
+    }),
   };
 }

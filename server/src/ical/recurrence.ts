@@ -55,7 +55,9 @@ function parseUntilDay(text: string, timing: EventTiming, householdZone: string)
 
 /** Adds the component's RRULE to `timing`. UNTIL becomes recurrenceEnd, which is what the editor shows. */
 export function addRecurrence(component: Component, timing: EventTiming, householdZone: string): EventTiming {
-  const parts = (readRuleText(component) ?? '')
+  const ruleText = readRuleText(component);
+  if (ruleText === null) return timing;
+  const parts = ruleText
     .split(';')
     .map((part) => part.replace(/,$/, ''))
     .filter((part) => !INERT_PART_PATTERN.test(part) && !restatesStartTime(part, timing, householdZone));

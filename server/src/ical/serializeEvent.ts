@@ -9,7 +9,7 @@ import {
 import { parseDay, type EpochDay } from '@fridgeside/shared/dates/days';
 import { convertFromWallMs } from '@fridgeside/shared/dates/zones';
 import type { HouseholdEvent, IsoDate } from '@fridgeside/shared/records';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
 import { escapeText, formatDateTimeValue, formatDateValue, serializeLines } from './contentLines';
 
 const UID_PATTERN = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})@fridgeside$/;
@@ -69,13 +69,23 @@ function listBoundaryLines(series: Series, firstDay: EpochDay): string[] {
   const endWallMs = startWallMs + series.endWallMs - series.startWallMs;
   const startLine = formatLocalProperty('DTSTART', series, startWallMs);
   if (series.allDay) return [startLine, formatLocalProperty('DTEND', series, endWallMs + millisecondsInDay)];
-  const endMs = getOccurrenceEnd(series, firstDay, convertFromWallMs(startWallMs, series.timeZone));
-  // A local time cannot name the second pass of a repeated hour.
+  const startMs = convertFromWallMs(startWallMs, series.timeZone);
+  const endMs = getOccurrenceEnd(series, firstDay, startMs);
+  // Around a clock change, the local end time can name another instant.
   const isUnambiguous = convertFromWallMs(endWallMs, series.timeZone) === endMs;
-  return [
-    startLine,
-    isUnambiguous ? formatLocalProperty('DTEND', series, endWallMs) : formatUtcProperty('DTEND', endMs),
-  ];
+  const durationLine = `DURATION:PT${Math.round((endMs - startMs) / millisecondsInSecond)}S`;
+  return [startLine, isUnambiguous ? formatLocalProperty('DTEND', series, endWallMs) : durationLine];
+}
+
+function listExceptionLines(series: Series, firstDay: EpochDay, skippedDays: EpochDay[]): string[] {
+  const formatExclusion = (day: EpochDay): string =>
+    formatLocalProperty('EXDATE', series, getStartWallMs(series, day));
+  const lines = skippedDays.map(formatExclusion);
+  if (series.allDay || skippedDays.includes(firstDay)) return lines;
+  // A local time cannot name the second pass of a repeated hour.
+  const startMs = getOccurrenceStart(series, firstDay);
+  const isUnambiguous = convertFromWallMs(getStartWallMs(series, firstDay), series.timeZone) === startMs;
+  return isUnambiguous ? lines : [...lines, formatExclusion(firstDay), formatUtcProperty('RDATE', startMs)];
 }
 
 /** Returns a VEVENT, or '' for an event without occurrences. */
@@ -93,13 +103,11 @@ export function serializeEvent(
     `UID:${event.id}@fridgeside`,
     formatUtcProperty('DTSTAMP', Date.parse(event.updatedAt)),
     ...listBoundaryLines(series, firstDay),
+    ...(event.rrule === null
+      ? []
+      : [formatRule(event.rrule, series), ...listExceptionLines(series, firstDay, skippedDays)]),
     `SUMMARY:${escapeText(event.title)}`,
   ];
-  if (event.rrule !== null) {
-    lines.push(formatRule(event.rrule, series));
-    for (const day of skippedDays)
-      lines.push(formatLocalProperty('EXDATE', series, getStartWallMs(series, day)));
-  }
   if (event.locationText) lines.push(`LOCATION:${escapeText(event.locationText)}`);
   if (event.notes) lines.push(`DESCRIPTION:${escapeText(event.notes)}`);
   if (event.visibility === 'private') lines.push('CLASS:PRIVATE');

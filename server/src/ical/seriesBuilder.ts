@@ -1,21 +1,22 @@
 import {
   getOccurrenceStart,
-  getRemainingRule,
   getSeries,
   listStartDays,
   type Series,
 } from '@fridgeside/shared/calendar/series';
-import { endSeriesBefore } from '@fridgeside/shared/calendar/timing';
 import { formatDay, type EpochDay } from '@fridgeside/shared/dates/days';
 import { convertToWallMs } from '@fridgeside/shared/dates/zones';
-import type { EventTiming, IsoDate } from '@fridgeside/shared/records';
+import type { EventTiming } from '@fridgeside/shared/records';
+import { compareStrings } from '@fridgeside/shared/text';
 import { millisecondsInDay } from 'date-fns/constants';
+import { findTimingAfterGap } from './clockChanges';
 import { listProperties, type Component } from './components';
 import { addDuration, buildTiming, isCancelled, readEventText, readTiming } from './entries';
 import { EntryError } from './errors';
 import { getDayOfLocalMidnight, getWrittenDay, isMidnight, parseMoment, type Moment } from './moments';
+import { createContinuation, splitAtContinuations, type Continuation } from './rangeOverrides';
 import { addRecurrence } from './recurrence';
-import type { ParsedEvent, ParsedSeries } from './types';
+import type { ParsedEvent, SeriesContent } from './types';
 import type { ZoneResolver } from './zoneResolver';
 
 /** Identifies an occurrence. For an all-day series, startMs is the UTC midnight of `day`. */
@@ -23,8 +24,6 @@ interface Slot {
   day: EpochDay;
   startMs: number;
 }
-
-export type SeriesContent = Omit<ParsedSeries, 'lastDate'>;
 
 /** The key of an occurrence that the rule does not produce. A day can have several. */
 function getAddedKey({ day, startMs }: Slot): string {
@@ -39,8 +38,7 @@ export class SeriesBuilder {
   /** Occurrences that an EXDATE deletes. Some programs leave their overrides in the file. */
   private readonly excludedKeys = new Set<string>();
   private readonly partsByKey = new Map<string, ParsedEvent>();
-  /** The event that takes over from each date on; null if the rest is cancelled. */
-  private readonly continuations: { date: IsoDate; event: ParsedEvent | null }[] = [];
+  private readonly continuationsByDay = new Map<EpochDay, Continuation>();
 
   constructor(
     component: Component,
@@ -48,7 +46,7 @@ export class SeriesBuilder {
   ) {
     const { householdZone } = zones;
     const firstTiming = readTiming(component, zones);
-    this.main = { ...readEventText(component), ...addRecurrence(component, firstTiming, householdZone) };
+    this.main = Object.assign(readEventText(component), addRecurrence(component, firstTiming, householdZone));
     this.series = getSeries(this.main, householdZone);
     const { startDay, startMs } = this.series;
     if (!this.isRuleDay(startDay)) {
@@ -56,6 +54,12 @@ export class SeriesBuilder {
       const count = this.series.pattern?.rule.count ?? 0;
       const rrule = this.main.rrule?.replace(/COUNT=[^;]+/, `COUNT=${count - 1}`) ?? null;
       this.main = count === 1 ? { ...this.main, ...firstTiming } : { ...this.main, rrule };
+      this.series = getSeries(this.main, householdZone);
+      this.addOccurrence({ day: startDay, startMs }, firstTiming);
+    }
+    const timingAfterGap = findTimingAfterGap(component, this.main, zones);
+    if (timingAfterGap) {
+      this.main = { ...this.main, ...timingAfterGap };
       this.series = getSeries(this.main, householdZone);
       this.addOccurrence({ day: startDay, startMs }, firstTiming);
     }
@@ -78,41 +82,26 @@ export class SeriesBuilder {
     else this.partsByKey.delete(key);
   }
 
-  /** Applies a RANGE=THISANDFUTURE override. Call it in date order. */
+  /** Applies a RANGE=THISANDFUTURE override. */
   applyRangeOverride(component: Component, recurrenceId: Moment): void {
     const slot = this.findSlot(recurrenceId);
     const date = formatDay(slot.day);
-    const override = isCancelled(component) ? null : this.readOverride(component, slot);
-    const event = override && {
-      ...override,
-      isPrivate: override.isPrivate || this.main.isPrivate,
-      rrule: getRemainingRule(this.main, this.zones.householdZone, date),
-      recurrenceEnd: this.main.recurrenceEnd,
-      timeZone: override.allDay ? null : this.main.timeZone,
-    };
-    if (event && getSeries(event, this.zones.householdZone).startDay !== slot.day) {
-      throw new EntryError('It moves all later repeats to another day, which is not supported.');
-    }
-    this.continuations.push({ date, event });
+    const continuation = isCancelled(component)
+      ? { date, dayShift: 0, event: null }
+      : createContinuation(this.main, date, this.readOverride(component, slot), this.zones.householdZone);
+    this.continuationsByDay.set(slot.day, continuation);
   }
 
   /** The series itself, then one more for each range override. */
   listContents(uid: string): SeriesContent[] {
     const skippedDates = [...this.skippedDays].map(formatDay);
-    const endBeforeContinuation = (event: ParsedEvent, index: number): ParsedEvent => {
-      const next = this.continuations[index];
-      return next ? { ...event, ...endSeriesBefore(event, next.date) } : event;
-    };
     const parts = [...this.partsByKey].map(([key, part]) => ({ ...part, key }));
-    const continuedContents = this.continuations.map(({ date, event }, index) => ({
-      uid: `${uid}/${date}`,
-      main: event && endBeforeContinuation(event, index + 1),
-      isCancelled: event === null,
-      skippedDates: skippedDates.filter((skippedDate) => skippedDate >= date),
-      parts: [],
-    }));
-    const main = endBeforeContinuation(this.main, 0);
-    return [{ uid, main, isCancelled: false, skippedDates, parts }, ...continuedContents];
+    const continuations = [...this.continuationsByDay.values()];
+    continuations.sort((left, right) => compareStrings(left.date, right.date));
+    return splitAtContinuations(
+      { uid, main: this.main, isCancelled: false, skippedDates, parts },
+      continuations,
+    );
   }
 
   private isRuleDay(day: EpochDay): boolean {

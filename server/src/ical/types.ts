@@ -16,36 +16,44 @@ export interface ParsedPart extends ParsedEvent {
 }
 
 /** The entries that share a UID. */
-export interface ParsedSeries {
+export interface SeriesContent {
   uid: string;
   /** Null if the series is cancelled or the file holds only its overrides. */
   main: ParsedEvent | null;
   isCancelled: boolean;
   skippedDates: IsoDate[];
   parts: ParsedPart[];
+}
+
+export interface ParsedSeries extends SeriesContent {
+  /** As the file writes them. They identify the series when its UID changes. */
+  titleAndStart: string;
   /** The last date that any occurrence can touch; MAX_DATE for an endless series. */
   lastDate: IsoDate;
 }
 
 export interface CalendarSummary {
   name: string | null;
+  /** eventCount counts a series once, and rowCount each of its parts too. byteCount is their size on a device. */
+  totals: { eventCount: number; rowCount: number; byteCount: number };
   isTruncated: boolean;
   skipped: SkippedEntry[];
   warnings: string[];
 }
 
 export interface ParsedCalendar extends CalendarSummary {
-  series: ParsedSeries[];
+  /** Can be iterated many times. Keep only one batch at a time. */
+  batches: Iterable<ParsedSeries[]>;
 }
 
 export interface ParseRequest {
   bytes: Uint8Array;
   /** The household's zone. */
   timeZone: string;
+  /** Series that end before this date are omitted. */
+  from?: IsoDate;
 }
 
-/** Series cross the thread boundary in batches, so that no single message blocks the event loop. */
 export type WorkerMessage =
-  | { type: 'batch'; series: ParsedSeries[] }
-  | { type: 'summary'; summary: CalendarSummary }
+  | { type: 'result'; packedBatches: Uint8Array[]; summary: CalendarSummary }
   | { type: 'refusal'; status: number; code: string; message: string };

@@ -78,7 +78,8 @@ export class ZoneResolver {
 
     const [, offsetText = '', label] = /^\(?(?:UTC|GMT)? ?([+-][\d:.]+)\)?(.*)/i.exec(name) ?? [];
     const offsetMs = parseUtcOffset(offsetText);
-    if (offsetMs !== null && !label) return this.createDefinitionResolver(() => offsetMs);
+    const isDisplayName = Boolean(label) || name.startsWith('(');
+    if (offsetMs !== null && !isDisplayName) return this.createDefinitionResolver(() => offsetMs);
 
     this.unknownTzids.push(name);
     // A display name states its standard offset, whatever the season.

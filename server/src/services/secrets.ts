@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { createHash, hash, randomBytes, randomInt } from 'node:crypto';
 
 export function hashSecret(secret: string): Buffer {
   return createHash('sha256').update(secret).digest();
@@ -14,6 +14,6 @@ export function generateCode(alphabet: string, length: number): string {
 
 /** A version 8 UUID that is the same for the same parts. */
 export function deriveId(...parts: string[]): string {
-  const hex = hashSecret(JSON.stringify(parts)).toString('hex');
+  const hex = hash('sha256', JSON.stringify(parts));
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(12, 15)}-8${hex.slice(15, 18)}-${hex.slice(18, 30)}`;
 }

@@ -62,15 +62,16 @@ export async function openCalendarExport(
 }
 
 /** Drops the series that are exports of events which `viewer` still has, since they would appear twice. */
-export async function excludeOwnExports(
+export async function* excludeOwnExports<Series extends ParsedSeries>(
   database: Queryable,
   viewer: EventViewer,
-  seriesList: ParsedSeries[],
-): Promise<ParsedSeries[]> {
-  const exportedIds = seriesList.flatMap(({ uid }) => findExportedEventId(uid) ?? []);
-  const ownIds = new Set<string | null>();
-  for (const ids of splitIntoBatches(exportedIds, EVENTS_PER_QUERY)) {
-    for (const { id } of await listVisibleEventsById(database, viewer, ids)) ownIds.add(id);
+  batches: Iterable<Series[]>,
+): AsyncGenerator<Series[]> {
+  for await (const batch of iterateInTimeSlices(batches)) {
+    const exportedIds = batch.flatMap(({ uid }) => findExportedEventId(uid) ?? []);
+    const ownEvents =
+      exportedIds.length > 0 ? await listVisibleEventsById(database, viewer, exportedIds) : [];
+    const ownIds = new Set<string | null>(ownEvents.map(({ id }) => id));
+    yield batch.filter(({ uid }) => !ownIds.has(findExportedEventId(uid)));
   }
-  return seriesList.filter(({ uid }) => !ownIds.has(findExportedEventId(uid)));
 }

@@ -1,39 +1,28 @@
 import type { ImportResult } from '@fridgeside/shared/calendarExchange';
-import { MIN_DATE } from '@fridgeside/shared/dates/days';
-import { RECORD_LIMITS } from '@fridgeside/shared/limits';
 import type { ImportOptions } from '@fridgeside/shared/schemas/calendarExchange';
 import type { ServerContext } from '../../context';
 import { getHousehold } from '../../db/households';
+import { saveSeriesIdentities } from '../../db/importedSeries';
 import { makePartsPrivate } from '../../db/imports';
 import { findUserMemberRow } from '../../db/members';
 import { saveRows } from '../../db/records';
 import type { HouseholdTransaction } from '../../db/revisions';
-import { ApiError, createHouseholdNotFoundError } from '../../errors';
-import { countEvents } from '../../ical/parsedSeries';
+import { createHouseholdNotFoundError } from '../../errors';
+import { listCountedEvents } from '../../ical/parsedSeries';
 import { parseInWorker } from '../../ical/parseInWorker';
-import type { ParsedSeries } from '../../ical/types';
-import { splitIntoBatches } from '../batches';
 import { requireCapacity } from '../records';
 import { filterMemberIds } from '../references';
 import { runServerWrite } from '../serverWrites';
 import { excludeOwnExports } from './calendarExport';
-import {
-  getImportedEventId,
-  loadStoredRows,
-  mergeSeries,
-  type Importer,
-  type MergeSettings,
-} from './importMerge';
-import { measureOtherEvents } from './importPreview';
+import { requireImportCapacity } from './importCapacity';
+import { identifySeries, type IdentifiedSeries, type Importer } from './importIdentity';
+import { listMergeWarnings, loadStoredRows, mergeSeries, type MergeSettings } from './importMerge';
 
-// Each batch is one transaction, so other writes wait for one batch at most.
-const SERIES_PER_TRANSACTION = 400;
-
-/** Saves one batch and adds its counts to `result`. */
+/** Saves one batch and adds its counts and notices to `result`. */
 async function importBatch(
   transaction: HouseholdTransaction,
   requestedSettings: MergeSettings,
-  batch: ParsedSeries[],
+  batch: IdentifiedSeries[],
   result: ImportResult,
 ): Promise<void> {
   const memberRow = await findUserMemberRow(transaction, requestedSettings.userId);
@@ -42,17 +31,17 @@ async function importBatch(
     ...requestedSettings,
     memberIds: await filterMemberIds(transaction, requestedSettings.memberIds),
   };
-  const seriesById = new Map(batch.map((series) => [getImportedEventId(settings, series.uid), series]));
-  const stored = await loadStoredRows(transaction, seriesById);
+  const stored = await loadStoredRows(transaction, batch);
+  result.warnings = [...new Set([...result.warnings, ...listMergeWarnings(stored, settings, batch)])];
 
-  const changes = [...seriesById].map(([id, series]) => {
-    const { events, exceptions, skipped } = mergeSeries({ transaction, settings, stored }, id, series);
-    const isNew =
-      !stored.eventsById.has(id) && events.every(({ record }) => !stored.eventsById.has(record.id));
-    if (events.length + exceptions.length > 0)
-      result[isNew ? 'added' : 'updated'] += countEvents([series]) || 1;
+  const changes = batch.flatMap((series) => {
+    const { events, exceptions, skipped } = mergeSeries({ transaction, settings, stored }, series);
     result.skipped.push(...skipped);
-    return { events, exceptions };
+    if (events.length + exceptions.length === 0) return [];
+    const isNew =
+      !stored.eventsById.has(series.id) && events.every(({ record }) => !stored.eventsById.has(record.id));
+    result[isNew ? 'added' : 'updated'] += listCountedEvents(series).length || 1;
+    return { series, events, exceptions };
   });
 
   const eventRows = changes.flatMap(({ events }) => events);
@@ -61,6 +50,10 @@ async function importBatch(
   if (addedExceptionCount > 0) await requireCapacity(transaction, 'exceptions', addedExceptionCount);
   await saveRows(transaction, 'events', eventRows);
   await saveRows(transaction, 'exceptions', exceptionRows);
+  await saveSeriesIdentities(
+    transaction,
+    changes.map(({ series }) => series),
+  );
   const narrowedRows = eventRows.filter(
     ({ record }) =>
       record.visibility === 'private' && stored.eventsById.get(record.id)?.record.visibility === 'family',
@@ -76,28 +69,20 @@ export async function importCalendar(
   context: ServerContext,
   importer: Importer,
   bytes: Uint8Array,
-  { from = MIN_DATE, ...options }: ImportOptions,
+  { from, ...options }: ImportOptions,
 ): Promise<ImportResult> {
   const { pool } = context;
   const { timeZone } = await getHousehold(pool, importer.householdId);
-  const { series, skipped, warnings } = await parseInWorker({ bytes, timeZone });
-  const selectedSeries = series.filter(({ lastDate }) => lastDate >= from);
-  const seriesList = await excludeOwnExports(pool, importer, selectedSeries);
+  const settings = { ...importer, ...options, timeZone };
+  const calendar = await parseInWorker({ bytes, timeZone, from });
+  const batches = await identifySeries(pool, importer, calendar, settings.memberIds);
+  await requireImportCapacity(pool, settings, calendar.totals, excludeOwnExports(pool, importer, batches));
 
-  const rowCount = seriesList.reduce((count, { main, parts }) => count + parts.length + (main ? 1 : 0), 0);
-  if ((await measureOtherEvents(pool, importer, seriesList)).rowCount + rowCount > RECORD_LIMITS.events) {
-    const limit = RECORD_LIMITS.events.toLocaleString('en');
-    throw new ApiError(
-      413,
-      'too_many_records',
-      `A household can hold up to ${limit} events. Leave out old ones.`,
-    );
-  }
-
-  const result = { imported: countEvents(selectedSeries), added: 0, updated: 0, skipped, warnings };
-  for (const batch of splitIntoBatches(seriesList, SERIES_PER_TRANSACTION)) {
+  const { totals, skipped, warnings } = calendar;
+  const result = { imported: totals.eventCount, added: 0, updated: 0, skipped, warnings };
+  for await (const batch of excludeOwnExports(pool, importer, batches)) {
     await runServerWrite(context, importer.householdId, (transaction) =>
-      importBatch(transaction, { ...importer, ...options, timeZone }, batch, result),
+      importBatch(transaction, settings, batch, result),
     );
   }
   return result;

@@ -7,22 +7,21 @@ import type { HouseholdTransaction } from '../../db/revisions';
 import type { ParsedEvent, ParsedPart, ParsedSeries } from '../../ical/types';
 import { getStampName, overwriteFields } from '../merge';
 import { buildRow } from '../records';
-import { deriveId } from '../secrets';
+import { getImportedPartId, type IdentifiedSeries, type Importer } from './importIdentity';
 import {
   applySourceFields,
   groupRows,
   hasUserEdits,
+  inheritSeriesEdits,
   listExceptionChanges,
   loadExceptionRowsByEventId,
   pickSourceFields,
 } from './sourceRows';
 
 const KEPT_REASON = 'The file cancels it. It was kept because someone had changed it here.';
-
-export interface Importer {
-  householdId: string;
-  userId: string;
-}
+const DELETED_WARNING = 'Some of these events were deleted here earlier, and they stay deleted.';
+const PRIVATE_WARNING =
+  'Some of these events were already private, and they stay private. Open one to share it.';
 
 export interface MergeSettings extends Importer {
   timeZone: string;
@@ -50,24 +49,16 @@ interface SeriesChanges {
   skipped: SkippedEntry[];
 }
 
-export function getImportedEventId({ householdId, userId }: Importer, uid: string): string {
-  return deriveId('import', householdId, userId, uid);
-}
-
-export function getImportedPartId(seriesId: string, partKey: string): string {
-  return deriveId('import', seriesId, partKey);
-}
-
-/** Loads every row that merging seriesById can touch. */
+/** Loads every row that merging `batch` can touch. */
 export async function loadStoredRows(
   transaction: HouseholdTransaction,
-  seriesById: Map<string, ParsedSeries>,
+  batch: IdentifiedSeries[],
 ): Promise<StoredRows> {
-  const seriesIds = [...seriesById.keys()];
+  const seriesIds = batch.map(({ id }) => id);
   const exceptionsByEventId = await loadExceptionRowsByEventId(transaction, seriesIds);
-  const ids = [...seriesById].flatMap(([id, series]) => [
-    id,
-    ...listPossiblePartIds(id, series, exceptionsByEventId.get(id) ?? []),
+  const ids = batch.flatMap((series) => [
+    series.id,
+    ...listPossiblePartIds(series, exceptionsByEventId.get(series.id) ?? []),
   ]);
   const rows = await findRowsById(transaction, 'events', ids);
   return {
@@ -82,22 +73,34 @@ export async function loadStoredRows(
 }
 
 /** A private override has no seriesId, so it is found through the date that it replaces. */
-function listPossiblePartIds(
-  seriesId: string,
-  series: ParsedSeries,
-  exceptionRows: Row<'exceptions'>[],
-): string[] {
+function listPossiblePartIds(series: IdentifiedSeries, exceptionRows: Row<'exceptions'>[]): string[] {
   const keys = new Set([
     ...series.parts.map(({ key }) => key),
     ...series.skippedDates,
     ...exceptionRows.map(({ record }) => record.date),
   ]);
-  return [...keys].map((key) => getImportedPartId(seriesId, key));
+  return [...keys].map((key) => getImportedPartId(series.id, key));
 }
 
 function wasDeletedByUser({ eventsById, erasedIds }: StoredRows, id: string): boolean {
   const row = eventsById.get(id);
   return row ? row.isDeleted && hasUserEdits(row) : erasedIds.has(id);
+}
+
+/** Explains why events of `batch` will not appear as the import asks. */
+export function listMergeWarnings(
+  stored: StoredRows,
+  settings: MergeSettings,
+  batch: IdentifiedSeries[],
+): string[] {
+  return batch.flatMap(({ id, main }) => {
+    if (!main) return [];
+    if (wasDeletedByUser(stored, id)) return DELETED_WARNING;
+    const isFamilyRequested = settings.visibility === 'family' && !main.isPrivate;
+    return isFamilyRequested && stored.eventsById.get(id)?.record.visibility === 'private'
+      ? PRIVATE_WARNING
+      : [];
+  });
 }
 
 /** Returns the stored row itself if nothing changes. Visibility only ever narrows. */
@@ -160,15 +163,13 @@ function isOccurrenceEdited(part: ParsedPart, editedDates: Set<string>, mainRow?
 }
 
 /** Lists the live rows that an earlier import made for the series and that the file now drops or cancels. */
-function listObsoleteRows({ stored }: MergeContext, seriesId: string, series: ParsedSeries): Row<'events'>[] {
+function listObsoleteRows({ stored }: MergeContext, series: IdentifiedSeries): Row<'events'>[] {
+  const seriesId = series.id;
   // A file that holds only overrides says nothing about the rest of the series.
   const isWholeSeries = series.main !== null || series.isCancelled;
   const exceptionRows = isWholeSeries ? (stored.exceptionsByEventId.get(seriesId) ?? []) : [];
   const attachedRows = isWholeSeries ? (stored.partsBySeriesId.get(seriesId) ?? []) : [];
-  const ids = [
-    ...listPossiblePartIds(seriesId, series, exceptionRows),
-    ...(series.isCancelled ? [seriesId] : []),
-  ];
+  const ids = [...listPossiblePartIds(series, exceptionRows), ...(series.isCancelled ? [seriesId] : [])];
   const rows = [
     ...ids.flatMap((id) => stored.eventsById.get(id) ?? []),
     ...attachedRows.filter((row) => !hasUserEdits(row)),
@@ -178,7 +179,8 @@ function listObsoleteRows({ stored }: MergeContext, seriesId: string, series: Pa
   return [...rowsById.values()];
 }
 
-export function mergeSeries(context: MergeContext, seriesId: string, series: ParsedSeries): SeriesChanges {
+export function mergeSeries(context: MergeContext, series: IdentifiedSeries): SeriesChanges {
+  const seriesId = series.id;
   const { transaction, stored } = context;
   if (wasDeletedByUser(stored, seriesId)) return { events: [], exceptions: [], skipped: [] };
   const mainRow = series.main
@@ -190,10 +192,14 @@ export function mergeSeries(context: MergeContext, seriesId: string, series: Par
   const partRows = series.parts.flatMap((part) => {
     const id = getImportedPartId(seriesId, part.key);
     const isSuperseded = !stored.eventsById.has(id) && isOccurrenceEdited(part, editedDates, mainRow);
-    return isSuperseded || wasDeletedByUser(stored, id) ? [] : [mergePart(context, id, part, mainRow)];
+    if (isSuperseded || wasDeletedByUser(stored, id)) return [];
+    const partRow = mergePart(context, id, part, mainRow);
+    return mainRow && !stored.eventsById.has(id)
+      ? inheritSeriesEdits(partRow, mainRow, series.main)
+      : partRow;
   });
 
-  const obsoleteRows = listObsoleteRows(context, seriesId, series);
+  const obsoleteRows = listObsoleteRows(context, series);
   const keptRows = obsoleteRows.filter(hasUserEdits);
   const deletedRows = obsoleteRows
     .filter((row) => !hasUserEdits(row))

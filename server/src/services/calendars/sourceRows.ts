@@ -37,6 +37,28 @@ export function applySourceFields(
   return { ...overwriteFields(row, changes), isDeleted: false };
 }
 
+/**
+ * Gives a new part what people have set on its series: the members, the reminder, and each edited text
+ * that the file has alike on the part and on sourceMain.
+ */
+export function inheritSeriesEdits(
+  partRow: Row<'events'>,
+  mainRow: Row<'events'>,
+  sourceMain: ParsedEvent | null,
+): Row<'events'> {
+  const { memberIds, reminderMinutes } = mainRow.record;
+  const record = { ...partRow.record, memberIds, reminderMinutes };
+  const stamps = { ...partRow.stamps };
+  for (const field of ['title', 'notes', 'locationText'] as const) {
+    const stamp = mainRow.stamps[field];
+    if (stamp === undefined || record[field] !== sourceMain?.[field]) continue;
+    Object.assign(record, { [field]: mainRow.record[field] });
+    stamps[field] = stamp;
+  }
+  if (mainRow.stamps.memberIds !== undefined) stamps.memberIds = mainRow.stamps.memberIds;
+  return { ...partRow, record, stamps };
+}
+
 export function groupRows<Kind extends RecordKind>(
   rows: Row<Kind>[],
   getKey: (row: Row<Kind>) => string | null,

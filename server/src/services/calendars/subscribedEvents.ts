@@ -7,13 +7,12 @@ import {
 } from '@fridgeside/shared/limits';
 import { RECORD_DEFAULTS } from '@fridgeside/shared/recordDefaults';
 import type { IsoDate, Subscription } from '@fridgeside/shared/records';
-import { listEventSizes } from '../../db/imports';
+import { measureEvents, measureSubscribedEvents } from '../../db/imports';
 import { saveRows, type Row } from '../../db/records';
 import type { HouseholdTransaction } from '../../db/revisions';
 import { listSubscribedEventRows } from '../../db/subscriptions';
-import { estimateStoredBytes } from '../../ical/parsedSeries';
+import { estimateStoredBytes, STORED_ID_BYTES } from '../../ical/parsedSeries';
 import type { ParsedEvent, ParsedSeries } from '../../ical/types';
-import { iterateInTimeSlices } from '../batches';
 import { buildRow } from '../records';
 import { deriveId } from '../secrets';
 import {
@@ -31,60 +30,80 @@ export interface SubscribedEvent {
   event: ParsedEvent;
   skippedDates: IsoDate[];
   lastDate: IsoDate;
+  /** In a device's store, without members. */
+  byteCount: number;
+}
+
+export interface RankedEvents {
+  rankedEvents: SubscribedEvent[];
+  /** Includes the events that rankedEvents has no room for. */
+  recentCount: number;
+}
+
+function createSubscribedEvent(
+  event: ParsedEvent,
+  skippedDates: IsoDate[],
+  lastDate: IsoDate,
+): SubscribedEvent {
+  const byteCount = estimateStoredBytes({ main: event, parts: [], skippedDates });
+  return { event, skippedDates, lastDate, byteCount };
 }
 
 function flattenSeries({ main, parts, skippedDates, lastDate }: ParsedSeries): SubscribedEvent[] {
-  const partEvents = parts.map((part) => ({
-    event: { ...part, isPrivate: part.isPrivate || main?.isPrivate === true },
-    skippedDates: [],
-    lastDate: part.end.slice(0, 10),
-  }));
-  return main ? [{ event: main, skippedDates, lastDate }, ...partEvents] : partEvents;
+  const partEvents = parts.map((part) =>
+    createSubscribedEvent(main?.isPrivate ? { ...part, isPrivate: true } : part, [], part.end.slice(0, 10)),
+  );
+  return main ? [createSubscribedEvent(main, skippedDates, lastDate), ...partEvents] : partEvents;
 }
 
-/** Lists the events that are recent enough to keep, the nearest to today first. */
+/** The longest prefix of `items` that takes at most maxBytes, if each event refers to idCount other records. */
+function takeFittingPrefix<Item extends SubscribedEvent>(
+  items: Item[],
+  maxBytes: number,
+  idCount: number,
+): Item[] {
+  let freeBytes = maxBytes;
+  for (const [index, { byteCount }] of items.entries()) {
+    freeBytes -= byteCount + idCount * STORED_ID_BYTES;
+    if (freeBytes < 0) return items.slice(0, index);
+  }
+  return items;
+}
+
+/** Counts the events that are recent enough to keep, and lists those that could fit, the nearest to today first. */
 export async function rankSubscribedEvents(
-  seriesList: ParsedSeries[],
+  batches: AsyncIterable<ParsedSeries[]>,
   timeZone: string,
-): Promise<SubscribedEvent[]> {
+): Promise<RankedEvents> {
   const today = getZonedDate(Date.now(), timeZone);
   const oldestDate = addDays(today, -SUBSCRIPTION_HISTORY_DAYS);
-  const rankedEvents: (SubscribedEvent & { distance: number })[] = [];
-  for await (const series of iterateInTimeSlices(seriesList)) {
-    for (const item of flattenSeries(series).filter(({ lastDate }) => lastDate >= oldestDate)) {
+  let rankedEvents: (SubscribedEvent & { distance: number })[] = [];
+  let recentCount = 0;
+  for await (const batch of batches) {
+    for (const item of batch.flatMap(flattenSeries).filter(({ lastDate }) => lastDate >= oldestDate)) {
       const daysAhead = countDaysBetween(today, item.event.start.slice(0, 10));
       const daysAgo = countDaysBetween(item.lastDate, today);
       rankedEvents.push({ ...item, distance: Math.max(0, daysAhead, daysAgo * PAST_DISTANCE_WEIGHT) });
+      recentCount++;
     }
+    rankedEvents.sort((left, right) => left.distance - right.distance);
+    rankedEvents = takeFittingPrefix(rankedEvents, SUBSCRIPTION_BUDGET_BYTES, 0);
   }
-  return rankedEvents.sort((left, right) => left.distance - right.distance);
-}
-
-/** A subscription keeps the space that it already has, even if other events have filled the rest since. */
-async function getAvailableBytes({ client, householdId }: HouseholdTransaction, id: string): Promise<number> {
-  let ownBytes = 0;
-  let otherBytes = 0;
-  for (const { subscriptionId, byteCount } of await listEventSizes(client, householdId)) {
-    if (subscriptionId === id) ownBytes += byteCount;
-    else otherBytes += byteCount;
-  }
-  return Math.min(SUBSCRIPTION_BUDGET_BYTES, Math.max(ownBytes, DEVICE_EVENT_BUDGET_BYTES - otherBytes));
+  return { rankedEvents, recentCount };
 }
 
 /** The longest prefix of rankedEvents that fits in the subscription's share of a device's store. */
 export async function selectFittingEvents(
-  transaction: HouseholdTransaction,
+  { client, householdId }: HouseholdTransaction,
   subscription: Subscription,
   rankedEvents: SubscribedEvent[],
 ): Promise<SubscribedEvent[]> {
-  let freeBytes = await getAvailableBytes(transaction, subscription.id);
+  const ownBytes = (await measureSubscribedEvents(client, householdId, subscription.id)).byteCount;
+  const freeBytes = DEVICE_EVENT_BUDGET_BYTES - (await measureEvents(client, householdId)).byteCount;
+  // A subscription keeps the space that it already has, even if other events have filled the rest since.
+  const maxBytes = Math.min(SUBSCRIPTION_BUDGET_BYTES, ownBytes + Math.max(freeBytes, 0));
   // Each row stores the subscription's id beside its members'.
-  const idCount = subscription.memberIds.length + 1;
-  for (const [index, { event, skippedDates }] of rankedEvents.entries()) {
-    freeBytes -= estimateStoredBytes({ main: event, parts: [], skippedDates }, idCount);
-    if (freeBytes < 0) return rankedEvents.slice(0, index);
-  }
-  return rankedEvents;
+  return takeFittingPrefix(rankedEvents, maxBytes, subscription.memberIds.length + 1);
 }
 
 /** Derived from the content, because some sites give every entry a new UID on each download. */

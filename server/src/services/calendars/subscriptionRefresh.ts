@@ -22,16 +22,15 @@ import {
   rankSubscribedEvents,
   replaceSubscribedEvents,
   selectFittingEvents,
-  type SubscribedEvent,
+  type RankedEvents,
 } from './subscribedEvents';
 
 const MAX_NAMED_ENTRIES = 10;
 
-export interface DownloadedCalendar {
+export interface DownloadedCalendar extends RankedEvents {
   url: string;
   name: string | null;
   householdZone: string;
-  rankedEvents: SubscribedEvent[];
   skipped: SkippedEntry[];
 }
 
@@ -48,7 +47,7 @@ export async function downloadCalendar(
 ): Promise<DownloadedCalendar> {
   const bytes = await fetchCalendar(url, signal);
   const { timeZone } = await getHousehold(pool, householdId);
-  const { name, series, skipped, isTruncated } = await parseInWorker({ bytes, timeZone }).catch(
+  const { name, batches, skipped, isTruncated } = await parseInWorker({ bytes, timeZone }).catch(
     (error: unknown) => {
       const isOtherContent = error instanceof ApiError && error.code === 'not_a_calendar';
       throw isOtherContent
@@ -57,20 +56,25 @@ export async function downloadCalendar(
     },
   );
   if (isTruncated) throw createFetchError('The calendar’s site sent only part of it.');
-  if (series.length === 0 && skipped.length > 0)
-    throw createFetchError('None of the calendar’s events can be read.');
-  const foreignSeries = await excludeOwnExports(pool, { householdId, userId: null }, series);
-  const rankedEvents = await rankSubscribedEvents(foreignSeries, timeZone);
-  return { url, name, householdZone: timeZone, rankedEvents, skipped };
+  const [firstBatch] = batches;
+  if (!firstBatch && skipped.length > 0) throw createFetchError('None of the calendar’s events can be read.');
+  const foreignBatches = excludeOwnExports(pool, { householdId, userId: null }, batches);
+  return {
+    url,
+    name,
+    householdZone: timeZone,
+    skipped,
+    ...(await rankSubscribedEvents(foreignBatches, timeZone)),
+  };
 }
 
 export async function saveDownloadedCalendar(
   transaction: HouseholdTransaction,
   row: Row<'subscriptions'>,
-  { url, householdZone, rankedEvents, skipped }: DownloadedCalendar,
+  { url, householdZone, rankedEvents, recentCount, skipped }: DownloadedCalendar,
 ): Promise<Subscription> {
   const items = await selectFittingEvents(transaction, row.record, rankedEvents);
-  if (items.length === 0 && rankedEvents.length > 0) {
+  if (items.length === 0 && recentCount > 0) {
     throw new ApiError(
       413,
       'too_large',
@@ -78,7 +82,7 @@ export async function saveDownloadedCalendar(
     );
   }
   const refreshedAt = formatInstant(transaction.stamp);
-  const omittedCount = skipped.length + rankedEvents.length - items.length;
+  const omittedCount = skipped.length + recentCount - items.length;
   const subscription = await saveLiveRow(
     transaction,
     'subscriptions',
