@@ -166,3 +166,12 @@ test('lockdown is in full screen from the first touch until the right PIN', asyn
   await enterPin(wall, '1234');
   await expect.poll(isFullScreen).toBe(false);
 });
+
+test('the locked pad names the person who can reset the PIN', async ({ openWall }) => {
+  const wall = await openWall();
+  await openPinPad(wall);
+
+  await enterWrongPins(wall, 5);
+
+  await expect(wall.getByText('Alex can reset it from a phone')).toBeVisible();
+});

@@ -64,6 +64,13 @@ export function HouseholdScreen({ navigation }: ScreenProps<'Household'>): React
               onPress={() => navigation.navigate('KioskPinReset')}
             />
           )}
+          {household.kioskPinSet && (
+            <ActionRow
+              icon="close-circle-outline"
+              label="Disconnect a tablet"
+              onPress={() => navigation.navigate('Devices')}
+            />
+          )}
         </FormGroup>
       )}
       <FormGroup title="Calendar">

@@ -21,7 +21,7 @@ export function KioskSetupScreen(): ReactElement {
         <EmptyNotice
           icon="tablet-landscape-outline"
           title="Put this device on the wall"
-          detail="It shows today’s family events, dinner, chores and groceries, and anyone at home can tick things off."
+          detail="It shows today’s family events, dinner, chores and groceries, and anyone at home can tick things off. For a different device, sign in on it and open Kiosk Setup there."
         />
         <FormGroup>
           <ActionRow

@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { TextBox } from '../../../components/TextBox';
 import { Touchable } from '../../../components/Touchable';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useActiveMembers } from '../../../hooks/useHousehold';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../../lib/pinHash';
 import { formatCount } from '../../../lib/plurals';
 import { useBrowserBack } from '../../../navigation/browserBack';
@@ -21,6 +22,7 @@ const CLOSE_TIMEOUT_MS = 120_000;
 export function PinPad({ onClose }: { onClose: () => void }): ReactElement {
   const { sessionManager, adapters } = useAppServices();
   const { kiosk } = sessionManager;
+  const ownerName = useActiveMembers().find(({ role }) => role === 'owner')?.name ?? 'The owner';
   const inputRef = useRef<TextInput>(null);
   const [pin, setPin] = useState('');
   const [errorMessage, setErrorMessage] = useState('');
@@ -93,6 +95,11 @@ export function PinPad({ onClose }: { onClose: () => void }): ReactElement {
               onDelete={() => changePin(pin.slice(0, -1))}
               onSubmit={() => void submitPin()}
             />
+            {isLocked && (
+              <AppText variant="kioskBody" isQuiet style={styles.centred}>
+                Forgotten? {ownerName} can reset it from a phone.
+              </AppText>
+            )}
             <Touchable onPress={onClose} style={styles.cancel}>
               <AppText variant="kioskBody">Cancel</AppText>
             </Touchable>
