@@ -35,3 +35,11 @@ test('removing the country hides the cached holidays', async ({ family, openDevi
   await setCountry(family, null);
   await expect(page.getByText('Christmas Day')).toBeHidden();
 });
+
+test('without the list of countries, Household says that holidays are on', async ({ family, openDevice }) => {
+  await setCountry(family, 'GB');
+  const page = await openDevice(family.owner);
+  await page.route('**/holidays**', (route) => route.abort());
+  await page.getByRole('button', { name: 'Household' }).click();
+  await expect(page.getByText('On', { exact: true })).toBeVisible();
+});

@@ -10,6 +10,8 @@ import { useBackend } from '../../hooks/useSession';
 
 const LABEL = 'Holidays';
 const NO_COUNTRY_OPTION = { value: null, label: 'None' };
+// The names of countries come from the server, so they are missing without a signal.
+const UNNAMED_COUNTRY_LABEL = 'On';
 
 export function HolidayCountryRow(): ReactElement {
   const backend = useBackend();
@@ -38,7 +40,7 @@ export function HolidayCountryRow(): ReactElement {
       <ActionRow
         icon="flag-outline"
         label={LABEL}
-        value={options.find(({ value }) => value === countryCode)?.label ?? countryCode ?? undefined}
+        value={options.find(({ value }) => value === countryCode)?.label ?? UNNAMED_COUNTRY_LABEL}
       />
     );
   }
