@@ -1,7 +1,7 @@
 import type { Member } from '@fridgeside/shared/records';
-import { truncateText } from '@fridgeside/shared/text';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { getNameInitial } from '../lib/members';
 import { colours, fonts, radii } from '../theme';
 import { DecorativeText } from './DecorativeText';
 
@@ -22,7 +22,7 @@ export function MemberDisc({ member, size = 28 }: MemberDiscProps): ReactElement
       ]}
     >
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: Math.round(size * 0.52) }]}>
-        <DecorativeText text={member ? truncateText(member.name.toUpperCase(), 1) : '?'} />
+        <DecorativeText text={member ? getNameInitial(member.name) : '?'} />
       </Text>
     </View>
   );

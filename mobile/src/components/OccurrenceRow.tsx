@@ -8,6 +8,7 @@ import { useDisplaySettings } from '../hooks/useDisplaySettings';
 import { useActiveMembers, useHousehold, useHouseholdData } from '../hooks/useHousehold';
 import { buildEventMapsUrl } from '../lib/eventMaps';
 import { openMapsUrl } from '../lib/maps';
+import { hasSharedInitial } from '../lib/members';
 import { formatEventLocation, formatOccurrenceTime } from '../lib/occurrenceText';
 import { colours, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -50,20 +51,17 @@ export const OccurrenceRow = memo(function OccurrenceRow({
   const navigation = useNavigation();
   const { timeZone } = useHousehold();
   const { uses24HourClock } = useDisplaySettings();
-  const members = useActiveMembers().filter(({ id }) => event.memberIds.includes(id));
+  const activeMembers = useActiveMembers();
+  const members = activeMembers.filter(({ id }) => event.memberIds.includes(id));
+  const memberNames = members.map(({ name }) => name).join(', ');
+  // Max's and Mia's discs would differ only by colour.
+  const showsNames = members.some((member) => hasSharedInitial(member, activeMembers));
   const place = useHouseholdData((data) => data.contacts.get(event.placeId ?? ''));
   const mapsUrl = buildEventMapsUrl(event.locationText, place);
   const isPrivate = event.visibility === 'private';
   const timeText = formatOccurrenceTime(occurrence, date, { timeZone, uses24HourClock });
   const location = formatEventLocation(event, place);
-  const labelParts = [
-    event.title,
-    dateText,
-    timeText,
-    location,
-    ...members.map(({ name }) => name),
-    isPrivate && 'Private',
-  ];
+  const labelParts = [event.title, dateText, timeText, location, memberNames, isPrivate && 'Private'];
   const openEditor = (): void =>
     navigation.navigate('EventEditor', { eventId: event.id, date: formatDay(seriesDay) });
 
@@ -88,6 +86,11 @@ export const OccurrenceRow = memo(function OccurrenceRow({
           {location !== '' && (
             <AppText variant="detail" isQuiet numberOfLines={1} style={styles.location}>
               {location}
+            </AppText>
+          )}
+          {showsNames && (
+            <AppText variant="detail" isQuiet numberOfLines={2}>
+              {memberNames}
             </AppText>
           )}
         </View>

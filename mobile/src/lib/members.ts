@@ -1,5 +1,5 @@
 import type { Member, Role } from '@fridgeside/shared/records';
-import { compareStrings, getSearchKey } from '@fridgeside/shared/text';
+import { compareStrings, getSearchKey, truncateText } from '@fridgeside/shared/text';
 import { MEMBER_COLOURS } from '../theme';
 
 const ROLE_ORDER: Record<Role, number> = { owner: 0, adult: 1, child: 2 };
@@ -14,6 +14,15 @@ export function listActiveMembers(members: Iterable<Member>): Member[] {
         compareStrings(getSearchKey(left.name), getSearchKey(right.name)) ||
         compareStrings(left.id, right.id),
     );
+}
+
+export function getNameInitial(name: string): string {
+  return truncateText(name.toUpperCase(), 1);
+}
+
+export function hasSharedInitial(member: Member, members: Member[]): boolean {
+  const initial = getNameInitial(member.name);
+  return members.some(({ id, name }) => id !== member.id && name.toUpperCase().startsWith(initial));
 }
 
 export function findUnusedColour(members: Pick<Member, 'colour'>[]): string {
