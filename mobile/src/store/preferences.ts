@@ -7,11 +7,13 @@ export interface Preferences {
   /** 0 (Sunday) to 6. */
   firstWeekday: number | null;
   uses24HourClock: boolean | null;
+  isAddFamilyCardHidden: boolean;
 }
 
 export function createPreferencesStore(storage: KeyValueStorage): StoreApi<Preferences> {
   return createPersistedStore<Preferences>(storage, 'preferences', {
     firstWeekday: null,
     uses24HourClock: null,
+    isAddFamilyCardHidden: false,
   });
 }

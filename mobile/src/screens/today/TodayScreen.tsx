@@ -12,6 +12,7 @@ import { useHousehold } from '../../hooks/useHousehold';
 import { formatClockTime, formatDate } from '../../lib/dateFormats';
 import type { ScreenProps } from '../../navigation/types';
 import { sizes, spacing } from '../../theme';
+import { AddFamilyCard } from './AddFamilyCard';
 import { ChoresCard } from './ChoresCard';
 import { DinnerCard } from './DinnerCard';
 import { EventsCard } from './EventsCard';
@@ -70,6 +71,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement 
           <ChoresCard today={today} />
         </View>
       </View>
+      <AddFamilyCard />
     </Page>
   );
 }
