@@ -13,6 +13,10 @@ interface WrappingTextBoxProps extends Omit<TextBoxProps, 'onSubmitEditing' | 'k
 function getBrowserProps(onSubmit: () => void): object {
   return {
     rows: 1,
+    // A browser puts the caret before any initial text, where a phone puts it after.
+    onFocus: ({ target }: { target: HTMLTextAreaElement }) => {
+      if (target.selectionEnd === 0) target.setSelectionRange(target.value.length, target.value.length);
+    },
     onKeyPress: (event: TextInputKeyPressEvent) => {
       const { key, isComposing, keyCode } = event.nativeEvent as unknown as KeyboardEvent;
       if (key !== 'Enter' || isComposing || keyCode === COMPOSITION_KEY_CODE) return;

@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { SuggestionStrip } from '../../components/SuggestionStrip';
 import { Touchable } from '../../components/Touchable';
 import { WrappingTextBox } from '../../components/WrappingTextBox';
+import { useDraftText } from '../../hooks/useDraftText';
 import { useHouseholdData, useReplica } from '../../hooks/useHousehold';
 import { addGroceries, type AddGroceriesResult } from '../../store/groceryActions';
 import { colours, radii, sizes, spacing } from '../../theme';
@@ -45,7 +46,7 @@ export function GroceryQuickAdd({ isLarge = false, autoFocus, onAdd }: GroceryQu
   const replica = useReplica();
   const hasPurchases = useHouseholdData((data) => data.purchases.size > 0);
   const inputRef = useRef<TextInput>(null);
-  const [text, setText] = useState('');
+  const [text, setText] = useDraftText('groceryQuickAdd');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [notice, setNotice] = useState<string | null>(null);
 

@@ -7,15 +7,13 @@ import { ErrorText } from '../../../components/form/ErrorText';
 import { IconButton } from '../../../components/IconButton';
 import { TextBox } from '../../../components/TextBox';
 import { showToast } from '../../../components/toasts';
-import { useToday } from '../../../hooks/useClock';
-import { useActiveMembers, useHousehold, useReplica } from '../../../hooks/useHousehold';
+import { useDraftText } from '../../../hooks/useDraftText';
+import { useReplica } from '../../../hooks/useHousehold';
 import { useUnloadWarning } from '../../../hooks/useUnloadWarning';
-import { getDeviceCountryCode } from '../../../lib/deviceLocale';
 import { colours, spacing } from '../../../theme';
 import { parseQuickLine } from './parseQuickLine';
 import { QuickLinePreview } from './QuickLinePreview';
-
-const isMonthFirst = getDeviceCountryCode() === 'US';
+import { useQuickLineContext } from './useQuickLineContext';
 
 interface QuickLineProps {
   selectedDate: IsoDate;
@@ -26,13 +24,11 @@ interface QuickLineProps {
 
 export function QuickLine({ selectedDate, defaultMemberId, onAdded }: QuickLineProps): ReactElement {
   const replica = useReplica();
-  const { timeZone } = useHousehold();
-  const members = useActiveMembers();
-  const today = useToday();
-  const [text, setText] = useState('');
+  const context = useQuickLineContext(selectedDate, defaultMemberId);
+  const { members, timeZone } = context;
+  const [text, setText] = useDraftText('quickLine');
   const [submitError, setSubmitError] = useState<string>();
   const hasText = text.trim() !== '';
-  const context = { today, selectedDate, isMonthFirst, timeZone, members, defaultMemberId };
   const preview = hasText ? parseQuickLine(text, context).content : undefined;
   useUnloadWarning(hasText);
 

@@ -15,7 +15,7 @@ const MAX_LINE_LENGTH = 600;
 // In "private piano lesson" the word describes the lesson, and not who may see the event.
 const PRIVATE_WORD = /[([]?\bprivate\b[)\]]?(?! (?:[a-z]+ )?(?:lessons?|class|tutor\w*|tuition|school)\b)/i;
 
-interface QuickLineContext extends DateContext {
+export interface QuickLineContext extends DateContext {
   timeZone: string;
   members: NamedMember[];
   /** The member of an event whose line names none. */
