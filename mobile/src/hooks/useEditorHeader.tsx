@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useLayoutEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 import { confirmAction } from '../components/dialogs';
 import { HeaderActions } from '../components/HeaderActions';
 import { IconButton } from '../components/IconButton';
@@ -14,6 +15,15 @@ interface EditorHeaderOptions {
   isDirty: boolean;
   isSaving?: boolean;
   onSave: () => void;
+}
+
+/** A browser swaps screens with no transition, so a double tap's second half would hit the screen behind. */
+function ignoreRepeatedClick(): void {
+  if (Platform.OS !== 'web') return;
+  const handleClick = (event: MouseEvent): void => {
+    if (event.detail > 1) event.stopPropagation();
+  };
+  document.addEventListener('click', handleClick, { capture: true, once: true });
 }
 
 /** Gives an editor its cross and tick. Returns a function that closes the editor without asking. */
@@ -69,6 +79,7 @@ export function useEditorHeader({
   return () => {
     if (isClosing.current) return;
     isClosing.current = true;
+    ignoreRepeatedClick();
     navigation.goBack();
   };
 }

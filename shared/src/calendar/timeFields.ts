@@ -43,7 +43,7 @@ export function createTimedFields({ date, time }: ZonedDateTime, durationMinutes
 }
 
 /** The fields are in the event's own zone, if it has one. */
-export function readTimeFields(occurrence: Occurrence, householdTimeZone: string): TimeFields {
+export function readTimeFields(occurrence: Occurrence<EventTiming>, householdTimeZone: string): TimeFields {
   const { event, firstDay, lastDay, startMs, endMs } = occurrence;
   if (event.allDay) return createAllDayFields(formatDay(firstDay), formatDay(lastDay));
   const start = getZonedDateTime(startMs, event.timeZone ?? householdTimeZone);

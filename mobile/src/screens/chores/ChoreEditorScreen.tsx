@@ -10,6 +10,7 @@ import { FormGroup } from '../../components/form/FormGroup';
 import { TextRow } from '../../components/form/TextRow';
 import { MissingNotice } from '../../components/MissingNotice';
 import { Page } from '../../components/Page';
+import { showToast } from '../../components/toasts';
 import { useToday } from '../../hooks/useClock';
 import { useEditorHeader } from '../../hooks/useEditorHeader';
 import { useReplica } from '../../hooks/useHousehold';
@@ -20,6 +21,7 @@ import { pickChangedFields } from '../../store/changedFields';
 import type { HouseholdData } from '../../store/householdData';
 import { colours } from '../../theme';
 import { AssigneeFields } from './AssigneeFields';
+import { formatDueDate } from './choreText';
 import {
   convertToChoreContent,
   createChoreValues,
@@ -77,6 +79,8 @@ function ChoreEditor(props: ChoreEditorProps): ReactElement {
     if (!chore) replica.enqueue({ type: 'create', kind: 'chores', id: replica.createId(), content });
     else if (Object.keys(changes).length > 0)
       replica.enqueue({ type: 'update', kind: 'chores', id: chore.id, changes });
+    // Today lists only what is due, so it cannot confirm a later chore.
+    if (!chore && content.dueDate > today) showToast(`Added for ${formatDueDate(content.dueDate, today)}`);
     closeEditor();
   }
 

@@ -11,7 +11,7 @@ const DAY_OFFSET_NAMES: Record<number, string> = { [-1]: 'yesterday', 0: 'today'
 
 export const SCHOOL_DAYS = [1, 2, 3, 4, 5];
 
-function formatDueDate(date: IsoDate, today: IsoDate): string {
+export function formatDueDate(date: IsoDate, today: IsoDate): string {
   return DAY_OFFSET_NAMES[countDaysBetween(today, date)] ?? formatNearDate(date, today);
 }
 

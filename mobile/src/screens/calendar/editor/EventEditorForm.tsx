@@ -1,5 +1,5 @@
 import { getOccurrence } from '@fridgeside/shared/calendar/occurrences';
-import { buildTiming } from '@fridgeside/shared/calendar/repeatFields';
+import { buildTiming, NO_REPEAT } from '@fridgeside/shared/calendar/repeatFields';
 import { formatDay } from '@fridgeside/shared/dates/days';
 import type { HouseholdEvent } from '@fridgeside/shared/records';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -8,8 +8,6 @@ import { useForm, type FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/form/ErrorText';
-import { FormGroup } from '../../../components/form/FormGroup';
-import { TextRow } from '../../../components/form/TextRow';
 import { MissingNotice } from '../../../components/MissingNotice';
 import { Page } from '../../../components/Page';
 import { dismissToast, showToast } from '../../../components/toasts';
@@ -29,7 +27,9 @@ import { NotesGroup } from './NotesGroup';
 import { RepeatGroup } from './RepeatGroup';
 import { requestDeleteScope, requestEditScope } from './scopeDialogs';
 import type { OpenOccurrence } from './seriesEvents';
+import { hasTimingChanged } from './seriesTiming';
 import { TimesGroup } from './TimesGroup';
+import { TitleGroup } from './TitleGroup';
 
 interface EventEditorFormProps {
   initialValues: EditorValues;
@@ -72,12 +72,16 @@ export function EventEditorForm({ initialValues, event }: EventEditorFormProps):
     return { events, exceptions, event: events.get(openedEvent.id) ?? openedEvent, date, timeZone };
   }
 
+  /** The list behind the editor shows the initial date, so it cannot confirm an event on another. */
+  function announceNewDate(prefix: string, values: EditorValues): void {
+    const date = formatDay(getOccurrence(buildTiming(values, timeZone), timeZone).seriesDay);
+    if (date !== initialValues.times.startDate) showToast(`${prefix} ${formatNearDate(date, today)}`);
+  }
+
   function createEvent(values: EditorValues): void {
     const content = { ...saveNewPlace(replica, values).details, ...buildTiming(values, timeZone) };
     replica.enqueue({ type: 'create', kind: 'events', id: newEventId, content });
-    const date = formatDay(getOccurrence(content, timeZone).firstDay);
-    // The list behind the editor shows the initial date, so it cannot confirm an event on another.
-    if (date !== initialValues.times.startDate) showToast(`Added for ${formatNearDate(date, today)}`);
+    announceNewDate('Added for', values);
     closeEditor();
   }
 
@@ -99,6 +103,8 @@ export function EventEditorForm({ initialValues, event }: EventEditorFormProps):
     };
     const writes = buildEditWrites(edit, scope, newEventId);
     if (writes.length > 0) replica.enqueue(...writes);
+    if (hasTimingChanged(edit))
+      announceNewDate('Moved to', scope === 'one' ? { ...values, repeat: NO_REPEAT } : values);
     closeEditor();
   }
 
@@ -119,16 +125,7 @@ export function EventEditorForm({ initialValues, event }: EventEditorFormProps):
       {isMissing && (
         <ErrorText message="This event was removed on another device. Saving tries to bring it back." />
       )}
-      <FormGroup>
-        <TextRow
-          control={control}
-          name="details.title"
-          label="Title"
-          placeholder="What is happening?"
-          autoFocus={!event}
-          enterKeyHint="done"
-        />
-      </FormGroup>
+      <TitleGroup form={form} isNewEvent={!event} />
       <TimesGroup control={control} />
       <RepeatGroup control={control} initialValues={initialValues} event={event} />
       <MembersGroup control={control} event={event} />

@@ -10,7 +10,7 @@ import { hasStartDay } from '@fridgeside/shared/calendar/seriesExtent';
 import { createTimedFields, readTimeFields } from '@fridgeside/shared/calendar/timeFields';
 import { padTwoDigits } from '@fridgeside/shared/dates/days';
 import type { ZonedDateTime } from '@fridgeside/shared/dates/zones';
-import type { EventContent, EventTiming, HouseholdEvent, IsoDate } from '@fridgeside/shared/records';
+import type { EventContent, EventTiming, IsoDate } from '@fridgeside/shared/records';
 
 const DEFAULT_START_HOUR = 9;
 // A later default would end on the next day.
@@ -58,7 +58,7 @@ export function createEditorValues(
 
 /** The values of the event's occurrence that starts on `date`. */
 export function readEditorValues(
-  event: HouseholdEvent,
+  event: EventContent,
   date: IsoDate,
   householdTimeZone: string,
 ): EditorValues {
