@@ -30,7 +30,19 @@ function filterByName(items, pattern) {
 
 /** Runs in the page. A browser has no font scale, so this applies one as a phone does, up to each text's limit. */
 function setFontScale(fontScale) {
-  // Icons and a phone's header title keep their size.
+  /** react-native-web drops the limit, so it is read from the props of the components that rendered the text. */
+  function getMaxFontScale(element) {
+    const text = element.closest('[dir=auto], input');
+    let fiber = text[Object.keys(text).find((key) => key.startsWith('__reactFiber'))].return;
+    for (; typeof fiber.type !== 'string'; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps;
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+    }
+    return Infinity;
+  }
+
+  // A phone's header title keeps its size.
   const elements = [
     ...document.querySelectorAll('[dir=auto]:not(h1), [dir=auto]:not(h1) > span, input, textarea'),
   ];
@@ -38,11 +50,7 @@ function setFontScale(fontScale) {
   if (fontScale === 1) return;
   const fontSizes = elements.map((element) => parseFloat(getComputedStyle(element).fontSize));
   for (const [index, element] of elements.entries()) {
-    // react-native-web drops the limits, so they are read from the props of the Text that rendered the element.
-    const text = element.closest('[dir=auto], input');
-    const fiber = text[Object.keys(text).find((key) => key.startsWith('__reactFiber'))];
-    const { allowFontScaling = true, maxFontSizeMultiplier = fontScale } = fiber.return.memoizedProps;
-    element.style.fontSize = `${fontSizes[index] * (allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1)}px`;
+    element.style.fontSize = `${fontSizes[index] * Math.min(fontScale, getMaxFontScale(element))}px`;
   }
 }
 

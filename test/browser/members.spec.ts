@@ -96,7 +96,7 @@ test('handing over ownership moves the owner’s actions to the other adult', as
   const partnerPage = await openDevice(family.partner, { path: 'household' });
   await getButton(ownerPage, 'Sam').click();
   await pressAndConfirm(ownerPage, 'Make owner', 'Hand over');
-  await expect(getButton(ownerPage, 'Alex, You, Adult')).toBeVisible();
+  await expect(getButton(ownerPage, 'Alex, Adult · You')).toBeVisible();
   await expect(getButton(ownerPage, 'Invite Adult')).toBeHidden();
   await expect(getButton(partnerPage, 'Invite Adult')).toBeVisible();
 });
@@ -104,7 +104,7 @@ test('handing over ownership moves the owner’s actions to the other adult', as
 test('the owner must hand over before leaving', async ({ openDevice, family }) => {
   const page = await openDevice(family.owner, { path: 'household' });
   await pressAndConfirm(page, 'Leave household', 'Make Sam the owner');
-  await expect(getButton(page, 'Alex, You, Adult')).toBeVisible();
+  await expect(getButton(page, 'Alex, Adult · You')).toBeVisible();
   expect(await getHouseholdId(family.owner)).toBe(family.householdId);
 
   await pressAndConfirm(page, 'Leave household', 'Leave');

@@ -47,7 +47,7 @@ test('the link that launched the app survives signing in, and is not replayed af
   await typeText('Your name', 'Kim');
   await pressControl('Join');
   await pressControl('Household');
-  expect(await screen.findByRole('button', { name: 'Kim, You, Adult' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Kim, Adult · You' })).toBeOnTheScreen();
 });
 
 test('a link that arrives while the app is running opens the invite', async () => {

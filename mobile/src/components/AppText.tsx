@@ -24,8 +24,12 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...typography,
-  // In a browser, text in a row would otherwise not shrink below its longest word.
-  text: { minWidth: 0 },
+  text: {
+    // In a browser, text in a row would otherwise not shrink below its longest word.
+    minWidth: 0,
+    // Keeps right-to-left text beside its checkbox or disc.
+    textAlign: 'left',
+  },
   normal: { color: colours.text },
   quiet: { color: colours.quietText },
 });

@@ -17,8 +17,8 @@ import { IconButton } from './IconButton';
 import { MemberDisc } from './MemberDisc';
 import { Touchable } from './Touchable';
 
-const MAX_DISC_COUNT = 7;
-const DISCS_PER_LINE = 4;
+const MAX_DISC_COUNT = 5;
+const DISCS_PER_LINE = 3;
 const DISC_SIZE = 20;
 const DISC_GAP = 2;
 
@@ -96,12 +96,18 @@ export const OccurrenceRow = memo(function OccurrenceRow({
         </View>
       </Touchable>
       {/* Outside the button, whose label has the names, so that the initials are not part of its text. */}
-      <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={openEditor} style={styles.discs}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={openEditor}
+        style={[styles.discs, members.length === 4 && styles.discSquare]}
+      >
         {members.slice(0, MAX_DISC_COUNT).map((member) => (
           <MemberDisc key={member.id} member={member} size={DISC_SIZE} />
         ))}
         {members.length > MAX_DISC_COUNT && (
-          <AppText variant="detail" isQuiet>
+          <AppText variant="caption" isQuiet allowFontScaling={false}>
             +{members.length - MAX_DISC_COUNT}
           </AppText>
         )}
@@ -145,5 +151,6 @@ const styles = StyleSheet.create({
     maxWidth: DISCS_PER_LINE * (DISC_SIZE + DISC_GAP),
     marginLeft: spacing.sm,
   },
+  discSquare: { maxWidth: 2 * (DISC_SIZE + DISC_GAP) },
   mapsButton: { marginRight: -spacing.sm },
 });

@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     minWidth: sizes.target,
     maxWidth: '100%',
+    paddingVertical: 2,
     justifyContent: 'center',
     borderRadius: radii.round,
   },

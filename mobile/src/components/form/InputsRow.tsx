@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { ErrorText } from './ErrorText';
 import { rowStyles } from './rowStyles';
@@ -27,6 +27,7 @@ export function InputsRow({ label, error, children }: PropsWithChildren<InputsRo
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', paddingVertical: spacing.xs },
-  label: { flexGrow: 1, paddingVertical: spacing.sm },
-  inputs: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', gap: spacing.sm },
+  // The minimum width makes rows with short labels, such as Starts and Ends, wrap together.
+  label: { flexGrow: 1, minWidth: sizes.target, paddingVertical: spacing.sm },
+  inputs: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
 });

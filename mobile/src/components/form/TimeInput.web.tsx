@@ -1,6 +1,6 @@
 import { padTwoDigits } from '@fridgeside/shared/dates/days';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { useDisplaySettings } from '../../hooks/useDisplaySettings';
 import { formatClockTime } from '../../lib/dateFormats';
 import { parseTypedTime, type DayPeriod } from '../../lib/typedTime';
@@ -69,9 +69,11 @@ export function TimeInput({ label, value, onChange, onValidityChange }: TimeInpu
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', borderRadius: radii.segment, backgroundColor: colours.border },
-  input: { width: 60, paddingHorizontal: spacing.xs, textAlign: 'center' },
+  // In em, so that the field grows with the browser's text size.
+  input: { width: '3.5em' as DimensionValue, paddingHorizontal: spacing.xs, textAlign: 'center' },
   period: {
     minWidth: sizes.target,
+    paddingHorizontal: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderLeftWidth: 1,

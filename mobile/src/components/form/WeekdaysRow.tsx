@@ -17,21 +17,24 @@ interface WeekdaysRowProps {
 
 export function WeekdaysRow({ weekdays, onChange, accent, error }: WeekdaysRowProps): ReactElement {
   const { firstWeekday } = useDisplaySettings();
+  const pills = listWeekdays(firstWeekday).map((weekday) => (
+    <Pill
+      key={weekday}
+      isCompact
+      role="checkbox"
+      label={WEEKDAY_NAMES[weekday]?.slice(0, 3) ?? ''}
+      accessibilityLabel={WEEKDAY_NAMES[weekday]}
+      accent={accent}
+      isSelected={weekdays.includes(weekday)}
+      onPress={() => onChange(toggleItem(weekdays, weekday).sort())}
+    />
+  ));
+  // The halves wrap as units, so that a narrow screen never leaves one day alone on a line.
   return (
     <ChoicesRow label="On these days" error={error}>
       <View style={styles.weekdays}>
-        {listWeekdays(firstWeekday).map((weekday) => (
-          <Pill
-            key={weekday}
-            isCompact
-            role="checkbox"
-            label={WEEKDAY_NAMES[weekday]?.slice(0, 3) ?? ''}
-            accessibilityLabel={WEEKDAY_NAMES[weekday]}
-            accent={accent}
-            isSelected={weekdays.includes(weekday)}
-            onPress={() => onChange(toggleItem(weekdays, weekday).sort())}
-          />
-        ))}
+        <View style={styles.half}>{pills.slice(0, 4)}</View>
+        <View style={styles.half}>{pills.slice(4)}</View>
       </View>
     </ChoicesRow>
   );
@@ -39,4 +42,5 @@ export function WeekdaysRow({ weekdays, onChange, accent, error }: WeekdaysRowPr
 
 const styles = StyleSheet.create({
   weekdays: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', marginLeft: -2, marginRight: -spacing.md },
+  half: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
 });

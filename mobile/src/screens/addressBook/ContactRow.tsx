@@ -58,11 +58,9 @@ export const ContactRow = memo(function ContactRow({ contact }: { contact: Conta
           />
         </View>
         <View style={styles.texts}>
-          <AppText variant="row" style={styles.line}>
-            {name}
-          </AppText>
+          <AppText variant="row">{name}</AppText>
           {detailLines.map((line, index) => (
-            <AppText key={index} variant="detail" isQuiet numberOfLines={2} style={styles.line}>
+            <AppText key={index} variant="detail" isQuiet numberOfLines={2}>
               {line}
             </AppText>
           ))}
@@ -123,6 +121,4 @@ const styles = StyleSheet.create({
     backgroundColor: colours.border,
   },
   texts: { flex: 1, gap: 2 },
-  // Keeps right-to-left text beside the disc.
-  line: { textAlign: 'left' },
 });

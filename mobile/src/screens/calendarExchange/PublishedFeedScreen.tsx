@@ -1,10 +1,12 @@
 import type { PublishedFeed } from '@fridgeside/shared/calendarExchange';
 import { getZonedDate } from '@fridgeside/shared/dates/zones';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { EmptyNotice } from '../../components/EmptyNotice';
 import { ActionRow } from '../../components/form/ActionRow';
+import { ErrorText } from '../../components/form/ErrorText';
 import { FormGroup } from '../../components/form/FormGroup';
 import { RequestRow } from '../../components/form/RequestRow';
 import { Page } from '../../components/Page';
@@ -46,6 +48,16 @@ function FeedDetails({ feed: { url, createdAt, createdBy } }: { feed: PublishedF
   );
 }
 
+function PublishButton({ publishFeed }: { publishFeed: () => Promise<void> }): ReactElement {
+  const request = useMutation({ mutationFn: publishFeed });
+  return (
+    <>
+      <ErrorText message={request.error && getErrorMessage(request.error)} />
+      <Button label="Make a link" isBusy={request.isPending} onPress={request.mutate} />
+    </>
+  );
+}
+
 export function PublishedFeedScreen(): ReactElement {
   const backend = useBackend();
   const householdId = useHousehold().id;
@@ -75,7 +87,7 @@ export function PublishedFeedScreen(): ReactElement {
       <EmptyNotice
         icon="link-outline"
         title="For grandparents, teenagers and sitters"
-        detail="Anyone with the link sees your family events, with their places and notes, in their own calendar app. They need no account. Private events are never included."
+        detail="Anyone with the link sees your family events, with their places and notes, in their own calendar app. They need no account. Private events are never included, and you can turn it off at any time."
       />
       {feed ? (
         <>
@@ -105,9 +117,7 @@ export function PublishedFeedScreen(): ReactElement {
           </FormGroup>
         </>
       ) : (
-        <FormGroup footer="You can turn it off at any time.">
-          <RequestRow icon="add" label="Make a link" sendRequest={publishFeed} />
-        </FormGroup>
+        <PublishButton publishFeed={publishFeed} />
       )}
     </Page>
   );

@@ -30,7 +30,7 @@ export function ChoreLabel({ occurrence, today, detail = '' }: ChoreLabelProps):
         </AppText>
       )}
       <View style={styles.texts}>
-        <AppText variant="field" isQuiet={isDone} style={[styles.title, isDone && styles.doneTitle]}>
+        <AppText variant="field" isQuiet={isDone} style={isDone && styles.doneTitle}>
           {chore.title}
         </AppText>
         {(lateness !== null || detail !== '') && (
@@ -57,7 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   texts: { flex: 1 },
-  // Keeps a right-to-left title beside its checkbox.
-  title: { textAlign: 'left' },
   doneTitle: { textDecorationLine: 'line-through' },
 });

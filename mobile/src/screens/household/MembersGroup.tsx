@@ -23,8 +23,9 @@ export function MembersGroup({ ownMember }: { ownMember: Member }): ReactElement
           <ActionRow
             key={member.id}
             label={member.name}
-            detail={member.id === ownMember.id ? 'You' : undefined}
-            value={ROLE_LABELS[member.role]}
+            detail={
+              member.id === ownMember.id ? `${ROLE_LABELS[member.role]} · You` : ROLE_LABELS[member.role]
+            }
             leading={<MemberDisc member={member} size={36} />}
             onPress={
               canEditMember(ownMember, member)

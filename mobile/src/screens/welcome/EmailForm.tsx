@@ -30,7 +30,7 @@ export function EmailForm({ initialEmail, onSent }: EmailFormProps): ReactElemen
 
   return (
     <>
-      <FormGroup footer="No password needed. We email you a 6-digit code.">
+      <FormGroup footer="No password needed. We email you a code.">
         <TextRow
           control={form.control}
           name="email"

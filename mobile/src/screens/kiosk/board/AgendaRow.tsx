@@ -103,7 +103,6 @@ const styles = StyleSheet.create({
   pastText: { flexShrink: 1, maxWidth: '100%' },
   nextRow: { marginVertical: 2, backgroundColor: getTint(colours.primary) },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 230 },
-  // Keeps a right-to-left title above its time.
-  title: { width: '100%', textAlign: 'left' },
+  title: { width: '100%' },
   discs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, maxWidth: '100%' },
 });

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.sm,
     marginTop: spacing.xs,
   },
-  name: { flex: 1, textAlign: 'left' },
+  name: { flex: 1 },
   bar: { margin: spacing.sm, marginBottom: 2 },
   emptyText: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
 });

@@ -42,7 +42,6 @@ export function KioskTickRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.kioskTarget, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
-  // Keeps a right-to-left title beside its checkbox.
-  text: { flex: 1, textAlign: 'left' },
+  text: { flex: 1 },
   checkedTitle: { textDecorationLine: 'line-through' },
 });
