@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colours, spacing } from '../theme';
+import { colours, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -39,6 +39,9 @@ export function EmptyNotice({
 
 const styles = StyleSheet.create({
   notice: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.narrowContentWidth,
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.lg,

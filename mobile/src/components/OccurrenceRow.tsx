@@ -14,10 +14,9 @@ import { colours, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { MemberDisc } from './MemberDisc';
+import { MemberDiscList } from './MemberDiscList';
 import { Touchable } from './Touchable';
 
-const MAX_DISC_COUNT = 5;
 const DISCS_PER_LINE = 3;
 const DISC_SIZE = 20;
 const DISC_GAP = 2;
@@ -103,14 +102,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({
         onPress={openEditor}
         style={[styles.discs, members.length === 4 && styles.discSquare]}
       >
-        {members.slice(0, MAX_DISC_COUNT).map((member) => (
-          <MemberDisc key={member.id} member={member} size={DISC_SIZE} />
-        ))}
-        {members.length > MAX_DISC_COUNT && (
-          <AppText variant="caption" isQuiet allowFontScaling={false}>
-            +{members.length - MAX_DISC_COUNT}
-          </AppText>
-        )}
+        <MemberDiscList members={members} size={DISC_SIZE} />
       </Pressable>
       {mapsUrl !== null && (
         <View style={styles.mapsButton}>

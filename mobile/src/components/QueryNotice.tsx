@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../api/errors';
+import { colours } from '../theme';
 import { EmptyNotice } from './EmptyNotice';
 import { LoadingNotice } from './LoadingNotice';
 
@@ -15,6 +16,7 @@ export function QueryNotice({ query, errorTitle }: QueryNoticeProps): ReactEleme
   return (
     <EmptyNotice
       icon="cloud-offline-outline"
+      accent={colours.warning}
       title={errorTitle}
       detail={getErrorMessage(query.error)}
       action={{ label: 'Try again', onPress: () => void query.refetch() }}

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { colours, radii, sizes, spacing } from '../theme';
@@ -27,6 +27,20 @@ export function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+function undoToast(): void {
+  const { toast } = useToastStore.getState();
+  dismissToast();
+  toast?.onUndo?.();
+}
+
+/** Undo is last in the tab order, so it has a shortcut. A field keeps the shortcut for its own text. */
+function handleUndoShortcut(event: KeyboardEvent): void {
+  const isShortcut = event.key === 'z' && (event.ctrlKey || event.metaKey) && !event.shiftKey;
+  if (!isShortcut || document.activeElement?.matches('input, textarea')) return;
+  event.preventDefault();
+  undoToast();
+}
+
 export function ToastHost(): ReactElement {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -37,10 +51,11 @@ export function ToastHost(): ReactElement {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function handleUndo(): void {
-    dismissToast();
-    toast?.onUndo?.();
-  }
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !toast?.onUndo) return undefined;
+    window.addEventListener('keydown', handleUndoShortcut);
+    return () => window.removeEventListener('keydown', handleUndoShortcut);
+  }, [toast]);
 
   return (
     <KeyboardInsetView role="status" style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -49,7 +64,7 @@ export function ToastHost(): ReactElement {
           <AppText numberOfLines={3} style={styles.message}>
             {toast.message}
           </AppText>
-          {toast.onUndo && <Button label="Undo" variant="text" onPress={handleUndo} />}
+          {toast.onUndo && <Button label="Undo" variant="text" onPress={undoToast} />}
         </View>
       )}
     </KeyboardInsetView>

@@ -1,6 +1,7 @@
 import { createElement, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { EmptyNotice } from '../components/EmptyNotice';
 import { LoadingNotice } from '../components/LoadingNotice';
+import { colours } from '../theme';
 
 // Leaves the first screen the main thread until it has painted.
 const PRELOAD_DELAY_MS = 300;
@@ -44,7 +45,12 @@ export function createLazyScreen<Props extends object>(
     if (status !== 'failed') return <LoadingNotice />;
     const action = { label: 'Try again', onPress: () => setStatus('loading') };
     return (
-      <EmptyNotice icon="cloud-offline-outline" title="This screen could not be loaded" action={action} />
+      <EmptyNotice
+        icon="cloud-offline-outline"
+        accent={colours.warning}
+        title="This screen could not be loaded"
+        action={action}
+      />
     );
   };
 }

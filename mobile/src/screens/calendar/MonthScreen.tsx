@@ -144,6 +144,6 @@ export function MonthScreen({ navigation, route }: ScreenProps<'Calendar'>): Rea
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   columns: { flexDirection: 'row' },
-  monthColumn: { flex: 1.8 },
+  monthColumn: { flexGrow: 2, flexBasis: 0 },
   monthSection: { gap: spacing.xs },
 });

@@ -113,4 +113,4 @@ export function ChoreListScreen({ navigation }: ScreenProps<'Chores'>): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ filter: { paddingTop: 0, paddingBottom: 0 } });
+const styles = StyleSheet.create({ filter: { paddingBottom: 0 } });

@@ -7,6 +7,7 @@ import { LoadingNotice } from '../../components/LoadingNotice';
 import { Page } from '../../components/Page';
 import { useOpenHousehold } from '../../hooks/useHousehold';
 import { signOut } from '../../store/sessionActions';
+import { colours } from '../../theme';
 
 /** Shown until a device has its first snapshot of the household. */
 export function FirstSyncScreen(): ReactElement {
@@ -19,6 +20,7 @@ export function FirstSyncScreen(): ReactElement {
     <Page>
       <EmptyNotice
         icon="cloud-offline-outline"
+        accent={colours.warning}
         title="Cannot reach the server"
         detail="This device needs a connection once. After that, Fridgeside works without one."
         action={{ label: 'Try again', onPress: () => sync.resume() }}

@@ -3,7 +3,7 @@ import type { IsoDate } from '@fridgeside/shared/records';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { MemberDisc } from '../../../components/MemberDisc';
+import { MemberDiscList } from '../../../components/MemberDiscList';
 import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
 import { useActiveMembers, useHousehold, useHouseholdData } from '../../../hooks/useHousehold';
 import { formatEventLocation, formatOccurrenceTime } from '../../../lib/occurrenceText';
@@ -80,9 +80,7 @@ export const AgendaRow = memo(function AgendaRow({
       </View>
       {members.length > 0 && (
         <View accessible role="img" aria-label={memberNames} style={styles.discs}>
-          {members.map((member) => (
-            <MemberDisc key={member.id} member={member} size={sizes.kioskDisc} />
-          ))}
+          <MemberDiscList members={members} size={sizes.kioskDisc} />
         </View>
       )}
     </View>
@@ -104,5 +102,5 @@ const styles = StyleSheet.create({
   nextRow: { marginVertical: 2, backgroundColor: getTint(colours.primary) },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 230 },
   title: { width: '100%' },
-  discs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, maxWidth: '100%' },
+  discs: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: spacing.xs, maxWidth: '100%' },
 });

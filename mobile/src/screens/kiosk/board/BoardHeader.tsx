@@ -21,7 +21,7 @@ function Clock(): ReactElement {
   const { time } = getZonedDateTime(useCurrentMinuteMs(), useHousehold().timeZone);
   const [digits, dayPeriod] = formatClockTime(time, uses24HourClock).split(/\s/);
   return (
-    <AppText variant="kioskClock" maxFontSizeMultiplier={1}>
+    <AppText variant="kioskClock" maxFontSizeMultiplier={1} style={styles.clock}>
       {digits}
       {dayPeriod !== undefined && (
         <AppText variant="kioskLabel" isQuiet>
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     paddingHorizontal: spacing.sm,
   },
+  clock: { flexShrink: 0 },
   wrappingDate: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   shrinking: { flexShrink: 1 },
   dinner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.sm },

@@ -16,6 +16,8 @@ import { PanelScrollView } from './PanelScrollView';
 const UNDO_DURATION_MS = 60_000;
 // The panel is inside the board's scroll view, where a list cannot be virtualized.
 const PAGE_SIZE = 30;
+// About two lines of a half-width row.
+const MAX_HALF_WIDTH_LENGTH = 24;
 
 interface ItemRowProps {
   item: GroceryItem;
@@ -24,7 +26,7 @@ interface ItemRowProps {
 
 const KioskGroceryRow = memo(function KioskGroceryRow({ item, onToggle }: ItemRowProps): ReactElement {
   return (
-    <View style={styles.item}>
+    <View style={[styles.item, item.text.length > MAX_HALF_WIDTH_LENGTH && styles.wideItem]}>
       <KioskTickRow
         title={item.text}
         isChecked={item.checked}
@@ -95,5 +97,6 @@ const styles = StyleSheet.create({
   items: { flexDirection: 'row', flexWrap: 'wrap' },
   // Two columns where the panel is wide enough, else one.
   item: { flexGrow: 1, flexBasis: '50%', minWidth: 230 },
+  wideItem: { flexBasis: '100%' },
   moreButton: { width: '100%', minHeight: sizes.kioskTarget, alignItems: 'center', justifyContent: 'center' },
 });
