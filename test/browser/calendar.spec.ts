@@ -193,3 +193,13 @@ test('search finds events, chores and contacts, but not another adult’s privat
   await getEventRow(page, 'Piano').click();
   await expect(getField(page, 'Start date')).toHaveValue('2027-03-09');
 });
+
+test('a tablet’s month names a day’s first events and counts the rest', async ({ family, openDevice }) => {
+  for (const title of ['Art', 'Band', 'Chess', 'Drama']) await addEvent(family.owner, { ...DENTIST, title });
+  const page = await openDevice(family.owner, { path: 'calendar', now: NOW, viewport: TABLET });
+  await expect(getDay(page, 'Tuesday 2 March')).toHaveAccessibleName(/4 events/);
+  const titles = await getDay(page, 'Tuesday 2 March')
+    .locator('[data-decorative-text]')
+    .evaluateAll((elements) => elements.map(({ dataset }) => dataset.decorativeText));
+  expect(titles).toEqual(['Art', 'Band', '+2 more']);
+});

@@ -143,3 +143,13 @@ test('Tab continues from a grocery item that was ticked off the list', async ({ 
   await page.keyboard.press('Tab');
   await expect(page.getByRole('checkbox', { name: 'C' })).toBeFocused();
 });
+
+test('Ctrl+Z undoes a delete while its toast shows', async ({ family, openDevice }) => {
+  await seedGroceries(family.owner, ['A', 'B']);
+  const page = await openDevice(family.owner, { path: 'groceries' });
+  await activateControl(getButton(page, 'Edit A'));
+  await activateControl(getButton(page, 'Delete'));
+  await expectRows(page, ['B']);
+  await page.keyboard.press('Control+z');
+  await expectRows(page, ['A', 'B']);
+});

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buildSchoolCalendar } from '../support/calendarFiles';
 import { chooseCalendarFile } from './calendarHelpers';
+import { addItem } from './groceryHelpers';
+import { blockApi } from './screenVisits';
 
 const clickRole = (role, name) => (page) => page.getByRole(role, { name }).first().click();
 const clickButton = (name) => clickRole('button', name);
@@ -10,12 +12,18 @@ const waitForRole = (role, name) => (page) => page.getByRole(role, { name }).fir
 const waitForError = waitForRole('alert');
 const waitForSheet = waitForRole('dialog');
 
+function refuseGroceries(page) {
+  const json = { error: { code: 'invalid', message: 'The list is full.' } };
+  return page.route('/groceries', (route) => route.fulfill({ status: 400, json }));
+}
+
 /**
  * Every screen, with its sheets and other states.
  *
  * - `name` is the registered name, with a variant after a space if the screen has several rows.
  * - `path` is under /app/. Each {key} is an id from createScreenHousehold, so the row needs content.
  * - `actor` is one of createScreenHousehold's, by default the owner.
+ * - `hasWideLayout` marks a screen that a tablet arranges differently, and `blocksApi` one that shows offline.
  * - `states` maps a name to its steps. States run in order on one page, and a sheet is closed after its state.
  */
 export const SCREEN_TABLE = [
@@ -51,11 +59,12 @@ export const SCREEN_TABLE = [
   { name: 'FirstSync', title: 'Opening Your Household', actor: 'adult', path: '', blocksApi: true },
   { name: 'Household adult', title: 'Household', actor: 'adult', path: 'household' },
   { name: 'KioskSetup adult', title: 'Kiosk Setup', actor: 'adult', path: 'kiosk/setup' },
-  { name: 'Today', title: 'Today', path: '' },
+  { name: 'Today', title: 'Today', path: '', hasWideLayout: true },
   {
     name: 'Calendar',
     title: 'Calendar',
     path: 'calendar',
+    hasWideLayout: true,
     states: {
       menu: [clickButton('Calendar options'), waitForSheet],
       quickAdd: [fillField('Quick add', 'Dentist 3pm Leo'), waitForRole('group', 'Event to add')],
@@ -106,7 +115,20 @@ export const SCREEN_TABLE = [
     title: 'Groceries',
     path: 'groceries?focus=quickAdd',
     needsContent: true,
-    states: { edit: [clickButton(/^Edit /), waitForSheet], checked: [clickButton(/^Checked/)] },
+    states: {
+      edit: [clickButton(/^Edit /), waitForSheet],
+      checked: [clickButton(/^Checked/)],
+      undo: [clickButton('Clear checked'), waitForRole('button', 'Undo')],
+      refused: [refuseGroceries, (page) => addItem(page, 'Flour'), waitForRole('button', 'See why')],
+      reasons: [clickButton('See why'), waitForSheet],
+      offline: [
+        clickButton('See why'),
+        clickButton('Got it'),
+        blockApi,
+        (page) => addItem(page, 'Flour'),
+        (page) => page.getByText('Offline').waitFor(),
+      ],
+    },
   },
   { name: 'Meals', title: 'Meals', path: 'meals' },
   {
@@ -161,6 +183,7 @@ export const SCREEN_TABLE = [
     title: 'Kiosk',
     actor: 'kiosk',
     path: '',
+    hasWideLayout: true,
     states: {
       pinPad: [(page) => page.getByRole('button', { name: 'Leave kiosk' }).press('Enter'), waitForSheet],
     },

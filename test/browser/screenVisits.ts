@@ -6,7 +6,11 @@ export function isApiUrl({ pathname }) {
   return !pathname.startsWith('/app/');
 }
 
-export async function waitForStableScreen(page) {
+export function blockApi(page) {
+  return page.route(isApiUrl, (route) => route.abort());
+}
+
+async function waitForStableScreen(page) {
   const sheet = page.getByRole('dialog');
   // A row stays busy behind the sheet that it opened.
   const scope = (await sheet.isVisible()) ? sheet : page;
@@ -26,8 +30,7 @@ export async function openScreen(page, { path, title }, ids) {
 
 /** Opens a row of the screen table and each of its states, and awaits onState(name) for each. */
 export async function visitScreen(page, row, ids, onState) {
-  const abortRequest = (route) => route.abort();
-  if (row.blocksApi) await page.route(isApiUrl, abortRequest);
+  if (row.blocksApi) await blockApi(page);
   await openScreen(page, row, ids);
   await onState(row.name);
   for (const [stateName, steps] of Object.entries(row.states)) {
@@ -36,5 +39,5 @@ export async function visitScreen(page, row, ids, onState) {
     await onState(`${row.name} ${stateName}`);
     if (await page.getByRole('dialog').isVisible()) await page.keyboard.press('Escape');
   }
-  if (row.blocksApi) await page.unroute(isApiUrl, abortRequest);
+  await page.unrouteAll();
 }

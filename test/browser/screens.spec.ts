@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, SMALL_PHONE, testWithMockCalendars as test } from './fixtures';
+import { WALL } from './kioskFixtures';
 import { listAxeViolations, listHorizontalOverflows, listSmallTargets } from './screenAudits';
 import { createScreenHousehold } from './screenHouseholds';
 import { SCREEN_TABLE } from './screenTable';
@@ -22,21 +23,35 @@ test('the screen table has a row for every registered screen', () => {
   expect([...listedScreens].sort()).toEqual(listRegisteredScreens().sort());
 });
 
-for (const actor of new Set(SCREEN_TABLE.map((row) => row.actor))) {
-  test(`every screen passes axe, fits 320 points and has 44-point targets: ${actor}`, async ({
-    server,
-    openDevice,
-  }) => {
-    const rows = SCREEN_TABLE.filter((row) => row.actor === actor);
-    test.setTimeout(TIMEOUT_PER_ROW_MS * (rows.length + 1));
-    const { actors, ids } = await createScreenHousehold(server, 'crowded', Date.now());
-    const page = await openDevice(actors[actor], { viewport: SMALL_PHONE, path: INERT_PATH });
-    for (const row of rows) {
-      await visitScreen(page, row, ids, async (name) => {
-        expect.soft(await listAxeViolations(page), `axe on ${name}`).toEqual([]);
-        expect.soft(await listHorizontalOverflows(page), `overflow on ${name}`).toEqual([]);
-        expect.soft(await listSmallTargets(page), `targets on ${name}`).toEqual([]);
-      });
-    }
-  });
+const LAYOUTS = [
+  { viewport: SMALL_PHONE, rows: SCREEN_TABLE },
+  { viewport: WALL, rows: SCREEN_TABLE.filter((row) => row.hasWideLayout) },
+];
+
+for (const { viewport, rows } of LAYOUTS) {
+  for (const actor of new Set(rows.map((row) => row.actor))) {
+    test(`${actor} screens pass axe, fit ${viewport.width} wide and have 44-point targets`, async ({
+      server,
+      openDevice,
+    }) => {
+      const actorRows = rows.filter((row) => row.actor === actor);
+      test.setTimeout(TIMEOUT_PER_ROW_MS * (actorRows.length + 1));
+      const { actors, ids } = await createScreenHousehold(server, 'crowded', Date.now());
+      const page = await openDevice(actors[actor], { viewport, path: INERT_PATH });
+      for (const row of actorRows) {
+        await visitScreen(page, row, ids, async (name) => {
+          expect.soft(await listAxeViolations(page), `axe on ${name}`).toEqual([]);
+          expect.soft(await listHorizontalOverflows(page), `overflow on ${name}`).toEqual([]);
+          expect.soft(await listSmallTargets(page), `targets on ${name}`).toEqual([]);
+        });
+      }
+    });
+  }
 }
+
+test('each audit reports a small, unnamed button outside the window', async ({ page }) => {
+  await page.setContent('<button style="position: fixed; left: -9px; width: 20px; height: 20px"></button>');
+  expect(await listAxeViolations(page)).toContainEqual(expect.stringMatching(/^button-name/));
+  expect(await listHorizontalOverflows(page)).toHaveLength(1);
+  expect(await listSmallTargets(page)).toHaveLength(1);
+});
