@@ -19,10 +19,34 @@ export function findChromium() {
 /** Resolves to loopback without being a secure context, like a server on a home network. */
 export const INSECURE_HOSTNAME = 'fridgeside.test';
 
+// Chromium reads only the last --disable-features, so this repeats the entries of Playwright's that matter here.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  // Preloading these popups for every window doubles the CPU time of opening a page.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 export function getLaunchOptions(extraArguments = []) {
   const resolverRules = `MAP ${INSECURE_HOSTNAME} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost`;
   return {
     executablePath: findChromium(),
-    args: [`--host-resolver-rules=${resolverRules}`, '--disable-gpu', ...extraArguments],
+    args: [
+      `--host-resolver-rules=${resolverRules}`,
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      '--disable-gpu',
+      ...extraArguments,
+    ],
   };
 }
