@@ -1,5 +1,5 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -9,8 +9,6 @@ import { NoticeCard } from './NoticeCard';
 import { configureQrDecoder } from './qrDecoder';
 
 const VIEWFINDER_SIZE = 280;
-
-configureQrDecoder();
 
 interface InviteCameraProps {
   /** False releases the camera. */
@@ -22,6 +20,10 @@ interface InviteCameraProps {
 export function InviteCamera({ isActive, onScan }: InviteCameraProps): ReactElement {
   const [permission] = useCameraPermissions({ request: true });
   const [hasMountError, setHasMountError] = useState(false);
+
+  useEffect(() => {
+    configureQrDecoder().catch(() => setHasMountError(true));
+  }, []);
 
   if (hasMountError || permission?.granted === false) {
     return (

@@ -1,2 +1,2 @@
 /** A phone's camera module has its own decoder. */
-export function configureQrDecoder(): void {}
+export async function configureQrDecoder(): Promise<void> {}
