@@ -6,7 +6,7 @@ import DraggableFlatList, {
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
-import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/vanilla/shallow';
 import { EmptyNotice } from '../../components/EmptyNotice';
 import { usePageContentStyle } from '../../components/Page';
 import { useHouseholdData, useReplica } from '../../hooks/useHousehold';
@@ -31,6 +31,8 @@ const PAN_ACTIVATION_DISTANCE = Platform.OS === 'web' ? 4 : 16;
 const IDLE_WINDOW_SIZE = 3;
 // The fewest rows that the list shows, as on a small phone with the keyboard open.
 const MIN_VISIBLE_ROWS = 4;
+// Without strictMode, which FlatList's typings omit, a phone renders every cell again after each add.
+const MEMOIZED_CELL_PROPS = { strictMode: true };
 
 function getKey(id: string): string {
   return id;
@@ -47,7 +49,7 @@ function EmptyList(): ReactElement {
   );
 }
 
-const ReorderableList = memo(function ReorderableList({ ids }: { ids: string[] }): ReactElement {
+function ReorderableList({ ids }: { ids: string[] }): ReactElement {
   const replica = useReplica();
   const contentStyle = usePageContentStyle();
   const listRef = useRef<FlatList<string>>(null);
@@ -99,6 +101,7 @@ const ReorderableList = memo(function ReorderableList({ ids }: { ids: string[] }
       data={displayedIds}
       keyExtractor={getKey}
       renderItem={renderItem}
+      {...MEMOIZED_CELL_PROPS}
       getItemLayout={getItemLayout}
       ListEmptyComponent={EmptyList}
       ListFooterComponent={CheckedSection}
@@ -118,19 +121,18 @@ const ReorderableList = memo(function ReorderableList({ ids }: { ids: string[] }
       contentContainerStyle={[contentStyle, styles.content]}
     />
   );
-});
+}
+
+const MemoizedList = memo(ReorderableList, (previous, next) => shallow(previous.ids, next.ids));
 
 /** The list holds ids and each row reads its own record, so a tick or a rename renders one row. */
 export function GroceryList(): ReactElement {
   const retainedIds = useRowState((state) => state.retainedIds);
-  const ids = useHouseholdData(
-    useShallow((data) =>
-      sortGroceries(data.groceries.values())
-        .filter((item) => !item.checked || retainedIds.includes(item.id))
-        .map((item) => item.id),
-    ),
-  );
-  return <ReorderableList ids={ids} />;
+  const groceries = useHouseholdData((data) => data.groceries);
+  const ids = sortGroceries(groceries.values())
+    .filter((item) => !item.checked || retainedIds.includes(item.id))
+    .map((item) => item.id);
+  return <MemoizedList ids={ids} />;
 }
 
 const styles = StyleSheet.create({ list: { flex: 1 }, content: { paddingTop: 0 } });
