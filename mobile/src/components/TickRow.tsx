@@ -1,12 +1,20 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Animated, Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Animated, Easing, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { colours, radii, sizes, spacing } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const PRESSED_SCALE = 0.7;
+const SCALE_ANIMATION = {
+  toValue: 1,
+  duration: 200,
+  easing: Easing.out(Easing.back(3)),
+  useNativeDriver: Platform.OS !== 'web',
+  // A list renders no further rows while an interaction lasts.
+  isInteraction: false,
+};
 
 interface TickRowProps {
   label: string;
@@ -28,20 +36,19 @@ export function TickRow({
   children,
 }: PropsWithChildren<TickRowProps>): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const [scale] = useState(() => new Animated.Value(1));
+  // Null until the first press, because an animated view is slower to mount and most rows are never pressed.
+  const [scale, setScale] = useState<Animated.Value | null>(null);
+  const TickView = scale ? Animated.View : View;
+
+  useEffect(() => {
+    if (scale) Animated.timing(scale, SCALE_ANIMATION).start();
+  }, [scale]);
 
   function handlePress(): void {
     onToggle();
     // Rejects on a device without a vibration motor.
     impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
-    if (isMotionReduced) return;
-    scale.setValue(PRESSED_SCALE);
-    Animated.spring(scale, {
-      toValue: 1,
-      speed: 30,
-      bounciness: 14,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
+    if (!isMotionReduced) setScale(new Animated.Value(PRESSED_SCALE));
   }
 
   return (
@@ -52,15 +59,16 @@ export function TickRow({
       onPress={handlePress}
       style={[styles.row, style]}
     >
-      <Animated.View
+      <TickView
         style={[
           styles.tick,
-          { width: tickSize, height: tickSize, borderColor: accent, transform: [{ scale }] },
+          { width: tickSize, height: tickSize, borderColor: accent },
+          scale && { transform: [{ scale }] },
           isChecked && { backgroundColor: accent },
         ]}
       >
         {isChecked && <Icon name="checkmark-sharp" size={tickSize * 0.7} colour={colours.onFill} />}
-      </Animated.View>
+      </TickView>
       {children}
     </Touchable>
   );

@@ -96,7 +96,7 @@ export function ChoreListScreen({ navigation }: ScreenProps<'Chores'>): ReactEle
         renderSectionHeader={renderHeader}
         renderSectionFooter={renderFooter}
         stickySectionHeadersEnabled={false}
-        initialNumToRender={16}
+        initialNumToRender={12}
         windowSize={5}
         contentContainerStyle={contentStyle}
         ListEmptyComponent={
