@@ -19,20 +19,20 @@ export function escapeText(text: string): string {
     .replace(/(?!\t)\p{Cc}/gu, '');
 }
 
+function isContinuationByte(byte: number = 0): boolean {
+  return (byte & 0b1100_0000) === 0b1000_0000;
+}
+
+/** Never splits a UTF-8 sequence. The space that starts a folded line counts towards its length. */
 function foldContentLine(line: string): string {
   if (Buffer.byteLength(line) <= MAX_LINE_BYTES) return line;
-  let foldedLine = '';
-  let lineBytes = 0;
-  for (const character of line) {
-    const characterBytes = Buffer.byteLength(character);
-    if (lineBytes + characterBytes > MAX_LINE_BYTES) {
-      foldedLine += '\r\n ';
-      lineBytes = 1;
-    }
-    foldedLine += character;
-    lineBytes += characterBytes;
+  const bytes = Buffer.from(line);
+  const segments: string[] = [];
+  for (let start = 0, end = MAX_LINE_BYTES; start < bytes.length; start = end, end += MAX_LINE_BYTES - 1) {
+    while (isContinuationByte(bytes[end])) end--;
+    segments.push(bytes.toString('utf8', start, end));
   }
-  return foldedLine;
+  return segments.join('\r\n ');
 }
 
 export function serializeLines(lines: string[]): string {

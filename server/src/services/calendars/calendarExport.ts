@@ -13,7 +13,7 @@ import { serializeZone } from '../../ical/serializeZone';
 import type { ParsedSeries } from '../../ical/types';
 import { iterateInTimeSlices, splitIntoBatches } from '../batches';
 
-const EVENTS_PER_QUERY = 500;
+const EVENTS_PER_QUERY = 200;
 
 /** Only timed series name a zone; single events are written in UTC. `schedules` is ordered by start. */
 function mapFirstYearsByZone(schedules: EventSchedule[], householdZone: string): Map<string, number> {
