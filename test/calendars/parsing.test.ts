@@ -257,6 +257,19 @@ test('a long title is shortened and kept whole in the notes', () => {
   assert.deepEqual([main.title, main.notes], ['🌮'.repeat(100), `${title}\n\nBring cash`]);
 });
 
+// prettier-ignore
+const NOTES_CASES = [
+  ['Google’s HTML notes become plain text', 'a@google.com', '<b>Hat</b> &amp\\; coat<br><a href="https://example.com/1">Form</a>', 'Hat & coat\nForm (https://example.com/1)'],
+  ['Google’s plain notes keep their angle brackets', 'a@google.com', 'Ann <a@example.com> if x<3', 'Ann <a@example.com> if x<3'],
+  ['notes from other programs keep their tags', 'a', '<b>Hat</b>', '<b>Hat</b>'],
+];
+for (const [name, uid, description, expectedNotes] of NOTES_CASES) {
+  test(name, () => {
+    const text = buildCalendar(buildEntry('Trip', `UID:${uid}`, START, `DESCRIPTION:${description}`));
+    assert.equal(parseText(text).series[0].main.notes, expectedNotes);
+  });
+}
+
 test('every CLASS but PUBLIC is private', () => {
   const entries = ['PUBLIC', 'private', 'CONFIDENTIAL', 'X-SECRET'].map((name) =>
     buildEntry(name, START, `CLASS:${name}`),

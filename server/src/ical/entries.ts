@@ -7,6 +7,7 @@ import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
 import ICAL from 'ical.js';
 import { getText, listProperties, type Component } from './components';
 import { EntryError } from './errors';
+import { convertGoogleNotes } from './googleNotes';
 import { getDayOfLocalMidnight, getWrittenDay, isMidnight, parseMoment, type Moment } from './moments';
 import type { EventText } from './types';
 import type { ZoneResolver } from './zoneResolver';
@@ -20,6 +21,11 @@ function readStorableText(component: Component, name: string): string {
   return removeUnstorableCharacters(getText(component, name)).trim();
 }
 
+function readDescription(component: Component): string {
+  const description = readStorableText(component, 'description');
+  return getText(component, 'uid').endsWith('@google.com') ? convertGoogleNotes(description) : description;
+}
+
 function limitText(text: string, maxLength: number): string {
   return truncateText(text, maxLength).trim();
 }
@@ -28,9 +34,7 @@ function limitText(text: string, maxLength: number): string {
 export function readEventText(component: Component, defaultTitle: string = DEFAULT_TITLE): EventText {
   const summary = readStorableText(component, 'summary');
   const title = limitText(summary, TEXT_LIMITS.eventTitle);
-  const notes = [title === summary ? '' : summary, readStorableText(component, 'description')].filter(
-    Boolean,
-  );
+  const notes = [title === summary ? '' : summary, readDescription(component)].filter(Boolean);
   return {
     title: title || defaultTitle,
     notes: limitText(notes.join('\n\n'), TEXT_LIMITS.eventNotes),
