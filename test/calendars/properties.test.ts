@@ -90,6 +90,12 @@ test('a series that starts in the second pass of a repeated hour parses back to 
   assertRoundTrip({ title: 'Shift', ...timing, rrule: 'FREQ=DAILY;COUNT=3', skippedDates: [] });
 });
 
+test('an exported BYWEEKNO rule names its weekday', () => {
+  const timing = { allDay: true, start: '2027-01-12', end: '2027-01-12', rrule: 'FREQ=YEARLY;BYWEEKNO=2' };
+  const event = { ...timing, title: 'Bins', updatedAt: '2027-01-01T00:00:00.000Z' };
+  assert.match(serializeEvent(event, [], HOME_ZONE), /BYWEEKNO=2;BYDAY=TU/);
+});
+
 test('export followed by import gives another household the same agenda', async () => {
   const property = fc.asyncProperty(
     fc.array(eventArbitrary, { minLength: 12, maxLength: 12 }),

@@ -1,4 +1,4 @@
-import { removeRuleBounds } from '@fridgeside/shared/calendar/rule';
+import { removeRuleBounds, WEEKDAY_CODES } from '@fridgeside/shared/calendar/rule';
 import {
   getOccurrenceEnd,
   getOccurrenceStart,
@@ -6,7 +6,7 @@ import {
   listStartDays,
   type Series,
 } from '@fridgeside/shared/calendar/series';
-import { parseDay, type EpochDay } from '@fridgeside/shared/dates/days';
+import { getWeekday, parseDay, type EpochDay } from '@fridgeside/shared/dates/days';
 import { convertFromWallMs } from '@fridgeside/shared/dates/zones';
 import type { HouseholdEvent, IsoDate } from '@fridgeside/shared/records';
 import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
@@ -48,6 +48,10 @@ function formatRule(rrule: string, series: Series): string {
   const parts = removeRuleBounds(rrule).split(';').filter(Boolean);
   // Some readers require FREQ first.
   parts.sort((left, right) => Number(right.startsWith('FREQ')) - Number(left.startsWith('FREQ')));
+  // Some readers take BYWEEKNO alone for every day of the week.
+  if (rrule.includes('BYWEEKNO') && !rrule.includes('DAY=')) {
+    parts.push(`BYDAY=${WEEKDAY_CODES[getWeekday(series.startDay)]}`);
+  }
   const { lastStartDay } = series;
   // RFC 5545 forbids COUNT together with UNTIL.
   if (series.pattern?.rule.count) {
