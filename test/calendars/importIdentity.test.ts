@@ -76,3 +76,13 @@ test('an entry never matches the private import of another adult', async () => {
   const { added, warnings } = await importText(partner, buildCalendar(buildBins('02')));
   assert.deepEqual([added, warnings], [1, []]);
 });
+
+test('deleting an account erases the content keys of its private imports', async () => {
+  const { partner, householdId } = await createFamily(server);
+  await importText(partner, buildCalendar(buildBins('02', 'private', 'CLASS:PRIVATE'), buildBins('09')));
+  await partner.callApi('DELETE', '/me');
+  const rows = await server.database.query('SELECT FROM imported_series WHERE household_id = $1', [
+    householdId,
+  ]);
+  assert.equal(rows.length, 1);
+});

@@ -13,6 +13,13 @@ function splitIntoColumns(identities: SeriesIdentity[]): [ids: string[], content
   return [identities.map(({ id }) => id), identities.map(({ contentKey }) => contentKey)];
 }
 
+export async function hasImportedSeries(database: Queryable, householdId: string): Promise<boolean> {
+  const rows = await runQuery(database, 'SELECT FROM imported_series WHERE household_id = $1 LIMIT 1', [
+    householdId,
+  ]);
+  return rows.length > 0;
+}
+
 /**
  * For each of `identities` whose id was never imported, lists the earlier imports with its contentKey.
  * An event of members other than memberIds is no match: two children's calendars can list the same event.
@@ -50,5 +57,18 @@ export async function saveSeriesIdentities(
      SELECT $1, * FROM unnest($2::uuid[], $3::uuid[])
      ON CONFLICT (series_id, household_id) DO UPDATE SET content_key = excluded.content_key`,
     [householdId, ...splitIntoColumns(identities)],
+  );
+}
+
+/** Call it before the user's private events are erased, since a contentKey can confirm a guess at a title. */
+export async function erasePrivateIdentities(
+  { client, householdId }: HouseholdTransaction,
+  userId: string,
+): Promise<void> {
+  await runQuery(
+    client,
+    `DELETE FROM imported_series WHERE household_id = $1 AND series_id IN (
+       SELECT id FROM events WHERE household_id = $1 AND created_by = $2 AND visibility = 'private')`,
+    [householdId, userId],
   );
 }

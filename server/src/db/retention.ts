@@ -2,6 +2,7 @@ import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
 import type { RecordKind } from '@fridgeside/shared/records';
 import { eraseSubscriptionUrls } from './calendarAccess';
 import { runQuery, type Queryable } from './connection';
+import { erasePrivateIdentities } from './importedSeries';
 import { RECORD_TABLES } from './recordTables';
 import type { HouseholdTransaction } from './revisions';
 
@@ -61,6 +62,7 @@ async function eraseRows(
 }
 
 export async function erasePrivateContent(transaction: HouseholdTransaction, userId: string): Promise<void> {
+  await erasePrivateIdentities(transaction, userId);
   for (const kind of ['events', 'subscriptions'] as const) {
     await eraseRows(transaction, kind, `created_by = $2 AND visibility = 'private'`, [userId]);
   }

@@ -1,5 +1,5 @@
 import type { Queryable } from '../../db/connection';
-import { listContentMatches, type SeriesIdentity } from '../../db/importedSeries';
+import { hasImportedSeries, listContentMatches, type SeriesIdentity } from '../../db/importedSeries';
 import type { ParsedCalendar, ParsedSeries } from '../../ical/types';
 import { deriveId } from '../secrets';
 
@@ -22,6 +22,7 @@ async function mapEarlierIds(
   batches: Iterable<SeriesIdentity[]>,
   memberIds: string[],
 ): Promise<Map<string, string>> {
+  if (!(await hasImportedSeries(database, householdId))) return new Map();
   const takenIds = new Set<string>();
   const matches: { id: string; earlierId: string }[] = [];
   for (const batch of batches) {
