@@ -5,7 +5,7 @@ import { listDirectPartRows, listErasedIds } from '../../db/imports';
 import { findRowsById, type Row } from '../../db/records';
 import type { HouseholdTransaction } from '../../db/revisions';
 import type { ParsedEvent, ParsedPart, ParsedSeries } from '../../ical/types';
-import { getStampName, overwriteFields } from '../merge';
+import { getStampName, overwriteFields, type Changes } from '../merge';
 import { buildRow } from '../records';
 import { getImportedPartId, type IdentifiedSeries, type Importer } from './importIdentity';
 import {
@@ -111,15 +111,13 @@ function mergeEvent(
   visibility: Visibility,
 ): Row<'events'> {
   const { memberIds, userId } = settings;
-  const fields = {
-    ...pickSourceFields(event),
-    ...(memberIds.length > 0 && { memberIds }),
-    ...(visibility === 'private' && { visibility }),
-  };
+  const fields: Changes<'events'> & ReturnType<typeof pickSourceFields> = pickSourceFields(event);
+  if (memberIds.length > 0) fields.memberIds = memberIds;
+  if (visibility === 'private') fields.visibility = visibility;
   const storedRow = stored.eventsById.get(id);
   const row = storedRow
     ? applySourceFields(storedRow, fields, transaction.stamp)
-    : buildRow<'events'>(transaction, { ...RECORD_DEFAULTS.events, ...fields, id, createdBy: userId });
+    : buildRow<'events'>(transaction, { id, createdBy: userId, ...RECORD_DEFAULTS.events, ...fields });
   // The file's own marking beats even a person's edit, because the file may now hold new private text.
   return event.isPrivate && row.record.visibility !== 'private'
     ? overwriteFields(row, { visibility: 'private' })
