@@ -134,3 +134,14 @@ test('an imported rule and zone are described and survive a change of time', asy
     .poll(() => listStoredEvents(family.owner))
     .toMatchObject([{ ...imported, start: '2027-02-26T15:00:00.000Z' }]);
 });
+
+test('the second half of a double tap on Delete chooses nothing', async ({ openDevice, family }) => {
+  const { id } = await addEvent(family.owner, WEEKLY_LESSON);
+  const page = await openDevice(family.owner, { now: NOW, path: `event?eventId=${id}` });
+  await getButton(page, 'Delete event').click();
+  await getButton(page, 'All events').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await getButton(page, 'Close').click();
+  expect(await listStoredEvents(family.owner)).toHaveLength(1);
+});

@@ -3,7 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildAppInviteLink } from '../../mobile/src/lib/inviteLinks';
 import { OWNER_EMAIL } from '../support/memoryServer/memoryFamily';
-import { pressControl, renderApp, typeText } from './renderApp';
+import { advancePastDoubleTap, pressControl, renderApp, typeText } from './renderApp';
 
 const NEW_USER_EMAIL = 'kim@example.com';
 const OTHER_SERVER_URL = 'https://other.example';
@@ -64,6 +64,8 @@ test('another server is connected to only after the user agrees, and without the
   expect(connectBackend).not.toHaveBeenCalled();
 
   await pressControl('Continue to other.example');
+  await screen.findByLabelText('Sign out');
+  advancePastDoubleTap();
   await pressControl('Sign out');
   await screen.findByText('Server: other.example');
   expect(screen.getByText(/You have an invite/)).toBeOnTheScreen();

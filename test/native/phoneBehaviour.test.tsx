@@ -4,7 +4,7 @@ import { AccessibilityInfo, Keyboard, Modal, Platform } from 'react-native';
 import { confirmAction, DialogHost } from '../../mobile/src/components/dialogs';
 import { OWNER_EMAIL, PARTNER_EMAIL } from '../support/memoryServer/memoryFamily';
 import { buildCreate, buildUpdate } from '../support/writes';
-import { pressControl, renderApp, startKiosk, typeText } from './renderApp';
+import { advancePastDoubleTap, pressControl, renderApp, startKiosk, typeText } from './renderApp';
 
 // 09:00 and 14:00 tomorrow in the household's zone.
 const MORNING = { start: '2027-03-17T13:00:00.000Z', end: '2027-03-17T14:00:00.000Z' };
@@ -32,7 +32,9 @@ async function renderWithMorningReminder(email = OWNER_EMAIL) {
 async function signOut() {
   await pressControl('Household');
   await pressControl('Sign out');
-  await userEvent.press(await screen.findByLabelText('Sign out'));
+  const confirmButton = await screen.findByLabelText('Sign out');
+  advancePastDoubleTap();
+  await userEvent.press(confirmButton);
   await screen.findByLabelText('Email');
 }
 
@@ -90,9 +92,11 @@ if (Platform.OS === 'ios') {
       );
     });
     const modal = screen.UNSAFE_getByType(Modal).instance;
+    advancePastDoubleTap();
     await act(async () => fireEvent.press(screen.getByLabelText('Continue')));
     expect(screen.getByText('Second')).toBeOnTheScreen();
     expect(screen.UNSAFE_getByType(Modal).instance === modal).toBe(true);
+    advancePastDoubleTap();
     await pressControl('Finish');
   });
 }
@@ -110,4 +114,15 @@ test('a field’s error is announced to a screen reader', async () => {
   await pressControl('Continue');
   await screen.findByText('Invite no longer valid');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Invite no longer valid');
+});
+
+test('a dialog ignores the second half of the double tap that opened it', async () => {
+  render(<DialogHost />);
+  await act(async () => void confirmAction({ title: 'Delete your account?', confirmLabel: 'Delete' }));
+  fireEvent.press(screen.getByText('Delete'));
+  expect(screen.getByText('Delete your account?')).toBeTruthy();
+
+  advancePastDoubleTap();
+  await act(async () => fireEvent.press(screen.getByText('Delete')));
+  expect(screen.queryByText('Delete your account?')).toBeNull();
 });

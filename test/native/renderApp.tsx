@@ -58,3 +58,8 @@ export async function startKiosk() {
   await pressControl('Start Kiosk');
   await screen.findByLabelText('Leave kiosk');
 }
+
+/** A dialog ignores a press that directly follows its opening. */
+export function advancePastDoubleTap() {
+  jest.setSystemTime(Date.now() + 500);
+}

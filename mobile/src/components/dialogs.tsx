@@ -1,6 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
+import { ignoreRepeatedClick, isRepeatedPhoneTap } from '../lib/doubleTaps';
 import { colours, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -17,6 +18,7 @@ interface ChoiceRequest<Value> extends DialogText {
 }
 
 interface OpenDialog extends ChoiceRequest<unknown> {
+  openedAtMs: number;
   resolve: (value: unknown) => void;
 }
 
@@ -35,8 +37,12 @@ export function dismissDialog(): void {
 /** Resolves to the chosen value, or to null if the sheet is dismissed. */
 export function requestChoice<const Value>(request: ChoiceRequest<Value>): Promise<Value | null> {
   dismissDialog();
+  // A choice can open under the finger, and a double tap on "Delete" must not confirm it.
+  ignoreRepeatedClick();
   return new Promise((resolve) => {
-    useDialogStore.setState({ dialog: { ...request, resolve: (value) => resolve(value as Value | null) } });
+    useDialogStore.setState({
+      dialog: { ...request, openedAtMs: Date.now(), resolve: (value) => resolve(value as Value | null) },
+    });
   });
 }
 
@@ -72,7 +78,9 @@ export function DialogHost(): ReactElement | null {
             label={label}
             variant={dialog.choices.length === 1 ? 'filled' : 'outlined'}
             accent={isDestructive ? colours.error : colours.primary}
-            onPress={() => closeDialog(value)}
+            onPress={() => {
+              if (!isRepeatedPhoneTap(dialog.openedAtMs)) closeDialog(value);
+            }}
           />
         ))}
         <Button

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useLayoutEffect, useRef } from 'react';
-import { Platform } from 'react-native';
 import { confirmAction } from '../components/dialogs';
 import { HeaderActions } from '../components/HeaderActions';
 import { IconButton } from '../components/IconButton';
+import { ignoreRepeatedClick } from '../lib/doubleTaps';
 import { useBrowserBack } from '../navigation/browserBack';
 import { colours } from '../theme';
 import { useUnloadWarning } from './useUnloadWarning';
@@ -15,15 +15,6 @@ interface EditorHeaderOptions {
   isDirty: boolean;
   isSaving?: boolean;
   onSave: () => void;
-}
-
-/** A browser swaps screens with no transition, so a double tap's second half would hit the screen behind. */
-function ignoreRepeatedClick(): void {
-  if (Platform.OS !== 'web') return;
-  const handleClick = (event: MouseEvent): void => {
-    if (event.detail > 1) event.stopPropagation();
-  };
-  document.addEventListener('click', handleClick, { capture: true, once: true });
 }
 
 /** Gives an editor its cross and tick. Returns a function that closes the editor without asking. */
@@ -79,6 +70,7 @@ export function useEditorHeader({
   return () => {
     if (isClosing.current) return;
     isClosing.current = true;
+    // A browser swaps screens with no transition, so a double tap would press the screen behind.
     ignoreRepeatedClick();
     navigation.goBack();
   };
