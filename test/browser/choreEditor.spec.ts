@@ -127,3 +127,15 @@ test('the address of a missing chore shows a notice instead of a form', async ({
 
   await expect(page.getByText('This chore is no longer here')).toBeVisible();
 });
+
+test('a chore for each child gives every child their own', async ({ family, openDevice }) => {
+  const page = await openDevice(family.owner, { path: 'chores/edit' });
+  await page.getByLabel('Title').fill('Make the bed');
+  await page.getByRole('radio', { name: 'Each child' }).click();
+  await pressButton(page, 'Save');
+
+  await getMemberCheckboxes(page, 'Mia').click();
+  await expect(getMemberCheckboxes(page, 'Mia')).toBeChecked();
+  await expect(getMemberCheckboxes(page, 'Leo')).not.toBeChecked();
+  await expect(page.getByRole('checkbox')).toHaveCount(2);
+});

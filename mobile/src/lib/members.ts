@@ -16,6 +16,10 @@ export function listActiveMembers(members: Iterable<Member>): Member[] {
     );
 }
 
+export function listChildIds(members: Member[]): string[] {
+  return members.filter(({ role }) => role === 'child').map(({ id }) => id);
+}
+
 export function getNameInitial(name: string): string {
   return truncateText(name.toUpperCase(), 1);
 }

@@ -6,13 +6,20 @@ import { ToggleRow } from '../../components/form/ToggleRow';
 import { MemberPill } from '../../components/MemberPill';
 import { Pill } from '../../components/Pill';
 import { useActiveMembers } from '../../hooks/useHousehold';
+import { listChildIds } from '../../lib/members';
 import { colours } from '../../theme';
 import { describeTurns } from './choreText';
 import type { ChoreFieldsProps } from './choreValues';
 
-export function AssigneeFields({ values, errors, onChange }: ChoreFieldsProps): ReactElement {
+export function AssigneeFields({
+  values,
+  errors,
+  onChange,
+  isNewChore,
+}: ChoreFieldsProps & { isNewChore: boolean }): ReactElement {
   const members = useActiveMembers();
-  const { assigneeId, rotationIds } = values;
+  const { assigneeId, rotationIds, isForEachChild } = values;
+  const offersEachChild = isNewChore && listChildIds(members).length > 1;
   const canRotate = values.repeat !== 'none' && (members.length > 1 || values.takesTurns);
   const isRotating = canRotate && values.takesTurns;
   const turnNames = rotationIds.flatMap((id) => members.find((member) => member.id === id)?.name ?? []);
@@ -20,7 +27,7 @@ export function AssigneeFields({ values, errors, onChange }: ChoreFieldsProps): 
   function handleTakesTurnsChange(takesTurns: boolean): void {
     // Switching turns off and on again keeps the order.
     const keepsOrder = assigneeId === null || assigneeId === rotationIds[0];
-    onChange({ takesTurns, rotationIds: keepsOrder ? rotationIds : [assigneeId] });
+    onChange({ takesTurns, rotationIds: keepsOrder ? rotationIds : [assigneeId], isForEachChild: false });
   }
 
   function handleRotationChange(memberIds: string[]): void {
@@ -29,8 +36,9 @@ export function AssigneeFields({ values, errors, onChange }: ChoreFieldsProps): 
 
   const turnsText =
     turnNames.length > 1 ? describeTurns(turnNames) : 'Tap members in the order of their turns.';
+  const assigneeText = isForEachChild ? 'Every child gets their own copy to tick.' : undefined;
   return (
-    <FormGroup footer={isRotating ? turnsText : undefined}>
+    <FormGroup footer={isRotating ? turnsText : assigneeText}>
       {isRotating ? (
         <MembersRow
           label="Assigned to"
@@ -46,15 +54,24 @@ export function AssigneeFields({ values, errors, onChange }: ChoreFieldsProps): 
               member={member}
               role="radio"
               isSelected={member.id === assigneeId}
-              onPress={() => onChange({ assigneeId: member.id })}
+              onPress={() => onChange({ assigneeId: member.id, isForEachChild: false })}
             />
           ))}
+          {offersEachChild && (
+            <Pill
+              label="Each child"
+              role="radio"
+              accent={colours.chores}
+              isSelected={isForEachChild}
+              onPress={() => onChange({ assigneeId: null, isForEachChild: true })}
+            />
+          )}
           <Pill
             label="Unassigned"
             role="radio"
             accent={colours.quietText}
-            isSelected={!members.some(({ id }) => id === assigneeId)}
-            onPress={() => onChange({ assigneeId: null })}
+            isSelected={!isForEachChild && !members.some(({ id }) => id === assigneeId)}
+            onPress={() => onChange({ assigneeId: null, isForEachChild: false })}
           />
         </ChoicesRow>
       )}

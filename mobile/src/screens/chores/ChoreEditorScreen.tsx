@@ -1,7 +1,7 @@
 import type { DraftContext } from '@fridgeside/shared/chores/draft';
 import { indexLatestCompletions } from '@fridgeside/shared/chores/dueChores';
 import { RECORD_DEFAULTS } from '@fridgeside/shared/recordDefaults';
-import type { Chore, IsoDate } from '@fridgeside/shared/records';
+import type { Chore, ChoreContent, IsoDate } from '@fridgeside/shared/records';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -13,9 +13,10 @@ import { Page } from '../../components/Page';
 import { showToast } from '../../components/toasts';
 import { useToday } from '../../hooks/useClock';
 import { useEditorHeader } from '../../hooks/useEditorHeader';
-import { useReplica } from '../../hooks/useHousehold';
+import { useActiveMembers, useReplica } from '../../hooks/useHousehold';
 import { useOpenedRecord } from '../../hooks/useOpenedRecord';
 import { deleteWithUndo } from '../../lib/deleteWithUndo';
+import { listChildIds } from '../../lib/members';
 import type { ScreenProps } from '../../navigation/types';
 import { pickChangedFields } from '../../store/changedFields';
 import type { HouseholdData } from '../../store/householdData';
@@ -57,6 +58,7 @@ function createDraftContext(
 function ChoreEditor(props: ChoreEditorProps): ReactElement {
   const { chore } = props;
   const replica = useReplica();
+  const members = useActiveMembers();
   const today = useToday();
   const [context] = useState(() => createDraftContext(props, replica.getData(), today));
   const [defaultValues] = useState(() => createChoreValues(context));
@@ -73,14 +75,21 @@ function ChoreEditor(props: ChoreEditorProps): ReactElement {
     onSave: () => void handleSubmit(saveChore)(),
   });
 
+  function createChores(content: ChoreContent, isForEachChild: boolean): void {
+    for (const assigneeId of isForEachChild ? listChildIds(members) : [content.assigneeId]) {
+      const id = replica.createId();
+      replica.enqueue({ type: 'create', kind: 'chores', id, content: { ...content, assigneeId } });
+    }
+    // Today lists only what is due, so it cannot confirm a later chore.
+    if (content.dueDate > today) showToast(`Added for ${formatDueDate(content.dueDate, today)}`);
+  }
+
   function saveChore(validValues: ChoreValues): void {
     const content = convertToChoreContent(validValues, context);
     const changes = pickChangedFields(convertToChoreContent(defaultValues, context), content);
-    if (!chore) replica.enqueue({ type: 'create', kind: 'chores', id: replica.createId(), content });
+    if (!chore) createChores(content, validValues.isForEachChild);
     else if (Object.keys(changes).length > 0)
       replica.enqueue({ type: 'update', kind: 'chores', id: chore.id, changes });
-    // Today lists only what is due, so it cannot confirm a later chore.
-    if (!chore && content.dueDate > today) showToast(`Added for ${formatDueDate(content.dueDate, today)}`);
     closeEditor();
   }
 
@@ -109,7 +118,7 @@ function ChoreEditor(props: ChoreEditorProps): ReactElement {
         />
         <EmojiRow emoji={values.emoji} onChange={(emoji) => handleChange({ emoji })} />
       </FormGroup>
-      <AssigneeFields {...fieldsProps} />
+      <AssigneeFields {...fieldsProps} isNewChore={!chore} />
       <ScheduleFields {...fieldsProps} context={context} canPause={chore !== undefined} />
       {chore && (
         <Button

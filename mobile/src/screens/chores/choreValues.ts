@@ -12,6 +12,8 @@ import * as z from 'zod/mini';
 
 export interface ChoreValues extends ChoreDraft {
   takesTurns: boolean;
+  /** Saves a copy of a new chore for every child. */
+  isForEachChild: boolean;
 }
 
 export interface ChoreFieldsProps {
@@ -21,7 +23,7 @@ export interface ChoreFieldsProps {
 }
 
 export function createChoreValuesSchema(today: IsoDate): z.ZodMiniType<ChoreValues, ChoreValues> {
-  return z.extend(choreSchema, { takesTurns: z.boolean() }).check(
+  return z.extend(choreSchema, { takesTurns: z.boolean(), isForEachChild: z.boolean() }).check(
     z.refine((values) => values.repeat === 'none' || !values.takesTurns || hasRotation(values), {
       path: ['rotationIds'],
       error: 'Choose two or more members to take turns.',
@@ -34,11 +36,11 @@ export function createChoreValuesSchema(today: IsoDate): z.ZodMiniType<ChoreValu
 }
 
 export function createChoreValues(context: DraftContext): ChoreValues {
-  return { ...createChoreDraft(context), takesTurns: hasRotation(context.stored) };
+  return { ...createChoreDraft(context), takesTurns: hasRotation(context.stored), isForEachChild: false };
 }
 
 export function convertToChoreContent(
-  { takesTurns, ...draft }: ChoreValues,
+  { takesTurns, isForEachChild, ...draft }: ChoreValues,
   context: DraftContext,
 ): ChoreContent {
   return resolveChoreDraft(takesTurns ? draft : { ...draft, rotationIds: [] }, context);
