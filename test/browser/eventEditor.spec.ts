@@ -229,3 +229,11 @@ test('an event from a subscribed calendar opens read-only', async ({ server, fam
   await expect(page.getByText('School')).toBeVisible();
   await expect(getButton(page, /^(Save|Delete event)$/)).toHaveCount(0);
 });
+
+test('a title that says private asks who should see the event', async ({ openDevice, family }) => {
+  const page = await openDevice(family.owner, { now: NOW, path: 'event' });
+  await getField(page, 'Title').fill('Therapy (private)');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Only me').click();
+  await expect.poll(() => listStoredEvents(family.owner)).toMatchObject([{ visibility: 'private' }]);
+});

@@ -30,6 +30,7 @@ import type { OpenOccurrence } from './seriesEvents';
 import { hasTimingChanged } from './seriesTiming';
 import { TimesGroup } from './TimesGroup';
 import { TitleGroup } from './TitleGroup';
+import { confirmVisibility } from './visibilityDialog';
 
 interface EventEditorFormProps {
   initialValues: EditorValues;
@@ -78,8 +79,11 @@ export function EventEditorForm({ initialValues, event }: EventEditorFormProps):
     if (date !== initialValues.times.startDate) showToast(`${prefix} ${formatNearDate(date, today)}`);
   }
 
-  function createEvent(values: EditorValues): void {
-    const content = { ...saveNewPlace(replica, values).details, ...buildTiming(values, timeZone) };
+  async function createEvent(values: EditorValues): Promise<void> {
+    const visibility = await confirmVisibility(values.details);
+    if (visibility === null) return;
+    const { details } = saveNewPlace(replica, { ...values, details: { ...values.details, visibility } });
+    const content = { ...details, ...buildTiming(values, timeZone) };
     replica.enqueue({ type: 'create', kind: 'events', id: newEventId, content });
     announceNewDate('Added for', values);
     closeEditor();

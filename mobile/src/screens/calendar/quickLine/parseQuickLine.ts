@@ -27,6 +27,10 @@ export type QuickLineResult =
   | { content: EventContent; hasTiming: boolean; error?: undefined }
   | { content?: undefined; hasTiming?: undefined; error: string };
 
+export function hasPrivateWord(text: string): boolean {
+  return PRIVATE_WORD.test(text);
+}
+
 function includePreposition(line: string, span: Span): Span {
   const preposition = /\b(on|at|from|starting)( the)? $/i.exec(line.slice(0, span.start));
   return { ...span, start: preposition?.index ?? span.start };

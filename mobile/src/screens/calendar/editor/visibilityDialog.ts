@@ -1,0 +1,17 @@
+import type { Visibility } from '@fridgeside/shared/records';
+import { requestChoice } from '../../../components/dialogs';
+import { hasPrivateWord } from '../quickLine/parseQuickLine';
+import type { EventDetails } from './editorValues';
+
+/** Asks before a title that says "private" goes on the wall. Resolves to null if the user cancels. */
+export async function confirmVisibility({ title, visibility }: EventDetails): Promise<Visibility | null> {
+  if (visibility === 'private' || !hasPrivateWord(title)) return visibility;
+  return requestChoice<Visibility>({
+    title: 'Who should see this event?',
+    message: 'Its title says “private”.',
+    choices: [
+      { value: 'private', label: 'Only me' },
+      { value: 'family', label: 'Everyone at home' },
+    ],
+  });
+}
