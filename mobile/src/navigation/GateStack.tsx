@@ -9,6 +9,8 @@ import { HeaderActions } from '../components/HeaderActions';
 import { IconButton } from '../components/IconButton';
 import { colours, typography } from '../theme';
 import { usePreloadedScreens } from './lazyScreen';
+// Metro defers a named import until its first use, but this module's listeners must precede the navigator's.
+import './browserBack';
 import { buildLinking } from './linking';
 import { ScreenFrame } from './ScreenFrame';
 import { listGateScreens } from './screens';
