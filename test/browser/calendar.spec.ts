@@ -12,6 +12,7 @@ import {
   WEEKLY_LESSON,
 } from './calendarHelpers';
 import { expect, TABLET, test } from './fixtures';
+import { WALL } from './kioskFixtures';
 
 const CALENDAR = { path: 'calendar', now: NOW };
 
@@ -128,8 +129,8 @@ test('the quick line keeps its text and focus when the window widens to columns'
 }) => {
   const page = await openDevice(family.owner, CALENDAR);
   await getField(page, 'Quick add').fill('Den');
-  await page.setViewportSize(TABLET);
-  await expect.poll(() => getCentreX(getField(page, 'Quick add'))).toBeGreaterThan(TABLET.width / 2);
+  await page.setViewportSize(WALL);
+  await expect.poll(() => getCentreX(getField(page, 'Quick add'))).toBeGreaterThan(WALL.width / 2);
   await expect(getField(page, 'Quick add')).toHaveValue('Den');
   await expect(getField(page, 'Quick add')).toBeFocused();
 });

@@ -107,6 +107,7 @@ test('a chore added under a member’s filter is assigned to that member', async
 test('a one-off chore ticked early completes its own day of the week', async ({ family, openDevice }) => {
   await addChore(family, { dueDate: addDays(MONDAY, 3) });
   const page = await openDevice(family.owner, DEVICE_OPTIONS);
+  await page.getByRole('radio', { name: 'Mia' }).click();
   const thursday = page.getByRole('img', { name: 'Thursday' });
   await expect(thursday).toHaveAccessibleName('Thursday: 0 of 1 done');
 

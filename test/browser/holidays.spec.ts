@@ -39,7 +39,7 @@ test('removing the country hides the cached holidays', async ({ family, openDevi
 test('without the list of countries, Household says that holidays are on', async ({ family, openDevice }) => {
   await setCountry(family, 'GB');
   const page = await openDevice(family.owner);
-  await page.route('**/holidays**', (route) => route.abort());
+  await page.route(/\/holidays/, (route) => route.abort());
   await page.getByRole('button', { name: 'Household' }).click();
   await expect(page.getByText('On', { exact: true })).toBeVisible();
 });
