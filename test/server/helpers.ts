@@ -68,6 +68,7 @@ export async function openStream(server, actor) {
   const [response] = await once(request, 'response');
   assert.equal(response.statusCode, 200);
   const stream = {
+    response,
     text: '',
     hasEnded: false,
     countChanges: () => stream.text.split('event: changed').length - 1,
