@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { formatDay, MAX_DATE, MIN_DATE, parseDay, type EpochDay } from '../dates/days';
+import { convertToEpochDay, formatDay, MAX_DATE, MIN_DATE, parseDay, type EpochDay } from '../dates/days';
 import { convertFromWallMs, convertToWallMs, formatInstant } from '../dates/zones';
 import type { EventException, EventTiming, HouseholdEvent, IsoDate } from '../records';
 import {
@@ -51,9 +51,9 @@ function createOccurrence<Event extends EventTiming>(
   }
   const startMs = getOccurrenceStart(series, seriesDay);
   const endMs = getOccurrenceEnd(series, seriesDay, startMs);
-  const firstDay = Math.floor(convertToWallMs(startMs, timeZone) / millisecondsInDay);
+  const firstDay = convertToEpochDay(convertToWallMs(startMs, timeZone));
   // The end is exclusive, so an occurrence that ends at midnight does not touch the next day.
-  const lastDay = Math.max(firstDay, Math.floor(convertToWallMs(endMs - 1, timeZone) / millisecondsInDay));
+  const lastDay = Math.max(firstDay, convertToEpochDay(convertToWallMs(endMs - 1, timeZone)));
   return { event, seriesDay, startMs, endMs, firstDay, lastDay };
 }
 

@@ -111,6 +111,8 @@ function dependsOnMonth({ rule, countsMonths }: DayPattern): boolean {
 }
 
 function filterByWeekday(rule: RecurrenceRule, periodStart: EpochDay, periodEnd: EpochDay): EpochDay[] {
+  // Only a daily rule is without weekdays.
+  if (rule.byDay.length === 0) return [periodStart];
   const days: EpochDay[] = [];
   for (let day = periodStart; day < periodEnd; day++) {
     if (matchesWeekday(rule.byDay, day, periodStart, periodEnd)) days.push(day);
@@ -142,6 +144,15 @@ function filterByMonthAndDay(rule: RecurrenceRule, periodStart: EpochDay, period
   return days;
 }
 
+function filterBySetPosition(days: EpochDay[], bySetPos: number[]): EpochDay[] {
+  return days.filter((_, index) => matchesPosition(bySetPos, index, days.length));
+}
+
+function removeEarlierDays(days: EpochDay[], startDay: EpochDay): EpochDay[] {
+  return days.filter((day) => day >= startDay);
+}
+
+/** Runs once per period, so it declares no closure: the engine would allocate its scope on every call. */
 function listPeriodDays(pattern: DayPattern, periodIndex: number): EpochDay[] {
   const { rule, origin, periodLength, countsMonths, startDay } = pattern;
   const position = origin + periodIndex * periodLength * rule.interval;
@@ -150,11 +161,8 @@ function listPeriodDays(pattern: DayPattern, periodIndex: number): EpochDay[] {
   const candidates = dependsOnMonth(pattern)
     ? filterByMonthAndDay(rule, periodStart, periodEnd)
     : filterByWeekday(rule, periodStart, periodEnd);
-  const days =
-    rule.bySetPos.length === 0
-      ? candidates
-      : candidates.filter((_, index) => matchesPosition(rule.bySetPos, index, candidates.length));
-  return periodIndex === 0 ? days.filter((day) => day >= startDay) : days;
+  const days = rule.bySetPos.length === 0 ? candidates : filterBySetPosition(candidates, rule.bySetPos);
+  return periodIndex === 0 ? removeEarlierDays(days, startDay) : days;
 }
 
 /** Counts the occurrences in the periods before periodIndex, stopping at maxCount. */

@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { parseDay, type EpochDay } from '../dates/days';
+import { convertToEpochDay, parseDay, type EpochDay } from '../dates/days';
 import { convertFromWallMs, convertToWallMs } from '../dates/zones';
 import type { EventTiming, IsoDate } from '../records';
-import { parseRule, type RuleUntil } from './rule';
+import { parseRule, type RecurrenceRule, type RuleUntil } from './rule';
 import { countPatternDays, createDayPattern, listPatternDays, type DayPattern } from './ruleDays';
 
 /** An event's timing, parsed once. Days and wall-clock values are in timeZone. A single event has no pattern. */
@@ -21,7 +21,21 @@ export interface Series {
   pattern: DayPattern | null;
 }
 
+const MAX_CACHED_RULES = 2000;
+
 const seriesByTiming = new WeakMap<EventTiming, Series>();
+const rulesByText = new Map<string, RecurrenceRule>();
+
+/** Most series use one of a few rules, so they share the parsed ones. */
+function getRule(rrule: string): RecurrenceRule {
+  let rule = rulesByText.get(rrule);
+  if (!rule) {
+    if (rulesByText.size >= MAX_CACHED_RULES) rulesByText.clear();
+    rule = parseRule(rrule);
+    rulesByText.set(rrule, rule);
+  }
+  return rule;
+}
 
 export function getOccurrenceStart(series: Series, day: EpochDay): number {
   if (day === series.startDay) return series.startMs;
@@ -38,7 +52,7 @@ export function getOccurrenceEnd(series: Series, day: EpochDay, startMs: number)
 function getUntilDay(series: Series, { day, timestamp }: RuleUntil): EpochDay {
   if (series.allDay || !timestamp) return day;
   const untilMs = timestamp.isUtc ? timestamp.ms : convertFromWallMs(timestamp.ms, series.timeZone);
-  const untilDay = Math.floor(convertToWallMs(untilMs, series.timeZone) / millisecondsInDay);
+  const untilDay = convertToEpochDay(convertToWallMs(untilMs, series.timeZone));
   return getOccurrenceStart(series, untilDay) <= untilMs ? untilDay : untilDay - 1;
 }
 
@@ -48,7 +62,7 @@ function parseSeries(timing: EventTiming, timeZone: string): Series {
   const endMs = Date.parse(timing.end);
   const startWallMs = allDay ? startMs : convertToWallMs(startMs, timeZone);
   const endWallMs = allDay ? endMs : convertToWallMs(endMs, timeZone);
-  const startDay = Math.floor(startWallMs / millisecondsInDay);
+  const startDay = convertToEpochDay(startWallMs);
   const series: Series = {
     allDay,
     timeZone,
@@ -57,12 +71,12 @@ function parseSeries(timing: EventTiming, timeZone: string): Series {
     startWallMs,
     endWallMs,
     startDay,
-    extraDayCount: Math.max(0, Math.floor(endWallMs / millisecondsInDay) - startDay),
+    extraDayCount: Math.max(0, convertToEpochDay(endWallMs) - startDay),
     lastStartDay: startDay,
     pattern: null,
   };
   if (timing.rrule !== null) {
-    const rule = parseRule(timing.rrule);
+    const rule = getRule(timing.rrule);
     series.pattern = createDayPattern(rule, startDay);
     series.lastStartDay = Math.min(
       rule.until ? getUntilDay(series, rule.until) : Infinity,

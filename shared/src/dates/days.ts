@@ -21,9 +21,14 @@ export function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : `${value}`;
 }
 
+/** Rounding also makes an exact quotient a small integer, which engines store and divide much faster than a float. */
+export function convertToEpochDay(epochMs: number): EpochDay {
+  return Math.floor(epochMs / millisecondsInDay);
+}
+
 /** Out-of-range month and day values carry over, as in Date.UTC. */
 export function getEpochDay(year: number, month: number, day: number): EpochDay {
-  return Date.UTC(year, month - 1, day) / millisecondsInDay;
+  return convertToEpochDay(Date.UTC(year, month - 1, day));
 }
 
 export function getDateParts(epochDay: EpochDay): DateParts {
@@ -32,7 +37,7 @@ export function getDateParts(epochDay: EpochDay): DateParts {
 }
 
 export function parseDay(date: IsoDate): EpochDay {
-  return Date.parse(date) / millisecondsInDay;
+  return convertToEpochDay(Date.parse(date));
 }
 
 export function formatDay(epochDay: EpochDay): IsoDate {

@@ -73,8 +73,9 @@ function readOffset(timeZone: string, epochMs: number): number {
 function readSpan(timeZone: string, spanIndex: number): OffsetSpan {
   let lowMs = spanIndex * SPAN_MS;
   let highMs = lowMs + SPAN_MS;
-  const offsetBefore = readOffset(timeZone, lowMs);
-  const offsetAfter = readOffset(timeZone, highMs);
+  const spans = spansByZone.get(timeZone);
+  const offsetBefore = spans?.get(spanIndex - 1)?.offsetAfter ?? readOffset(timeZone, lowMs);
+  const offsetAfter = spans?.get(spanIndex + 1)?.offsetBefore ?? readOffset(timeZone, highMs);
   while (offsetBefore !== offsetAfter && highMs - lowMs > millisecondsInSecond) {
     const middleMs = Math.floor((lowMs + highMs) / 2 / millisecondsInSecond) * millisecondsInSecond;
     if (readOffset(timeZone, middleMs) === offsetBefore) lowMs = middleMs;

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { IsoDate, IsoInstant } from '../records';
-import { formatDay, padTwoDigits } from './days';
+import { convertToEpochDay, formatDay, padTwoDigits } from './days';
 import { getZoneOffset } from './zoneOffsets';
 
 /** HH:mm on the 24-hour clock. */
@@ -37,12 +37,12 @@ export function convertFromWallMs(wallMs: number, timeZone: string): number {
 }
 
 export function getZonedDate(epochMs: number, timeZone: string): IsoDate {
-  return formatDay(Math.floor(convertToWallMs(epochMs, timeZone) / millisecondsInDay));
+  return formatDay(convertToEpochDay(convertToWallMs(epochMs, timeZone)));
 }
 
 export function getZonedDateTime(epochMs: number, timeZone: string): ZonedDateTime {
   const wallMs = convertToWallMs(epochMs, timeZone);
-  const epochDay = Math.floor(wallMs / millisecondsInDay);
+  const epochDay = convertToEpochDay(wallMs);
   const minuteOfDay = Math.floor((wallMs - epochDay * millisecondsInDay) / millisecondsInMinute);
   return {
     date: formatDay(epochDay),
