@@ -7,7 +7,11 @@ const external = Object.keys(manifest.dependencies).filter((name) => !name.start
 
 rmSync('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { index: 'src/index.ts', calendarWorker: 'src/ical/worker.ts' },
+  entryPoints: {
+    index: 'src/index.ts',
+    calendarWorker: 'src/ical/worker.ts',
+    holidayWorker: 'src/holidays/worker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -4,3 +4,4 @@ import { fileURLToPath } from 'node:url';
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 export const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../mobile/dist/web', import.meta.url));
 export const CALENDAR_WORKER_URL = new URL('./calendarWorker.js', import.meta.url);
+export const HOLIDAY_WORKER_URL = new URL('./holidayWorker.js', import.meta.url);
