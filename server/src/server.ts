@@ -1,11 +1,12 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import type { Logger } from 'pino';
 import { createApp } from './app';
 import type { ServerContext } from './context';
 import { createPool } from './db/connection';
 import { runMigrations } from './db/migrate';
+import { createHttpServer } from './httpServer';
 import { scheduleJobs } from './jobs';
 import type { CalendarFetcher } from './services/calendars/calendarFetcher';
 import { ChangeSignals } from './services/changeSignals';
@@ -15,10 +16,6 @@ import type { ServerSettings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
-// Longer than the 60 seconds for which common proxies reuse a connection.
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
-// Frees the response of a client that has stopped reading. Heartbeats keep a live stream active.
-const SOCKET_INACTIVITY_TIMEOUT_MS = 180_000;
 
 export interface ServerOptions {
   settings: ServerSettings;
@@ -27,7 +24,7 @@ export interface ServerOptions {
   logger: Logger;
   host: string;
   port: number;
-  createListener?: (context: ServerContext) => RequestListener;
+  createListener?: (context: ServerContext) => Express;
 }
 
 export interface RunningServer {
@@ -45,8 +42,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const signals = new ChangeSignals(settings.databaseUrl, pool, streams, logger);
   const context: ServerContext = { settings, pool, logger, mailer, fetchCalendar, signals, streams };
   const stopJobs = scheduleJobs(context);
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createListener(context));
-  httpServer.timeout = SOCKET_INACTIVITY_TIMEOUT_MS;
+  const httpServer = createHttpServer(createListener(context));
 
   async function close(): Promise<void> {
     streams.close();

@@ -9,15 +9,21 @@ export const MAX_ORDINARY_RESPONSE_BYTES = 6 * 1024 * 1024;
 const limitResponses = pLimit(2);
 const limitReads = pLimit(1);
 const SEND_TIMEOUT_MS = 120_000;
+const MAX_JOINED_PART_LENGTH = 16_384;
 
 /** Sends the concatenation of `parts`. Large parts are sent as buffers, so that the heap neither copies nor keeps them. */
 export function sendJsonText(response: ServerResponse, parts: string[]): void {
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  if (parts.every((part) => part.length <= MAX_ORDINARY_RESPONSE_BYTES)) {
+  if (parts.every((part) => part.length <= MAX_JOINED_PART_LENGTH)) {
     response.end(parts.join(''));
     return;
   }
-  for (const part of parts) response.write(Buffer.from(part));
+  const buffers = parts.map((part) => Buffer.from(part));
+  response.setHeader(
+    'Content-Length',
+    buffers.reduce((byteCount, buffer) => byteCount + buffer.length, 0),
+  );
+  for (const buffer of buffers) response.write(buffer);
   response.end();
 }
 
