@@ -22,6 +22,8 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    // The writes of a group commit can each have a statement in flight on their one connection.
+    pipeline: true,
   });
   // An error event without a listener ends the process. The pool listens only while a client is idle.
   pool.on('connect', (client) =>

@@ -1,14 +1,18 @@
 import { RECORD_LIMITS } from '@fridgeside/shared/limits';
-import { queryRow, runQuery } from './connection';
+import { buildLookupStatement, runBatchedLookup } from './batchedQueries';
+import { runQuery } from './connection';
 import type { HouseholdTransaction } from './revisions';
 
+const LAST_SORT_KEY_STATEMENT = buildLookupStatement(
+  '"householdId" uuid',
+  'SELECT max(sort_key) AS "sortKey" FROM groceries WHERE household_id = "householdId" AND deleted_at IS NULL',
+);
+
 export async function findLastSortKey({ client, householdId }: HouseholdTransaction): Promise<string | null> {
-  const { sortKey } = await queryRow<{ sortKey: string | null }>(
-    client,
-    'SELECT max(sort_key) AS "sortKey" FROM groceries WHERE household_id = $1 AND deleted_at IS NULL',
-    [householdId],
-  );
-  return sortKey;
+  const row = await runBatchedLookup<{ sortKey: string | null }>(client, LAST_SORT_KEY_STATEMENT, {
+    householdId,
+  });
+  return row?.sortKey ?? null;
 }
 
 /** Keeps the most recently bought texts. */

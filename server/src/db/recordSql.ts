@@ -1,5 +1,6 @@
 import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
 import type { RecordKind } from '@fridgeside/shared/records';
+import { buildLookupStatement } from './batchedQueries';
 import { formatInstantSql, RECORD_TABLES, type ColumnDefinition, type RecordTable } from './recordTables';
 
 interface Column extends Required<ColumnDefinition> {
@@ -12,9 +13,11 @@ interface RecordSql {
   selectList: string;
   /** The record's key as a snapshot's `removed` list spells it. */
   keyExpression: string;
-  /** Matches the key to the parameters from $2 on. */
-  keyCondition: string;
-  /** Parameters: household id, revision, and a JSON array of records with `stamps` and `isDeleted`. */
+  /** A select list, over the alias `record`, with the fields of a Row. */
+  rowSelectList: string;
+  /** Looks up a Row by `householdId` and `keyValues`. */
+  findStatement: string;
+  /** Its parameter is a JSON array of records with `revision`, `stamps` and `isDeleted`. */
   upsertStatement: string;
 }
 
@@ -39,8 +42,9 @@ function buildUpsertStatement(kind: RecordKind, columns: Column[], keyColumns: C
   return `
     INSERT INTO ${kind} AS record
       (household_id, revision, stamps, deleted_at, ${columns.map(({ name }) => name).join(', ')})
-    SELECT $1, $2, stamps, CASE WHEN "isDeleted" THEN now() END, ${inputValues.join(', ')}
-    FROM json_to_recordset($3) AS input (stamps jsonb, "isDeleted" boolean, ${inputTypes.join(', ')})
+    SELECT "householdId", revision, stamps, CASE WHEN "isDeleted" THEN now() END, ${inputValues.join(', ')}
+    FROM json_to_recordset($1)
+      AS input ("householdId" uuid, revision bigint, stamps jsonb, "isDeleted" boolean, ${inputTypes.join(', ')})
     ON CONFLICT (household_id, ${keyColumns.map(({ name }) => name).join(', ')}) DO UPDATE
     SET revision = excluded.revision,
         stamps = excluded.stamps,
@@ -53,14 +57,25 @@ function buildRecordSql(kind: RecordKind): RecordSql {
   const columns = listColumns(table);
   const keyColumns = columns.filter(({ field }) => table.keyFields.includes(field));
   const selectItems = columns.map(({ field, readSql }) => `${readSql} AS "${field}"`);
+  const selectList = [...selectItems, 'record.household_id AS "householdId"'].join(', ');
+  const rowSelectList = `(SELECT row_to_json(fields) FROM (SELECT ${selectList}) fields) AS record,
+                         record.stamps, record.deleted_at IS NOT NULL AS "isDeleted"`;
+  const keyConditions = keyColumns.map(
+    ({ name, type }, index) => `record.${name} = input."keyValues"[${index + 1}]::${type}`,
+  );
   return {
-    selectList: [...selectItems, 'record.household_id AS "householdId"'].join(', '),
+    selectList,
     keyExpression: keyColumns
       .map(({ name, type }) =>
         type === 'date' ? `to_char(record.${name}, 'YYYY-MM-DD')` : `record.${name}::text`,
       )
       .join(` || ':' || `),
-    keyCondition: keyColumns.map(({ name }, index) => `record.${name} = $${index + 2}`).join(' AND '),
+    rowSelectList,
+    findStatement: buildLookupStatement(
+      '"householdId" uuid, "keyValues" text[]',
+      `SELECT ${rowSelectList} FROM ${kind} record
+       WHERE record.household_id = input."householdId" AND ${keyConditions.join(' AND ')}`,
+    ),
     upsertStatement: buildUpsertStatement(kind, columns, keyColumns),
   };
 }

@@ -1,5 +1,6 @@
 import type { RecordByKind, RecordKind } from '@fridgeside/shared/records';
 import type { RecordLists } from '@fridgeside/shared/wire';
+import { buildLookupStatement, runBatchedLookup, runBatchedStatement } from './batchedQueries';
 import { queryRow, runQuery, type Queryable } from './connection';
 import { buildVisibleCondition, RECORD_SQL } from './recordSql';
 import type { HouseholdTransaction } from './revisions';
@@ -12,6 +13,14 @@ export interface Row<Kind extends RecordKind> {
   isDeleted: boolean;
 }
 
+/** What decides whether a record can be inserted. */
+export interface InsertState {
+  /** True if the id belongs to a record of this kind in any household, or to one that this household erased. */
+  isIdTaken: boolean;
+  /** As countLiveRows counts. */
+  liveCount: number;
+}
+
 /** Selects rows, deleted ones included. conditionSql refers to `record` and to parameters from $2 on. */
 export function selectRows<Kind extends RecordKind>(
   { client, householdId }: HouseholdTransaction,
@@ -21,20 +30,18 @@ export function selectRows<Kind extends RecordKind>(
 ): Promise<Row<Kind>[]> {
   return runQuery<Row<Kind>>(
     client,
-    `SELECT (SELECT row_to_json(fields) FROM (SELECT ${RECORD_SQL[kind].selectList}) fields) AS record,
-            record.stamps, record.deleted_at IS NOT NULL AS "isDeleted"
+    `SELECT ${RECORD_SQL[kind].rowSelectList}
      FROM ${kind} record WHERE record.household_id = $1 AND (${conditionSql})`,
     [householdId, ...values],
   );
 }
 
-export async function findRow<Kind extends RecordKind>(
-  transaction: HouseholdTransaction,
+export function findRow<Kind extends RecordKind>(
+  { client, householdId }: HouseholdTransaction,
   kind: Kind,
   ...keyValues: string[]
 ): Promise<Row<Kind> | undefined> {
-  const [row] = await selectRows(transaction, kind, RECORD_SQL[kind].keyCondition, keyValues);
-  return row;
+  return runBatchedLookup(client, RECORD_SQL[kind].findStatement, { householdId, keyValues });
 }
 
 export function findRowsById<Kind extends RecordKind>(
@@ -52,16 +59,23 @@ export async function saveRows<Kind extends RecordKind>(
   rows: Row<Kind>[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const input = rows.map(({ record, stamps, isDeleted }) => ({ ...record, stamps, isDeleted }));
-  await runQuery(client, RECORD_SQL[kind].upsertStatement, [householdId, revision, JSON.stringify(input)]);
+  const inputs = rows.map(({ record, stamps, isDeleted }) => ({
+    ...record,
+    householdId,
+    revision,
+    stamps,
+    isDeleted,
+  }));
+  await runBatchedStatement(client, RECORD_SQL[kind].upsertStatement, inputs);
 }
 
 function buildCountSql(kind: RecordKind): string {
+  const whereSql = 'WHERE household_id = input."householdId"';
   // A removed member stays for good, so it must not use up the limit.
-  if (kind === 'members') return 'SELECT count(*) FROM members WHERE household_id = $1 AND active';
+  if (kind === 'members') return `SELECT count(*) FROM members ${whereSql} AND active`;
   // An untick leaves a row that no quota covers, so it counts.
-  if (kind === 'completions') return 'SELECT count(*) FROM completions WHERE household_id = $1';
-  return `SELECT live_count FROM record_usage WHERE household_id = $1 AND kind = '${kind}'`;
+  if (kind === 'completions') return `SELECT count(*) FROM completions ${whereSql}`;
+  return `SELECT coalesce(min(live_count), 0) FROM record_usage ${whereSql} AND kind = '${kind}'`;
 }
 
 /** Counts the rows that RECORD_LIMITS applies to. */
@@ -69,27 +83,28 @@ export async function countLiveRows(
   { client, householdId }: HouseholdTransaction,
   kind: RecordKind,
 ): Promise<number> {
-  const { rowCount } = await queryRow<{ rowCount: number }>(
+  const { liveCount } = await queryRow<{ liveCount: number }>(
     client,
-    `SELECT coalesce((${buildCountSql(kind)}), 0)::integer AS "rowCount"`,
+    `SELECT (${buildCountSql(kind)})::integer AS "liveCount" FROM (SELECT $1::uuid AS "householdId") input`,
     [householdId],
   );
-  return rowCount;
+  return liveCount;
 }
 
-/** True if the id belongs to a record of this kind in any household, or to one that this household erased. */
-export async function isIdTaken(
+export async function readInsertState(
   { client, householdId }: HouseholdTransaction,
   kind: RecordKind,
   id: string,
-): Promise<boolean> {
-  const { isTaken } = await queryRow<{ isTaken: boolean }>(
-    client,
-    `SELECT EXISTS (SELECT FROM ${kind} WHERE id = $2)
-         OR EXISTS (SELECT FROM erased_records WHERE household_id = $1 AND id = $2) AS "isTaken"`,
-    [householdId, id],
+): Promise<InsertState> {
+  const statement = buildLookupStatement(
+    '"householdId" uuid, id uuid',
+    `SELECT (SELECT count(*) > 0 FROM ${kind} WHERE id = input.id)
+         OR (SELECT count(*) > 0 FROM erased_records WHERE household_id = input."householdId" AND id = input.id)
+            AS "isIdTaken",
+            (${buildCountSql(kind)})::integer AS "liveCount"`,
   );
-  return isTaken;
+  // A SELECT without FROM always returns a row.
+  return (await runBatchedLookup(client, statement, { householdId, id })) as InsertState;
 }
 
 /** Lists, from one consistent state, what a user may see. A null userId sees what a kiosk does. */

@@ -1,5 +1,6 @@
 import type { PoolClient } from 'pg';
-import { queryRow, runQuery } from './connection';
+import { buildLookupStatement, runBatchedLookup } from './batchedQueries';
+import { queryRow } from './connection';
 import type { Viewer } from './sessions';
 
 /** An open transaction that holds a household's lock and its next revision. */
@@ -17,22 +18,33 @@ interface RaisedRevision {
   nowMs: number;
 }
 
+export interface WriteIdentity {
+  tokenHash: Buffer;
+  writeId: string | null;
+}
+
+export type BegunWrite = Viewer & RaisedRevision;
+
 const NOW_MS_SQL = 'floor(extract(epoch FROM clock_timestamp()) * 1000)::float8';
 
-/** Returns undefined for an unknown token. The revision is null when writeId has been committed before. */
-export async function beginWrite(
+const BEGIN_WRITE_STATEMENT = buildLookupStatement(
+  '"tokenHash" text, "writeId" uuid, "waitsForLock" boolean',
+  `SELECT user_id AS "userId", household_id AS "householdId", member_id AS "memberId", role,
+          revision::float8, ${NOW_MS_SQL} AS "nowMs"
+   FROM begin_write(decode("tokenHash", 'hex'), "writeId", "waitsForLock")`,
+);
+
+/**
+ * Returns undefined for an unknown token and, without waitsForLock, for a household that it cannot lock at once.
+ * The revision is null when writeId has been committed before.
+ */
+export function beginWrite(
   client: PoolClient,
-  tokenHash: Buffer,
-  writeId: string | null,
-): Promise<(Viewer & RaisedRevision) | undefined> {
-  const [row] = await runQuery<Viewer & RaisedRevision>(
-    client,
-    `SELECT user_id AS "userId", household_id AS "householdId", member_id AS "memberId", role,
-            revision::float8, ${NOW_MS_SQL} AS "nowMs"
-     FROM begin_write($1, $2)`,
-    [tokenHash, writeId],
-  );
-  return row;
+  { tokenHash, writeId }: WriteIdentity,
+  { waitsForLock }: { waitsForLock: boolean },
+): Promise<BegunWrite | undefined> {
+  const input = { tokenHash: tokenHash.toString('hex'), writeId, waitsForLock };
+  return runBatchedLookup(client, BEGIN_WRITE_STATEMENT, input);
 }
 
 /** Starts a write that has no token of the household. Returns null if the household does not exist. */

@@ -1,5 +1,6 @@
 import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
 import type { RecordKind } from '@fridgeside/shared/records';
+import { buildLookupStatement, runBatchedLookup } from './batchedQueries';
 import { queryRow, runQuery, type Queryable } from './connection';
 import { HOUSEHOLD_JSON_FIELDS } from './households';
 import { buildVisibleCondition, RECORD_SQL } from './recordSql';
@@ -65,10 +66,12 @@ const LISTS_SQL = [
   buildListSql('removed', RECORD_KINDS.map(buildRemovedRowsSql).join(' UNION ALL ')),
 ].join(', ');
 
-const HEAD_STATEMENT = `
-  SELECT ${HEAD_SELECT_LIST}
-  FROM viewers viewer LEFT JOIN households household ON household.id = viewer.household_id
-  WHERE viewer.token_hash = $1`;
+const HEAD_STATEMENT = buildLookupStatement(
+  '"tokenHash" text',
+  `SELECT ${HEAD_SELECT_LIST}
+   FROM viewers viewer LEFT JOIN households household ON household.id = viewer.household_id
+   WHERE viewer.token_hash = decode("tokenHash", 'hex')`,
+);
 
 // One statement reads one consistent state. `since` is 0 when the cursor cannot be continued.
 // OFFSET 0 keeps the planner from inlining `lists`, which would build it twice.
@@ -100,12 +103,8 @@ export async function readExportLists(
   return (await queryRow<{ listsJson: string }>(database, EXPORT_STATEMENT, values)).listsJson;
 }
 
-export async function readSnapshotHead(
-  database: Queryable,
-  tokenHash: Buffer,
-): Promise<SnapshotHead | undefined> {
-  const [head] = await runQuery<SnapshotHead>(database, HEAD_STATEMENT, [tokenHash]);
-  return head;
+export function readSnapshotHead(database: Queryable, tokenHash: Buffer): Promise<SnapshotHead | undefined> {
+  return runBatchedLookup(database, HEAD_STATEMENT, { tokenHash: tokenHash.toString('hex') });
 }
 
 export async function readSnapshotBody(

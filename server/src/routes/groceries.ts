@@ -15,15 +15,22 @@ export function createGroceriesRouter(context: ServerContext): Router {
 
   router.post(
     '/',
-    createWriteHandler(context, 'kiosk', (write, request) =>
-      addGroceryItem(write, parseInput(newGrocerySchema, request.body)),
+    createWriteHandler(
+      context,
+      'kiosk',
+      (write, request) => addGroceryItem(write, parseInput(newGrocerySchema, request.body)),
+      { usesGroupCommit: true },
     ),
   );
 
   router.patch(
     '/:id',
-    createWriteHandler(context, 'kiosk', (write, request) =>
-      editGroceryItem(write, getIdParam(request), parseInput(groceryChangesSchema, request.body)),
+    createWriteHandler(
+      context,
+      'kiosk',
+      (write, request) =>
+        editGroceryItem(write, getIdParam(request), parseInput(groceryChangesSchema, request.body)),
+      { usesGroupCommit: true },
     ),
   );
 

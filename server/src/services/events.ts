@@ -13,7 +13,7 @@ import type {
 import { newEventSchema, type EventSplit } from '@fridgeside/shared/schemas/events';
 import { listExceptionRows, listPartRows } from '../db/events';
 import { getHousehold } from '../db/households';
-import { findRow, isIdTaken, saveRows, type Row } from '../db/records';
+import { findRow, readInsertState, saveRows, type Row } from '../db/records';
 import { createForbiddenError, createInputError, createNotFoundError } from '../errors';
 import { parseInput } from '../middleware/input';
 import type { UserWrite } from '../middleware/writes';
@@ -100,7 +100,8 @@ export async function putEvent(
 ): Promise<HouseholdEvent> {
   const row = await findRow(write, 'events', id);
   const changes = await normalizeChanges(write, requestedChanges);
-  if (!row && !mustExist && !(await isIdTaken(write, 'events', id))) return createEvent(write, id, changes);
+  const isNew = !row && !mustExist && !(await readInsertState(write, 'events', id)).isIdTaken;
+  if (isNew) return createEvent(write, id, changes);
   return editEvent(write, requireWritable(write, row), changes);
 }
 

@@ -3,7 +3,7 @@ import { formatInstant } from '@fridgeside/shared/dates/zones';
 import { RECORD_LIMITS } from '@fridgeside/shared/limits';
 import { getRecordKey } from '@fridgeside/shared/recordKeys';
 import type { RecordByKind, RecordKind } from '@fridgeside/shared/records';
-import { countLiveRows, findRow, isIdTaken, saveRows, type Row } from '../db/records';
+import { countLiveRows, findRow, readInsertState, saveRows, type InsertState, type Row } from '../db/records';
 import type { HouseholdTransaction } from '../db/revisions';
 import { ApiError, createNotFoundError } from '../errors';
 import { mergeChanges, mergeExistence, overwriteFields, type Changes } from './merge';
@@ -22,15 +22,19 @@ export function buildRow<Kind extends RecordKind>(
   return { record: record as RecordByKind[Kind], stamps: {}, isDeleted: false };
 }
 
+function requireWithinLimit(kind: RecordKind, rowCount: number): void {
+  const limit = RECORD_LIMITS[kind];
+  if (rowCount <= limit) return;
+  const message = `A household can hold up to ${limit.toLocaleString('en')} ${kind}. Delete some first.`;
+  throw new ApiError(413, 'too_many_records', message);
+}
+
 export async function requireCapacity(
   transaction: HouseholdTransaction,
   kind: RecordKind,
   addedCount: number = 1,
 ): Promise<void> {
-  const limit = RECORD_LIMITS[kind];
-  if ((await countLiveRows(transaction, kind)) + addedCount <= limit) return;
-  const message = `A household can hold up to ${limit.toLocaleString('en')} ${kind}. Delete some first.`;
-  throw new ApiError(413, 'too_many_records', message);
+  requireWithinLimit(kind, (await countLiveRows(transaction, kind)) + addedCount);
 }
 
 /** Finds a row, deleted or not, or throws a 404. */
@@ -72,9 +76,11 @@ export async function insertRecord<Kind extends RecordKind>(
   kind: Kind,
   fields: NewRecord<Kind> & { id: string },
   changes: Changes<Kind>,
+  knownState?: InsertState,
 ): Promise<RecordByKind[Kind]> {
-  if (await isIdTaken(transaction, kind, fields.id)) throw createNotFoundError();
-  await requireCapacity(transaction, kind);
+  const { isIdTaken, liveCount } = knownState ?? (await readInsertState(transaction, kind, fields.id));
+  if (isIdTaken) throw createNotFoundError();
+  requireWithinLimit(kind, liveCount + 1);
   return saveLiveRow(
     transaction,
     kind,
@@ -92,9 +98,17 @@ export async function createRecord<Kind extends RecordKind>(
   input: { id: string | undefined; changes: Changes<Kind>; fields: Omit<NewRecord<Kind>, 'id'> },
 ): Promise<RecordByKind[Kind]> {
   const { id = randomUUID(), changes, fields } = input;
-  const row = await findRow(transaction, kind, id);
-  if (!row)
-    return insertRecord(transaction, kind, { ...fields, id } as NewRecord<Kind> & { id: string }, changes);
+  const state = await readInsertState(transaction, kind, id);
+  if (!state.isIdTaken) {
+    return insertRecord(
+      transaction,
+      kind,
+      { ...fields, id } as NewRecord<Kind> & { id: string },
+      changes,
+      state,
+    );
+  }
+  const row = await getRow(transaction, kind, id);
   if (row.isDeleted) throw createNotFoundError();
   return saveLiveRow(transaction, kind, mergeChanges(kind, row, changes, transaction.stamp));
 }
