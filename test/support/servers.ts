@@ -1,6 +1,7 @@
 import { WEB_APP_DIRECTORY } from '@fridgeside/server/paths';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { createLogger } from '@fridgeside/server/logger';
@@ -11,7 +12,12 @@ import { createTestDatabase } from './database';
 import { startMailbox } from './mailbox';
 
 const SENDER = 'Fridgeside <hello@example.com>';
-const RELEASE_ARGUMENTS = [fileURLToPath(new URL('../../server/dist/index.js', import.meta.url))];
+const MANIFEST = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url), 'utf8'));
+const RELEASE_FLAGS = MANIFEST.scripts.start.split(' ').filter((word) => word.startsWith('--'));
+const RELEASE_ARGUMENTS = [
+  ...RELEASE_FLAGS,
+  fileURLToPath(new URL('../../server/dist/index.js', import.meta.url)),
+];
 const SOURCE_ARGUMENTS = [
   '--import',
   'tsx',
