@@ -3,7 +3,7 @@ import { createDeviceContext, PHONE, SMALL_PHONE, TABLET } from '../browser/fixt
 import { WALL } from '../browser/kioskFixtures';
 import { createScreenHousehold } from '../browser/screenHouseholds';
 import { SCREEN_TABLE } from '../browser/screenTable';
-import { isApiUrl, visitScreen } from '../browser/screenVisits';
+import { createErrorHandler, isApiUrl, visitScreen } from '../browser/screenVisits';
 import { getPinnedTimeMs } from './pinnedClock';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots/', import.meta.url));
@@ -13,7 +13,11 @@ const SCENARIOS = [
   { name: 'usual', content: 'usual' },
   { name: 'crowded', content: 'crowded' },
   { name: 'offline', content: 'usual', handleRequest: (route) => route.abort() },
-  { name: 'failing', content: 'usual', handleRequest: (route) => route.fulfill({ status: 500, json: {} }) },
+  {
+    name: 'failing',
+    content: 'usual',
+    handleRequest: createErrorHandler(500, 'Something went wrong on the server. Try again soon.'),
+  },
 ];
 
 const SIZES = [
@@ -30,18 +34,6 @@ function filterByName(items, pattern) {
 
 /** Runs in the page. A browser has no font scale, so this applies one as a phone does, up to each text's limit. */
 function setFontScale(fontScale) {
-  /** react-native-web drops the limit, so it is read from the props of the components that rendered the text. */
-  function getMaxFontScale(element) {
-    const text = element.closest('[dir=auto], input');
-    let fiber = text[Object.keys(text).find((key) => key.startsWith('__reactFiber'))].return;
-    for (; typeof fiber.type !== 'string'; fiber = fiber.return) {
-      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps;
-      if (allowFontScaling === false) return 1;
-      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
-    }
-    return Infinity;
-  }
-
   // A phone's header title keeps its size.
   const elements = [
     ...document.querySelectorAll('[dir=auto]:not(h1), [dir=auto]:not(h1) > span, input, textarea'),
@@ -50,7 +42,15 @@ function setFontScale(fontScale) {
   if (fontScale === 1) return;
   const fontSizes = elements.map((element) => parseFloat(getComputedStyle(element).fontSize));
   for (const [index, element] of elements.entries()) {
-    element.style.fontSize = `${fontSizes[index] * Math.min(fontScale, getMaxFontScale(element))}px`;
+    // react-native-web drops the limit, so it is read from the props of the components that rendered the text.
+    const text = element.closest('[dir=auto], input');
+    let fiber = text[Object.keys(text).find((key) => key.startsWith('__reactFiber'))].return;
+    let scale = fontScale;
+    for (; typeof fiber.type !== 'string'; fiber = fiber.return) {
+      const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } = fiber.memoizedProps;
+      scale = allowFontScaling ? Math.min(scale, maxFontSizeMultiplier) : 1;
+    }
+    element.style.fontSize = `${fontSizes[index] * scale}px`;
   }
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildSchoolCalendar } from '../support/calendarFiles';
 import { chooseCalendarFile } from './calendarHelpers';
 import { addItem } from './groceryHelpers';
-import { blockApi } from './screenVisits';
+import { blockApi, createErrorHandler } from './screenVisits';
 
 const clickRole = (role, name) => (page) => page.getByRole(role, { name }).first().click();
 const clickButton = (name) => clickRole('button', name);
@@ -12,10 +12,7 @@ const waitForRole = (role, name) => (page) => page.getByRole(role, { name }).fir
 const waitForError = waitForRole('alert');
 const waitForSheet = waitForRole('dialog');
 
-function refuseGroceries(page) {
-  const json = { error: { code: 'invalid', message: 'The list is full.' } };
-  return page.route('/groceries', (route) => route.fulfill({ status: 400, json }));
-}
+const refuseGroceries = (page) => page.route('/groceries', createErrorHandler(400, 'The list is full.'));
 
 /**
  * Every screen, with its sheets and other states.

@@ -1,3 +1,4 @@
+import { API_MARKER_HEADER } from '@fridgeside/shared/wire';
 import { expect } from '@playwright/test';
 
 const LOAD_TIMEOUT_MS = 30_000;
@@ -8,6 +9,12 @@ export function isApiUrl({ pathname }) {
 
 export function blockApi(page) {
   return page.route(isApiUrl, (route) => route.abort());
+}
+
+/** Returns a route handler that responds with an error in the API's format. */
+export function createErrorHandler(status, message) {
+  const json = { error: { code: 'mock', message } };
+  return (route) => route.fulfill({ status, json, headers: { [API_MARKER_HEADER]: '1' } });
 }
 
 async function waitForStableScreen(page) {
