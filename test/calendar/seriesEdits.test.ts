@@ -6,6 +6,7 @@ import { moveStart } from '@fridgeside/shared/calendar/timeFields';
 import { deleteOccurrences } from '../../mobile/src/screens/calendar/editor/deleteOccurrences';
 import { readEditorValues } from '../../mobile/src/screens/calendar/editor/editorValues';
 import { buildEditWrites, listEditScopes } from '../../mobile/src/screens/calendar/editor/editWrites';
+import { refreshOpenOccurrence } from '../../mobile/src/screens/calendar/editor/seriesEvents';
 import { startFamily } from '../store/helpers';
 import { flushPromises } from '../support/fakeClock';
 import { buildCreate } from '../support/writes';
@@ -85,6 +86,15 @@ test('a save follows a lesson that was moved while the editor was open', async (
   const { events, exceptions } = alex.data;
   await alex.enqueue(...buildEditWrites({ ...openEdit, events, exceptions }, 'one', randomUUID()));
   await assertRows(['03-04 16:00', '03-12 16:00 Recital', '03-18 16:00', '03-25 16:00']);
+});
+
+test('a save follows a series that was split while the editor was open', async () => {
+  const { alex, buildEdit, saveEdit, assertRows } = await startSeries();
+  const openEdit = buildEdit('03-18', { title: 'Organ' });
+  await saveEdit('03-18', 'following', { time: '17:00' });
+  const open = refreshOpenOccurrence({ ...openEdit, events: alex.data.events });
+  await alex.enqueue(...buildEditWrites({ ...openEdit, ...open }, 'following', randomUUID()));
+  await assertRows(['03-04 16:00', '03-11 16:00', '03-18 17:00 Organ', '03-25 17:00 Organ']);
 });
 
 test('an edit of all sends only the changed field', async () => {

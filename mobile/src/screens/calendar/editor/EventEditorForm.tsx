@@ -26,7 +26,7 @@ import { saveNewPlace } from './newPlace';
 import { NotesGroup } from './NotesGroup';
 import { RepeatGroup } from './RepeatGroup';
 import { requestDeleteScope, requestEditScope } from './scopeDialogs';
-import type { OpenOccurrence } from './seriesEvents';
+import { refreshOpenOccurrence, type OpenOccurrence } from './seriesEvents';
 import { hasTimingChanged } from './seriesTiming';
 import { TimesGroup } from './TimesGroup';
 import { TitleGroup } from './TitleGroup';
@@ -70,7 +70,7 @@ export function EventEditorForm({ initialValues, event }: EventEditorFormProps):
   function readOpenOccurrence(openedEvent: HouseholdEvent): OpenOccurrence {
     const { events, exceptions } = replica.getData();
     const date = initialValues.times.startDate;
-    return { events, exceptions, event: events.get(openedEvent.id) ?? openedEvent, date, timeZone };
+    return refreshOpenOccurrence({ events, exceptions, event: openedEvent, date, timeZone });
   }
 
   /** The list behind the editor shows the initial date, so it cannot confirm an event on another. */

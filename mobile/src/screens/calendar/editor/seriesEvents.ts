@@ -24,6 +24,17 @@ export function isDaySkipped(
   return exceptions.has(getChildKey(eventId, formatDay(day)));
 }
 
+/** Points at the latest record with the open occurrence: a part, if the series was split after the editor opened. */
+export function refreshOpenOccurrence(open: OpenOccurrence): OpenOccurrence {
+  const day = parseDay(open.date);
+  const hasOccurrence = (event: HouseholdEvent): boolean =>
+    listStartDays(getSeries(event, open.timeZone), day, day).length > 0;
+  const latestEvent = open.events.get(open.event.id) ?? open.event;
+  if (hasOccurrence(latestEvent)) return { ...open, event: latestEvent };
+  const parts = listSeriesParts(open.events.values(), open.event.id);
+  return { ...open, event: parts.find((part) => part.rrule !== null && hasOccurrence(part)) ?? latestEvent };
+}
+
 /**
  * Lists the records that a person sees as one series: the event's earliest ancestor and every part split from it,
  * ancestors first. A record with another visibility is left out, so that private text is never copied to it.
