@@ -29,6 +29,8 @@ const DROP_SPRING = {
 // On a phone, scrolling and the back swipe must be able to activate before the list's pan gesture.
 const PAN_ACTIVATION_DISTANCE = Platform.OS === 'web' ? 4 : 16;
 const IDLE_WINDOW_SIZE = 3;
+// A batch fills a phone's viewport, so that one render shows the row that the list has jumped to.
+const ROWS_PER_BATCH = 14;
 // The fewest rows that the list shows, as on a small phone with the keyboard open.
 const MIN_VISIBLE_ROWS = 4;
 // Without strictMode, which FlatList's typings omit, a phone renders every cell again after each add.
@@ -105,7 +107,8 @@ function ReorderableList({ ids }: { ids: string[] }): ReactElement {
       getItemLayout={getItemLayout}
       ListEmptyComponent={EmptyList}
       ListFooterComponent={CheckedSection}
-      initialNumToRender={14}
+      initialNumToRender={ROWS_PER_BATCH}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
       windowSize={windowSize}
       animationConfig={DROP_SPRING}
       activationDistance={PAN_ACTIVATION_DISTANCE}
