@@ -108,6 +108,9 @@ const EXAMPLES = {
   'Private: interview 4-5': 'interview | Fri 12 Mar, 16:00 – 17:00 | private',
   'Buy the ring (private) tomorrow': 'Buy the ring | Thu 11 Mar, all day | private',
   'Private piano lesson 4pm Mia': 'Private piano lesson | Fri 12 Mar, 16:00 – 17:00 | Mia',
+  'Therapy 4pm private after school': 'Therapy after school | Fri 12 Mar, 16:00 – 17:00 | private',
+  'Talk 4pm private with tutor': 'Talk with tutor | Fri 12 Mar, 16:00 – 17:00 | private',
+  'Private Monday school complaint': 'school complaint | Mon 15 Mar, all day | private',
   'tomorrow 3pm': 'Give the event a title.',
 };
 

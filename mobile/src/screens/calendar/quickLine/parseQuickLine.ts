@@ -3,7 +3,7 @@ import type { EventContent } from '@fridgeside/shared/records';
 import { eventSchema } from '@fridgeside/shared/schemas/events';
 import { collapseWhitespace } from '@fridgeside/shared/text';
 import { EMPTY_DETAILS, hasAnyOccurrence } from '../editor/editorValues';
-import { maskTitleWeekdays } from './dateWords';
+import { maskTitleWeekdays, WEEKDAY_PATTERN } from './dateWords';
 import { findMentions, removeClosingNames, type NamedMember } from './memberMentions';
 import { findRepeatEnd } from './repeatEnd';
 import { findRepeatPhrase } from './repeatPhrase';
@@ -12,8 +12,10 @@ import { findTimePhrases, type DateContext } from './timePhrases';
 
 // The line is parsed on every keystroke, so a long paste is refused before any parsing.
 const MAX_LINE_LENGTH = 600;
-// In "private piano lesson" the word describes the lesson, and not who may see the event.
-const PRIVATE_WORD = /[([]?\bprivate\b[)\]]?(?! (?:[a-z]+ )?(?:lessons?|class|tutor\w*|tuition|school)\b)/i;
+// In "private piano lesson" the word describes the lesson. In "private after school" it says who may see the event.
+const NON_SUBJECT_WORD = `(?:${WEEKDAY_PATTERN}|today|tonight|tomorrow|a|the|and|about|after|at|before|by|during|for|from|in|near|on|outside|re|to|until|with)`;
+const LESSON_PHRASE = `(?:(?!${NON_SUBJECT_WORD} )[a-z]+ )?(?:lessons?|class|tutor\\w*|tuition|school)\\b`;
+const PRIVATE_WORD = new RegExp(`[([]?\\bprivate\\b[)\\]]?(?! ${LESSON_PHRASE})`, 'i');
 
 export interface QuickLineContext extends DateContext {
   timeZone: string;
