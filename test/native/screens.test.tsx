@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
 import { buildCreate, buildDinner } from '../support/writes';
-import { pressControl, renderApp, startKiosk, typeText } from './renderApp';
+import { advancePastDoubleTap, pressControl, renderApp, startKiosk, typeText } from './renderApp';
 
 const TODAY = '2027-03-16';
 
@@ -143,4 +143,24 @@ test('the kiosk shows the family event and not the private one', async () => {
   await startKiosk();
   await expectText('Swimming');
   expect(screen.queryByText('Therapy', { includeHiddenElements: true })).toBeNull();
+});
+
+test('a slow save that finishes after its editor was left closes no other screen', async () => {
+  const { network } = await renderApp();
+  let releaseRequest;
+  network.interceptRequests(
+    (deliver) => new Promise((resolve) => (releaseRequest = resolve)).then(deliver),
+    'createSubscription',
+  );
+  await pressControl('Household');
+  await pressControl(/^Other Calendars/);
+  await pressControl('Subscribe to a calendar');
+  await typeText('Address', 'https://a.example');
+  await pressControl('Save');
+  await pressControl('Cancel');
+  advancePastDoubleTap();
+  await pressControl('Discard');
+  await act(async () => releaseRequest());
+  await expectText(/^Subscribed to/);
+  expect(screen.getByText('Subscribe to a calendar')).toBeOnTheScreen();
 });

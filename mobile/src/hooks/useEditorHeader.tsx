@@ -68,7 +68,8 @@ export function useEditorHeader({
   });
 
   return () => {
-    if (isClosing.current) return;
+    // The user can leave while a request is in flight, and goBack would then close another screen.
+    if (isClosing.current || !navigation.isFocused()) return;
     isClosing.current = true;
     // A browser swaps screens with no transition, so a double tap would press the screen behind.
     ignoreRepeatedClick();

@@ -1,6 +1,5 @@
 import { householdSettingsSchema } from '@fridgeside/shared/schemas/households';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppServices } from '../../appContext';
@@ -17,7 +16,6 @@ import { pickChangedFields } from '../../store/changedFields';
 import { updateHousehold } from '../../store/householdActions';
 
 function HouseholdForm(): ReactElement {
-  const navigation = useNavigation();
   const { sessionManager } = useAppServices();
   const { name, timeZone } = useHousehold();
   const [initialValues] = useState({ name, timeZone });
@@ -33,8 +31,7 @@ function HouseholdForm(): ReactElement {
     const changes = pickChangedFields(initialValues, values);
     try {
       if (Object.keys(changes).length > 0) await updateHousehold(sessionManager, changes);
-      // The user can leave the screen while the request is in flight.
-      if (navigation.isFocused()) closeEditor();
+      closeEditor();
     } catch (error) {
       setRequestError(form, error);
     }
