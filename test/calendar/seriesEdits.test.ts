@@ -236,3 +236,32 @@ test('a private series turns public only after its text has changed', async () =
     [{ title: 'Out' }, { title: 'Out' }, { visibility: 'family' }],
   );
 });
+
+test('text saved as private stays private when another device has shared the series meanwhile', async () => {
+  const { alex, buildEdit, saveEdit, assertRows } = await startSeries({ visibility: 'private' });
+  const openEdit = buildEdit('03-11', { title: 'Secret' });
+  await saveEdit('03-11', 'all', { visibility: 'family' });
+  const { events } = alex.data;
+  const edit = { ...openEdit, events, event: events.get(openEdit.event.id) };
+  await alex.enqueue(...buildEditWrites(edit, 'all', randomUUID()));
+  await assertRows([]);
+});
+
+for (const [day, expectedRows] of [
+  ['03-04', ['03-18 16:00']],
+  ['03-11', ['03-04 16:00', '03-18 16:00']],
+]) {
+  test(`the lesson of ${day} shows when it stops repeating and moves to a deleted date`, async () => {
+    const { saveEdit, deleteFrom, assertRows } = await startSeries();
+    deleteFrom('03-18', 'one');
+    await saveEdit(day, 'following', { day: '03-18', repeat: { frequency: 'none' } });
+    await assertRows(expectedRows);
+  });
+}
+
+test('a later last day, chosen before a split, extends the last part and doubles no lesson', async () => {
+  const { saveEdit, assertRows } = await startSeries({ recurrenceEnd: '2027-03-18' });
+  await saveEdit('03-11', 'following', { time: '17:00' });
+  await saveEdit('03-04', 'all', { repeat: { lastDate: '2027-03-25' } });
+  await assertRows(['03-04 16:00', '03-11 17:00', '03-18 17:00', '03-25 17:00']);
+});

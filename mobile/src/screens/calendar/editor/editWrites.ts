@@ -1,19 +1,28 @@
 import { getPartTiming } from '@fridgeside/shared/calendar/occurrences';
 import { buildTiming } from '@fridgeside/shared/calendar/repeatFields';
+import { removeRuleBounds } from '@fridgeside/shared/calendar/rule';
 import { getSeries } from '@fridgeside/shared/calendar/series';
-import { getOccurrencePartId, type SplitScope } from '@fridgeside/shared/calendar/timing';
+import { getOccurrencePartId, pickTiming, type SplitScope } from '@fridgeside/shared/calendar/timing';
+import { formatDay } from '@fridgeside/shared/dates/days';
 import type { EventContent, EventTiming, HouseholdEvent } from '@fridgeside/shared/records';
 import type { Write } from '../../../api/writes';
 import { hasChangedFields, pickChangedFields } from '../../../store/changedFields';
 import { hasAnyOccurrence } from './editorValues';
 import {
   hasEarlierStart,
+  isDaySkipped,
   listRootEvents,
   listSeriesEvents,
   listSeriesScopes,
   type SeriesScope,
 } from './seriesEvents';
-import { carryTiming, hasTimingChanged, listMovedSkipDates, type EventEdit } from './seriesTiming';
+import {
+  carryTiming,
+  findLastReachedPart,
+  hasTimingChanged,
+  listMovedSkipDates,
+  type EventEdit,
+} from './seriesTiming';
 
 /** Leaves out visibility, which always applies to the whole series. */
 function pickScopedChanges({ before, after }: EventEdit): Partial<EventContent> {
@@ -21,14 +30,25 @@ function pickScopedChanges({ before, after }: EventEdit): Partial<EventContent> 
   return changes;
 }
 
+function omitEndChange(edit: EventEdit): EventEdit {
+  const { end, lastDate } = edit.before.repeat;
+  return { ...edit, after: { ...edit.after, repeat: { ...edit.after.repeat, end, lastDate } } };
+}
+
+/** An editor that shows Private saves as private, even if another device has shared the event since it opened. */
+export function hasVisibilityChanged({ event, before, after }: EventEdit): boolean {
+  const { visibility } = after.details;
+  return (
+    visibility !== before.details.visibility || (visibility === 'private' && event.visibility !== 'private')
+  );
+}
+
 /** The scopes that make sense for the edit. There is always at least one. */
 export function listEditScopes(edit: EventEdit): SeriesScope[] {
   const { event, before, after, timeZone } = edit;
-  const { end, lastDate } = before.repeat;
-  const afterWithSameEnd = { ...after, repeat: { ...after.repeat, end, lastDate } };
   // The visibility and the end of the repeat belong to the series, so they leave nothing to choose.
   const hasScopedChanges =
-    hasTimingChanged({ before, after: afterWithSameEnd }) || Object.keys(pickScopedChanges(edit)).length > 0;
+    hasTimingChanged(omitEndChange(edit)) || Object.keys(pickScopedChanges(edit)).length > 0;
   if (!hasScopedChanges) return ['all'];
   if (event.rrule === null || !hasAnyOccurrence(after, timeZone)) return ['one'];
   if (!hasChangedFields(before.repeat, after.repeat)) return listSeriesScopes(edit);
@@ -43,6 +63,12 @@ function buildSkipWrites(
   timing: EventTiming,
   edit: EventEdit,
 ): Write[] {
+  if (timing.rrule === null) {
+    // An exception left from the repeat would hide the single event that moves to its date.
+    const { startDay } = getSeries(timing, edit.timeZone);
+    const isHidden = isDaySkipped(edit.exceptions, source.id, startDay);
+    return isHidden ? [{ type: 'setException', eventId, date: formatDay(startDay), isSkipped: false }] : [];
+  }
   return listMovedSkipDates(source, timing, edit).map((date) => ({
     type: 'setException',
     eventId,
@@ -63,10 +89,8 @@ function buildSplitWrites(edit: EventEdit, scope: SplitScope, partId: string): W
   const { event, date, timeZone } = edit;
   const timing = buildChangedTiming(edit, scope) ?? getPartTiming(event, timeZone, date, scope);
   const part = { ...pickScopedChanges(edit), ...timing, id: partId };
-  return [
-    { type: 'splitEvent', id: event.id, date, scope, part },
-    ...buildSkipWrites(event, partId, timing, edit),
-  ];
+  const skipWrites = scope === 'following' ? buildSkipWrites(event, partId, timing, edit) : [];
+  return [{ type: 'splitEvent', id: event.id, date, scope, part }, ...skipWrites];
 }
 
 function buildUpdateWrites(
@@ -113,15 +137,29 @@ function buildScopedWrites(edit: EventEdit, scope: SeriesScope, partId: string):
   });
 }
 
+/** A new end of the repeat that reaches a later part goes to that part, which the open event would else overlap. */
+function buildContentWrites(edit: EventEdit, scope: SeriesScope, partId: string): Write[] {
+  const otherEdit = omitEndChange(edit);
+  const lastPart = hasChangedFields(otherEdit.after, edit.after) ? findLastReachedPart(edit) : undefined;
+  if (!lastPart) return buildScopedWrites(edit, scope, partId);
+  const timing = carryTiming(lastPart, otherEdit, false) ?? pickTiming(lastPart);
+  const { recurrenceEnd } = buildTiming(edit.after, edit.timeZone);
+  const changes = { ...timing, rrule: timing.rrule && removeRuleBounds(timing.rrule), recurrenceEnd };
+  return [
+    ...buildScopedWrites(otherEdit, scope, partId),
+    { type: 'update', kind: 'events', id: lastPart.id, changes },
+  ];
+}
+
 /**
  * The writes that save an edit: one, unless the series was split before or its skipped days move with it.
  * A series turns private before its other changes and turns public after them, so that the family never
  * receives text that was meant to be private.
  */
 export function buildEditWrites(edit: EventEdit, scope: SeriesScope, partId: string): Write[] {
-  const writes = buildScopedWrites(edit, scope, partId);
+  const writes = buildContentWrites(edit, scope, partId);
+  if (!hasVisibilityChanged(edit)) return writes;
   const { visibility } = edit.after.details;
-  if (visibility === edit.before.details.visibility) return writes;
   const rootIds = listRootEvents(listSeriesEvents(edit)).map(({ id }) => id);
   const [write] = writes;
   if (

@@ -1,5 +1,5 @@
 import { requestChoice } from '../../../components/dialogs';
-import { listEditScopes } from './editWrites';
+import { hasVisibilityChanged, listEditScopes } from './editWrites';
 import { listSeriesScopes, type OpenOccurrence, type SeriesScope } from './seriesEvents';
 import type { EventEdit } from './seriesTiming';
 
@@ -18,8 +18,7 @@ const VISIBILITY_WARNINGS = {
 export async function requestEditScope(edit: EventEdit): Promise<SeriesScope | null> {
   const scopes = listEditScopes(edit);
   const { visibility } = edit.after.details;
-  const changesSeriesVisibility =
-    visibility !== edit.before.details.visibility && listSeriesScopes(edit).length > 1;
+  const changesSeriesVisibility = hasVisibilityChanged(edit) && listSeriesScopes(edit).length > 1;
   if (scopes.length === 1 && !changesSeriesVisibility) return scopes[0] ?? null;
   return requestChoice({
     title: 'Change a repeating event',

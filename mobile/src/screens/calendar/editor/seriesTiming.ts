@@ -16,7 +16,7 @@ import {
 import type { EventTiming, HouseholdEvent, IsoDate } from '@fridgeside/shared/records';
 import { hasChangedFields } from '../../../store/changedFields';
 import type { EditorValues } from './editorValues';
-import type { OpenOccurrence } from './seriesEvents';
+import { listSeriesEvents, type OpenOccurrence } from './seriesEvents';
 
 export interface EventEdit extends OpenOccurrence {
   /** The values that the editor opened with. */
@@ -75,6 +75,21 @@ export function carryTiming(
     recurrenceEnd: isOpenEvent ? editedTiming.recurrenceEnd : getEffectiveEnd(getSeries(target, timeZone)),
     timeZone: target.timeZone,
   };
+}
+
+/** The last repeating part that starts after the open occurrence, and no later than the edited repeat ends. */
+export function findLastReachedPart(edit: EventEdit): HouseholdEvent | undefined {
+  const { after, date, timeZone } = edit;
+  const { pattern, lastStartDay } = getSeries(buildTiming(after, timeZone), timeZone);
+  if (!pattern) return undefined;
+  const getStartDay = (event: HouseholdEvent): EpochDay => getSeries(event, timeZone).startDay;
+  return listSeriesEvents(edit)
+    .filter(
+      (part) =>
+        part.rrule !== null && getStartDay(part) > parseDay(date) && getStartDay(part) <= lastStartDay,
+    )
+    .sort((left, right) => getStartDay(left) - getStartDay(right))
+    .pop();
 }
 
 /** The days by which the open occurrence moves. Choosing another weekday moves it within its own week. */
