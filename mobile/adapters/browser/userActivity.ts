@@ -5,7 +5,7 @@ import { hasUnloadWarning } from '../../src/hooks/useUnloadWarning';
 // The longest pause within one task is the wait for a sign-in code.
 const IDLE_TIMEOUT_MS = SIGN_IN_CODE_LIFETIME_MINUTES * millisecondsInMinute;
 
-export interface UserActivity {
+interface UserActivity {
   /** True before the first interaction, and from IDLE_TIMEOUT_MS after the latest. */
   isIdle: () => boolean;
   /** True if a reload could lose something that the user entered. */

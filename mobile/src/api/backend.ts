@@ -33,7 +33,7 @@ export interface SyncBackend {
   readStream(householdId: string, handlers: StreamHandlers, signal: AbortSignal): Promise<void>;
 }
 
-export interface AccountBackend {
+interface AccountBackend {
   checkHealth(): Promise<void>;
   requestCode(email: string): Promise<void>;
   verifyCode(verification: CodeVerification): Promise<SignInResult>;
@@ -44,7 +44,7 @@ export interface AccountBackend {
   revokeDevice(deviceId: string): Promise<void>;
 }
 
-export interface HouseholdBackend {
+interface HouseholdBackend {
   createHousehold(household: NewHousehold): Promise<Membership>;
   updateHousehold(householdId: string, changes: HouseholdChanges): Promise<void>;
   deleteHousehold(householdId: string): Promise<void>;

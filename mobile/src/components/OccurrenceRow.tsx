@@ -6,9 +6,8 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useDisplaySettings } from '../hooks/useDisplaySettings';
 import { useActiveMembers, useHousehold, useHouseholdData } from '../hooks/useHousehold';
-import { buildEventMapsUrl } from '../lib/eventMaps';
-import { openMapsUrl } from '../lib/maps';
-import { hasSharedInitial } from '../lib/members';
+import { buildEventMapsUrl, openMapsUrl } from '../lib/maps';
+import { hasSharedInitial, joinMemberNames } from '../lib/members';
 import { formatEventLocation, formatOccurrenceTime } from '../lib/occurrenceText';
 import { colours, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -52,7 +51,7 @@ export const OccurrenceRow = memo(function OccurrenceRow({
   const { uses24HourClock } = useDisplaySettings();
   const activeMembers = useActiveMembers();
   const members = activeMembers.filter(({ id }) => event.memberIds.includes(id));
-  const memberNames = members.map(({ name }) => name).join(', ');
+  const memberNames = joinMemberNames(members);
   // Max's and Mia's discs would differ only by colour.
   const showsNames = members.some((member) => hasSharedInitial(member, activeMembers));
   const place = useHouseholdData((data) => data.contacts.get(event.placeId ?? ''));

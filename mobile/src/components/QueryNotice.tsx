@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../api/errors';
-import { colours } from '../theme';
-import { EmptyNotice } from './EmptyNotice';
 import { LoadingNotice } from './LoadingNotice';
+import { RetryNotice } from './RetryNotice';
 
 interface QueryNoticeProps {
   query: UseQueryResult;
@@ -14,12 +13,10 @@ interface QueryNoticeProps {
 export function QueryNotice({ query, errorTitle }: QueryNoticeProps): ReactElement {
   if (!query.isError || query.isFetching) return <LoadingNotice />;
   return (
-    <EmptyNotice
-      icon="cloud-offline-outline"
-      accent={colours.warning}
+    <RetryNotice
       title={errorTitle}
       detail={getErrorMessage(query.error)}
-      action={{ label: 'Try again', onPress: () => void query.refetch() }}
+      onRetry={() => void query.refetch()}
     />
   );
 }

@@ -1,13 +1,13 @@
 import { useEffect, useLayoutEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Animated, Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasColumns } from '../hooks/useHasColumns';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { useBrowserBack } from '../navigation/browserBack';
 import { colours, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { KeyboardInsetView } from './keyboard';
+import { OverlayModal } from './OverlayModal';
 
 const RISE_DISTANCE = 64;
 const RISE_DURATION_MS = 160;
@@ -29,7 +29,6 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
   const isCentred = useHasColumns();
   const isMotionReduced = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : RISE_DISTANCE));
-  useBrowserBack(onClose);
 
   useLayoutEffect(() => {
     // A field that kept the focus would cost the sheet its first tap, and reopen the keyboard afterwards.
@@ -45,14 +44,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
   }, [offset]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <OverlayModal aria-label={title} onRequestClose={onClose}>
       <KeyboardInsetView
         style={[
           styles.backdrop,
@@ -78,7 +70,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
         </Animated.View>
         <Scrim onPress={onClose} />
       </KeyboardInsetView>
-    </Modal>
+    </OverlayModal>
   );
 }
 

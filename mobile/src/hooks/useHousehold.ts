@@ -34,6 +34,11 @@ export function useActiveMembers(): Member[] {
   return useMemo(() => listActiveMembers(members.values()), [members]);
 }
 
+/** The active members among memberIds, in the household's order. */
+export function useMembers(memberIds: string[]): Member[] {
+  return useActiveMembers().filter(({ id }) => memberIds.includes(id));
+}
+
 /** Undefined on a kiosk. */
 export function useOwnMember(): Member | undefined {
   const { userId } = useReplica().scope;

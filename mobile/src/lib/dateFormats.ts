@@ -14,7 +14,7 @@ const DATE_PATTERNS = {
   monthAndYear: 'MMMM yyyy',
 };
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Indexed by weekday number. */
 export const WEEKDAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];

@@ -16,6 +16,10 @@ export function listActiveMembers(members: Iterable<Member>): Member[] {
     );
 }
 
+export function joinMemberNames(members: Member[]): string {
+  return members.map(({ name }) => name).join(', ');
+}
+
 export function listChildIds(members: Member[]): string[] {
   return members.filter(({ role }) => role === 'child').map(({ id }) => id);
 }

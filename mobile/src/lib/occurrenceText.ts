@@ -1,5 +1,6 @@
 import type { Observance } from '@fridgeside/shared/calendar/observances';
 import type { Occurrence } from '@fridgeside/shared/calendar/occurrences';
+import { joinAddressLines } from '@fridgeside/shared/contacts/placeText';
 import { formatDay, parseDay } from '@fridgeside/shared/dates/days';
 import { getZonedDateTime } from '@fridgeside/shared/dates/zones';
 import type { Contact, EventContent, EventTiming, IsoDate } from '@fridgeside/shared/records';
@@ -61,7 +62,7 @@ export function formatEventLocation(
   { locationText }: Pick<EventContent, 'locationText'>,
   place: Contact | undefined,
 ): string {
-  return place?.name ?? locationText?.replace(/,?\s*[\r\n]\s*/g, ', ') ?? '';
+  return place?.name ?? joinAddressLines(locationText ?? '');
 }
 
 /** Unique within one day's list. */

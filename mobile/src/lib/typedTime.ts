@@ -1,5 +1,6 @@
 import { padTwoDigits } from '@fridgeside/shared/dates/days';
 import type { ClockTime } from '@fridgeside/shared/dates/zones';
+import { collapseWhitespace } from '@fridgeside/shared/text';
 
 export type DayPeriod = 'AM' | 'PM';
 
@@ -10,7 +11,7 @@ const TYPED_TIME = /^(\d{1,2}?)(?:[:.,h ]?([0-5]\d))? ?(?:([ap])\.?m?\.?)?$/;
  * a leading zero nor "am" or "pm" is in assumedPeriod, which is null on the 24-hour clock.
  */
 export function parseTypedTime(text: string, assumedPeriod: DayPeriod | null): ClockTime | null {
-  const match = TYPED_TIME.exec(text.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase());
+  const match = TYPED_TIME.exec(collapseWhitespace(text.normalize('NFKC')).toLowerCase());
   if (!match) return null;
   const [, hourText = '', minuteText = '00', periodLetter] = match;
   const hour = Number(hourText);

@@ -1,7 +1,6 @@
 import { createElement, useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { EmptyNotice } from '../components/EmptyNotice';
 import { LoadingNotice } from '../components/LoadingNotice';
-import { colours } from '../theme';
+import { RetryNotice } from '../components/RetryNotice';
 
 // Leaves the first screen the main thread until it has painted.
 const PRELOAD_DELAY_MS = 300;
@@ -43,14 +42,6 @@ export function createLazyScreen<Props extends object>(
 
     if (loadedChunk) return createElement(selectScreen(loadedChunk), props);
     if (status !== 'failed') return <LoadingNotice />;
-    const action = { label: 'Try again', onPress: () => setStatus('loading') };
-    return (
-      <EmptyNotice
-        icon="cloud-offline-outline"
-        accent={colours.warning}
-        title="This screen could not be loaded"
-        action={action}
-      />
-    );
+    return <RetryNotice title="This screen could not be loaded" onRetry={() => setStatus('loading')} />;
   };
 }

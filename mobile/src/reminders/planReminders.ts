@@ -17,7 +17,7 @@ import type { HouseholdData } from '../store/householdData';
 
 // iOS keeps 64 pending notifications per app.
 export const MAX_PENDING_REMINDERS = 60;
-const ALL_DAY_REMINDER_TIME = '09:00';
+export const ALL_DAY_REMINDER_TIME = '09:00';
 // The longer horizon is expanded only when the shorter one leaves room.
 const HORIZON_DAY_COUNTS = [14, 366];
 

@@ -2,7 +2,7 @@ import { getChildKey, RECORD_KINDS } from '@fridgeside/shared/recordKeys';
 import type { EventContent, IsoInstant, RecordByKind, RecordKind } from '@fridgeside/shared/records';
 import type { EditableKind, Write } from '../api/writes';
 import type { Author } from './applyWrites';
-import { pickChangedEventFields, pickChangedFields } from './changedFields';
+import { hasChangedFields, pickChangedEventFields, pickChangedFields } from './changedFields';
 import type { HouseholdData, RecordMaps } from './householdData';
 
 interface DisplacedWrite {
@@ -95,7 +95,7 @@ export function removeDuplicateWrites<Item extends DisplacedWrite>(items: Item[]
 }
 
 function lacksFields(record: object | undefined, fields: object): boolean {
-  return !record || Object.keys(pickChangedFields(record, fields)).length > 0;
+  return !record || hasChangedFields(record, fields);
 }
 
 /** False once `data` has what a displaced write would put back, as when another device has resent it. */

@@ -8,7 +8,7 @@ const KIOSK_KEY = 'fridgeside.v1.kiosk';
 const MAX_FAILURE_COUNT = 5;
 const LOCK_DURATION_MS = 60_000;
 
-export interface KioskState {
+interface KioskState {
   pinHash: string | null;
   /** Wrong PINs since the last lock or right PIN. */
   failureCount: number;

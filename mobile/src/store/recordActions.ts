@@ -1,10 +1,20 @@
 import type { ChoreOccurrence } from '@fridgeside/shared/chores/dueChores';
 import { formatInstant } from '@fridgeside/shared/dates/zones';
-import type { DeletableKind } from '../api/writes';
+import type { ContentByKind, DeletableKind, EditableKind, Write } from '../api/writes';
 import { listRemovedRecords } from './householdData';
 import type { Replica } from './replica';
 
 export type Undo = () => void;
+
+/** Queues nothing when `changes` is empty. */
+export function updateRecord<Kind extends EditableKind>(
+  replica: Replica,
+  kind: Kind,
+  id: string,
+  changes: Partial<ContentByKind[Kind]>,
+): void {
+  if (Object.keys(changes).length > 0) replica.enqueue({ type: 'update', kind, id, changes } as Write);
+}
 
 export function deleteRecord(replica: Replica, kind: DeletableKind, id: string): Undo {
   const dataBefore = replica.getData();

@@ -24,7 +24,7 @@ import type { StoreScope } from './storage/scopedStorage';
 import { compareWrites, excludeWrites, type StoredWrite } from './storage/writeStorage';
 import { SYSTEM_CLOCK } from './systemClock';
 
-export interface ReplicaState extends WriteLists, StorageStatus {
+interface ReplicaState extends WriteLists, StorageStatus {
   /** What screens show: the stored copy with pendingWrites laid on top. */
   data: HouseholdData;
 }

@@ -15,13 +15,13 @@ const POLL_INTERVAL_MS = 5 * 60_000;
 
 type Direction = 'push' | 'pull';
 
-export interface SyncStatus {
+interface SyncStatus {
   isOffline: boolean;
   /** While offline: the device's clock when the copy was last known to be current, or 0 if it never was. */
   lastCurrentAtMs: number;
 }
 
-export interface SyncHandlers {
+interface SyncHandlers {
   onSnapshot: (snapshot: Snapshot) => void;
   onHouseholdGone: () => void;
 }

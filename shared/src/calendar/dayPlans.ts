@@ -4,7 +4,7 @@ import { compareStrings } from '../text';
 import { listObservances, type Observance, type ObservanceSource } from './observances';
 import { listOccurrences, type EventSource, type Occurrence } from './occurrences';
 
-export interface DayPlanSource extends EventSource, ObservanceSource {}
+interface DayPlanSource extends EventSource, ObservanceSource {}
 
 export interface DayPlan {
   date: IsoDate;

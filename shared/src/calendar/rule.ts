@@ -51,7 +51,7 @@ export interface RecurrenceRule {
 }
 
 /** The message is user-facing. */
-export class RuleError extends Error {}
+class RuleError extends Error {}
 
 function createValueError(partName: string): RuleError {
   return new RuleError(`The repeat rule has an invalid ${partName}.`);

@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { formatDay } from '../dates/days';
 import {
   formatInstant,
+  getWallMs,
   getZonedDateTime,
   resolveZonedDateTime,
   type ClockTime,
@@ -20,10 +21,6 @@ export interface TimeFields {
   startTime: ClockTime;
   endDate: IsoDate;
   endTime: ClockTime;
-}
-
-function getWallMs(date: IsoDate, time: ClockTime): number {
-  return Date.parse(`${date}T${time}:00Z`);
 }
 
 export function createAllDayFields(startDate: IsoDate, endDate: IsoDate): TimeFields {

@@ -5,7 +5,7 @@ import { getSeries } from './series';
 
 export type SplitScope = 'one' | 'following';
 
-export interface TimingError {
+interface TimingError {
   field: 'start' | 'end';
   /** User-facing. */
   message: string;

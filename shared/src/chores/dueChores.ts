@@ -102,3 +102,16 @@ export function listDueChores(source: ChoreSource, today: IsoDate): ChoreOccurre
 export function countCompleted(occurrences: ChoreOccurrence[]): number {
   return occurrences.filter(({ completion }) => completion !== null).length;
 }
+
+export function getDoneChoreIds(occurrences: ChoreOccurrence[]): Set<string> {
+  return new Set(occurrences.filter(({ completion }) => completion !== null).map(({ chore }) => chore.id));
+}
+
+/** doneChoreIds can be older than `occurrences`, so that a tick does not move its row. */
+export function sortDoneLast(
+  occurrences: ChoreOccurrence[],
+  doneChoreIds: ReadonlySet<string>,
+): ChoreOccurrence[] {
+  const getRank = ({ chore }: ChoreOccurrence): number => Number(doneChoreIds.has(chore.id));
+  return [...occurrences].sort((left, right) => getRank(left) - getRank(right));
+}

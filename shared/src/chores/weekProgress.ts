@@ -1,4 +1,4 @@
-import { addDays, formatDay, getWeekStart, listDates, parseDay } from '../dates/days';
+import { addDays, getFirstOfWeek, listDates } from '../dates/days';
 import type { Chore, ChoreCompletion, IsoDate } from '../records';
 import type { ChoreSource } from './dueChores';
 import { getAssigneeId, listDueDates } from './schedule';
@@ -25,7 +25,7 @@ export function indexWeekProgress(
   today: IsoDate,
   firstWeekday: number,
 ): Map<string | null, DayProgress[]> {
-  const from = formatDay(getWeekStart(parseDay(today), firstWeekday));
+  const from = getFirstOfWeek(today, firstWeekday);
   const to = addDays(from, 6);
   const completionsByChoreId = new Map<string, ChoreCompletion[]>();
   for (const completion of source.completions) {

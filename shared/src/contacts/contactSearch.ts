@@ -1,19 +1,24 @@
 import type { Contact } from '../records';
 import { compareStrings, getSearchKey } from '../text';
 
-export interface IndexedContact {
+interface IndexedContact {
   contact: Contact;
   nameKey: string;
   searchKey: string;
 }
 
+/** The texts in which a search looks. The phone number is also there without its punctuation. */
+export function listContactTexts({ name, address, note, phone }: Contact): (string | null)[] {
+  return [name, address, note, phone, phone && phone.replace(/\D/g, '')];
+}
+
 /** Sorts by name, and computes the search keys once instead of on each keystroke. */
 export function indexContacts(contacts: Iterable<Contact>): IndexedContact[] {
-  return Array.from(contacts, (contact) => {
-    const { name, address, note, phone } = contact;
-    const searchKey = getSearchKey([name, address, note, phone?.replace(/\D/g, '')].join(' '));
-    return { contact, nameKey: getSearchKey(name), searchKey };
-  }).sort(
+  return Array.from(contacts, (contact) => ({
+    contact,
+    nameKey: getSearchKey(contact.name),
+    searchKey: getSearchKey(listContactTexts(contact).join(' ')),
+  })).sort(
     (left, right) =>
       compareStrings(left.nameKey, right.nameKey) || compareStrings(left.contact.id, right.contact.id),
   );

@@ -1,6 +1,6 @@
 import { removeInvisibleCharacters, type ParseResult } from './parsing';
 
-export interface Coordinates {
+interface Coordinates {
   lat: number;
   lng: number;
 }

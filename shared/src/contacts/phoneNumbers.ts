@@ -1,6 +1,6 @@
 import { removeInvisibleCharacters, type ParseResult } from './parsing';
 
-export interface PhoneNumber {
+interface PhoneNumber {
   /** Digits, * and #, after an optional +. */
   number: string;
   /** What a phone dials once connected, starting with a pause (a comma), or ''. */

@@ -4,7 +4,7 @@ import type { IsoDate } from '../records';
 /** Days since 1970-01-01. Integer arithmetic on these is independent of the process's time zone. */
 export type EpochDay = number;
 
-export interface DateParts {
+interface DateParts {
   year: number;
   /** 1 to 12. */
   month: number;
@@ -81,6 +81,10 @@ export function isSupportedDate(text: unknown): text is IsoDate {
   return typeof text === 'string' && isValidDate(text) && text >= '1001' && text < '9999';
 }
 
+export function getFirstOfWeek(date: IsoDate, firstWeekday: number): IsoDate {
+  return formatDay(getWeekStart(parseDay(date), firstWeekday));
+}
+
 /** The first day of the month that is monthCount months after the month of `date`. */
 export function getFirstOfMonth(date: IsoDate, monthCount = 0): IsoDate {
   const { year, month } = getDateParts(parseDay(date));
@@ -90,7 +94,7 @@ export function getFirstOfMonth(date: IsoDate, monthCount = 0): IsoDate {
 /** The first and last date of the whole weeks that cover the month of `date`. */
 export function getMonthWeeksRange(date: IsoDate, firstWeekday: number): { from: IsoDate; to: IsoDate } {
   return {
-    from: formatDay(getWeekStart(parseDay(getFirstOfMonth(date)), firstWeekday)),
+    from: getFirstOfWeek(getFirstOfMonth(date), firstWeekday),
     to: formatDay(getWeekStart(parseDay(getFirstOfMonth(date, 1)) - 1, firstWeekday) + 6),
   };
 }

@@ -50,8 +50,12 @@ export function getZonedDateTime(epochMs: number, timeZone: string): ZonedDateTi
   };
 }
 
+export function getWallMs(date: IsoDate, time: ClockTime): number {
+  return Date.parse(`${date}T${time}:00Z`);
+}
+
 export function resolveZonedDateTime({ date, time }: ZonedDateTime, timeZone: string): number {
-  return convertFromWallMs(Date.parse(`${date}T${time}:00Z`), timeZone);
+  return convertFromWallMs(getWallMs(date, time), timeZone);
 }
 
 export function formatInstant(epochMs: number): IsoInstant {

@@ -5,7 +5,7 @@ import { compareStrings } from '../text';
 
 const NON_BASE_62_CHARACTER = /[^0-9A-Za-z]/;
 
-export type SortPosition = Pick<GroceryItem, 'id' | 'sortKey'>;
+type SortPosition = Pick<GroceryItem, 'id' | 'sortKey'>;
 
 export function compareGroceries(left: SortPosition, right: SortPosition): number {
   return compareStrings(left.sortKey, right.sortKey) || compareStrings(left.id, right.id);

@@ -15,6 +15,7 @@ import { useReplica } from '../../hooks/useHousehold';
 import { useOpenedRecord } from '../../hooks/useOpenedRecord';
 import { deleteWithUndo } from '../../lib/deleteWithUndo';
 import type { ScreenProps } from '../../navigation/types';
+import { updateRecord } from '../../store/recordActions';
 import { colours } from '../../theme';
 import { BirthdayFields } from './BirthdayFields';
 import {
@@ -70,8 +71,7 @@ function ContactEditor({ contact, kind }: ContactEditorProps): ReactElement {
     if (!content) return;
     const changes = pickChangedContactFields(openedContent, content);
     if (!contact) replica.enqueue({ type: 'create', kind: 'contacts', id: replica.createId(), content });
-    else if (Object.keys(changes).length > 0)
-      replica.enqueue({ type: 'update', kind: 'contacts', id: contact.id, changes });
+    else updateRecord(replica, 'contacts', contact.id, changes);
     closeEditor();
   }
 

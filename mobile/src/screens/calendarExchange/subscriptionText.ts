@@ -1,18 +1,9 @@
 import type { Subscription } from '@fridgeside/shared/records';
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { formatCount } from '../../lib/plurals';
-
-const AGE_UNITS = [
-  { name: 'day', lengthMs: millisecondsInDay },
-  { name: 'hour', lengthMs: millisecondsInHour },
-  { name: 'minute', lengthMs: millisecondsInMinute },
-];
+import { formatElapsedTime } from '../../lib/elapsedTime';
 
 /** The age of the last good copy, such as "3 hours ago". */
 export function formatCopyAge({ refreshedAt }: Subscription, nowMs: number): string {
-  const ageMs = nowMs - Date.parse(refreshedAt);
-  const unit = AGE_UNITS.find(({ lengthMs }) => ageMs >= lengthMs);
-  return unit ? `${formatCount(Math.floor(ageMs / unit.lengthMs), unit.name)} ago` : 'just now';
+  return formatElapsedTime(nowMs - Date.parse(refreshedAt));
 }
 
 export function describeSubscription(subscription: Subscription, nowMs: number): string {

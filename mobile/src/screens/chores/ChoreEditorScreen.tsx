@@ -20,6 +20,7 @@ import { listChildIds } from '../../lib/members';
 import type { ScreenProps } from '../../navigation/types';
 import { pickChangedFields } from '../../store/changedFields';
 import type { HouseholdData } from '../../store/householdData';
+import { updateRecord } from '../../store/recordActions';
 import { colours } from '../../theme';
 import { AssigneeFields } from './AssigneeFields';
 import { formatDueDate } from './choreText';
@@ -88,8 +89,7 @@ function ChoreEditor(props: ChoreEditorProps): ReactElement {
     const content = convertToChoreContent(validValues, context);
     const changes = pickChangedFields(convertToChoreContent(defaultValues, context), content);
     if (!chore) createChores(content, validValues.isForEachChild);
-    else if (Object.keys(changes).length > 0)
-      replica.enqueue({ type: 'update', kind: 'chores', id: chore.id, changes });
+    else updateRecord(replica, 'chores', chore.id, changes);
     closeEditor();
   }
 

@@ -1,12 +1,14 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../api/errors';
+import { useAppServices } from '../../appContext';
 import { ActionRow } from '../../components/form/ActionRow';
 import { ErrorText } from '../../components/form/ErrorText';
 import { OptionRow } from '../../components/form/OptionRow';
 import { rowStyles } from '../../components/form/rowStyles';
-import { useHousehold, useOpenHousehold, useOwnMember } from '../../hooks/useHousehold';
+import { useHousehold, useOwnMember } from '../../hooks/useHousehold';
 import { useBackend } from '../../hooks/useSession';
+import { updateHousehold } from '../../store/householdActions';
 
 const LABEL = 'Holidays';
 const NO_COUNTRY_OPTION = { value: null, label: 'None' };
@@ -15,7 +17,7 @@ const UNNAMED_COUNTRY_LABEL = 'On';
 
 export function HolidayCountryRow(): ReactElement {
   const backend = useBackend();
-  const { sync } = useOpenHousehold();
+  const { sessionManager } = useAppServices();
   const household = useHousehold();
   const isOwner = useOwnMember()?.role === 'owner';
   const { data: countries } = useQuery({
@@ -24,10 +26,7 @@ export function HolidayCountryRow(): ReactElement {
     staleTime: Infinity,
   });
   const update = useMutation({
-    mutationFn: async (countryCode: string | null) => {
-      await backend.updateHousehold(household.id, { countryCode });
-      await sync.syncNow();
-    },
+    mutationFn: (countryCode: string | null) => updateHousehold(sessionManager, { countryCode }),
   });
 
   const countryCode = update.isPending ? update.variables : household.countryCode;

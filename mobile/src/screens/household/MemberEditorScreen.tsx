@@ -10,6 +10,7 @@ import { canEditMember } from '../../lib/members';
 import type { ScreenProps } from '../../navigation/types';
 import { pickChangedFields } from '../../store/changedFields';
 import { removeMember } from '../../store/householdActions';
+import { updateRecord } from '../../store/recordActions';
 import { transferOwnership } from './departureRows';
 import { MemberForm } from './MemberForm';
 
@@ -62,8 +63,7 @@ function MemberEditor({ member, isSelf }: { member: Member; isSelf: boolean }): 
 
   function saveChanges(content: MemberContent): void {
     const changes = pickChangedFields(initialValues, content);
-    if (Object.keys(changes).length > 0)
-      replica.enqueue({ type: 'update', kind: 'members', id: member.id, changes });
+    updateRecord(replica, 'members', member.id, changes);
   }
 
   return (

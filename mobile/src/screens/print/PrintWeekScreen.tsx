@@ -1,5 +1,4 @@
-import { addDays, countDaysBetween, formatDay, getWeekStart, parseDay } from '@fridgeside/shared/dates/days';
-import { dateSchema } from '@fridgeside/shared/schemas/fields';
+import { addDays, countDaysBetween, getFirstOfWeek, isSupportedDate } from '@fridgeside/shared/dates/days';
 import { daysInWeek } from 'date-fns/constants';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useAppServices } from '../../appContext';
@@ -31,9 +30,9 @@ export function PrintWeekScreen({ route }: ScreenProps<'PrintWeek'>): ReactEleme
   const { firstWeekday, uses24HourClock } = useDisplaySettings();
   const data = useHouseholdData((householdData) => householdData);
   const holidays = useHolidays();
-  const [date, setDate] = useState(dateSchema.safeParse(route.params?.date).data ?? today);
-  const firstDate = formatDay(getWeekStart(parseDay(date), firstWeekday));
-  const currentWeekStart = formatDay(getWeekStart(parseDay(today), firstWeekday));
+  const [date, setDate] = useState(isSupportedDate(route.params?.date) ? route.params.date : today);
+  const firstDate = getFirstOfWeek(date, firstWeekday);
+  const currentWeekStart = getFirstOfWeek(today, firstWeekday);
   const sheet = useMemo(
     () => buildWeekSheet(data, holidays, firstDate, { timeZone, uses24HourClock }),
     [data, holidays, firstDate, timeZone, uses24HourClock],

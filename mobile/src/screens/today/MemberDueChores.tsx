@@ -1,4 +1,9 @@
-import { countCompleted, type ChoreOccurrence } from '@fridgeside/shared/chores/dueChores';
+import {
+  countCompleted,
+  getDoneChoreIds,
+  sortDoneLast,
+  type ChoreOccurrence,
+} from '@fridgeside/shared/chores/dueChores';
 import type { IsoDate } from '@fridgeside/shared/records';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,14 +55,9 @@ export function MemberDueChores({
 }: MemberDueChoresProps): ReactElement {
   const [extraRowCount, setExtraRowCount] = useState(0);
   // A truncated list puts these last. The set is fixed at mount, so that a tick never moves a row.
-  const [initiallyDoneIds] = useState(
-    () => new Set(occurrences.filter(({ completion }) => completion).map(({ chore }) => chore.id)),
-  );
-  const getRank = ({ chore }: ChoreOccurrence): number => (initiallyDoneIds.has(chore.id) ? 1 : 0);
+  const [initiallyDoneIds] = useState(() => getDoneChoreIds(occurrences));
   const orderedOccurrences =
-    occurrences.length > initialRowCount
-      ? [...occurrences].sort((left, right) => getRank(left) - getRank(right))
-      : occurrences;
+    occurrences.length > initialRowCount ? sortDoneLast(occurrences, initiallyDoneIds) : occurrences;
   const rowCount = initialRowCount + extraRowCount;
   const hiddenCount = occurrences.length - rowCount;
 

@@ -8,14 +8,14 @@ const RECORDS_PER_PART = 64;
 const MAX_PART_LENGTH = 330_000;
 
 /** Field names are stored once per part, which halves the size of the copy. */
-export interface CopyPart {
+interface CopyPart {
   /** Identifies the save that wrote the part. */
   tag: string;
   fields: string[];
   rows: unknown[][];
 }
 
-export interface SerializedParts {
+interface SerializedParts {
   partCount: number;
   jsonByIndex: Map<number, string>;
 }

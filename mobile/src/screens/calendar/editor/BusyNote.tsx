@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { useDayPlans } from '../../../hooks/useDayPlans';
 import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
-import { useActiveMembers, useHousehold } from '../../../hooks/useHousehold';
+import { useHousehold, useMembers } from '../../../hooks/useHousehold';
 import { formatDate } from '../../../lib/dateFormats';
 import { formatOccurrenceTime } from '../../../lib/occurrenceText';
 import { colours, spacing } from '../../../theme';
@@ -30,7 +30,7 @@ function areOverlapping(left: Occurrence<EventTiming>, right: Occurrence<EventTi
 export function BusyNote({ timing, memberIds, eventId }: BusyNoteProps): ReactElement {
   const { timeZone } = useHousehold();
   const { uses24HourClock } = useDisplaySettings();
-  const members = useActiveMembers().filter(({ id }) => memberIds.includes(id));
+  const members = useMembers(memberIds);
   const edited = getOccurrence(timing, timeZone);
   const lastDay = Math.min(Math.max(edited.firstDay, edited.lastDay), edited.firstDay + MAX_CHECKED_DAYS);
   const clashes = useDayPlans(formatDay(edited.firstDay), formatDay(lastDay)).flatMap(

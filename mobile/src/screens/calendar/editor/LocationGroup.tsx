@@ -12,7 +12,7 @@ import { TextRow } from '../../../components/form/TextRow';
 import { ToggleRow } from '../../../components/form/ToggleRow';
 import { IconButton } from '../../../components/IconButton';
 import { useHouseholdData } from '../../../hooks/useHousehold';
-import { buildEventMapsUrl } from '../../../lib/eventMaps';
+import { buildEventMapsUrl } from '../../../lib/maps';
 import { colours, spacing } from '../../../theme';
 import type { EditorValues } from './editorValues';
 import { MapsRow } from './MapsRow';

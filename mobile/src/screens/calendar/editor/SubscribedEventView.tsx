@@ -11,8 +11,9 @@ import { MissingNotice } from '../../../components/MissingNotice';
 import { Page } from '../../../components/Page';
 import { useToday } from '../../../hooks/useClock';
 import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
-import { useActiveMembers, useHousehold, useHouseholdData } from '../../../hooks/useHousehold';
-import { buildEventMapsUrl } from '../../../lib/eventMaps';
+import { useHousehold, useHouseholdData, useMembers } from '../../../hooks/useHousehold';
+import { buildEventMapsUrl } from '../../../lib/maps';
+import { joinMemberNames } from '../../../lib/members';
 import { formatOccurrenceSpan } from '../../../lib/occurrenceText';
 import { spacing } from '../../../theme';
 import { describeSeries } from '../repeatText';
@@ -25,7 +26,7 @@ export function SubscribedEventView({ eventId, date }: { eventId: string; date: 
   const today = useToday();
   const event = useHouseholdData((data) => data.events.get(eventId));
   const subscription = useHouseholdData((data) => data.subscriptions.get(event?.subscriptionId ?? ''));
-  const members = useActiveMembers().filter(({ id }) => event?.memberIds.includes(id));
+  const members = useMembers(event?.memberIds ?? []);
   if (!event) return <MissingNotice noun="event" />;
   const mapsUrl = buildEventMapsUrl(event.locationText, undefined);
 
@@ -59,9 +60,7 @@ export function SubscribedEventView({ eventId, date }: { eventId: string; date: 
       )}
       <FormGroup footer="This event comes from a subscribed calendar, so it cannot be changed here.">
         <ActionRow label="Calendar" value={subscription?.name} />
-        {members.length > 0 && (
-          <ActionRow label="Members" value={members.map(({ name }) => name).join(', ')} />
-        )}
+        {members.length > 0 && <ActionRow label="Members" value={joinMemberNames(members)} />}
         <VisibilityRow value={event.visibility} />
       </FormGroup>
     </Page>

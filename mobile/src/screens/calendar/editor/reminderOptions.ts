@@ -2,6 +2,7 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import type { Option } from '../../../components/form/OptionSheet';
 import { formatClockTime } from '../../../lib/dateFormats';
 import { formatCount } from '../../../lib/plurals';
+import { ALL_DAY_REMINDER_TIME } from '../../../reminders/planReminders';
 
 const ALL_DAY_CHOICES = [0, minutesInDay, 2 * minutesInDay, 7 * minutesInDay];
 const TIMED_CHOICES = [5, 15, 30, minutesInHour, 2 * minutesInHour, ...ALL_DAY_CHOICES];
@@ -19,7 +20,7 @@ function formatReminder(minutes: number, allDay: boolean, uses24HourClock: boole
   if (!allDay) return minutes === 0 ? 'At the start' : `${formatLeadTime(minutes)} before`;
   if (minutes === EVENING_BEFORE_MINUTES)
     return `The evening before, ${formatClockTime('18:00', uses24HourClock)}`;
-  const morning = formatClockTime('09:00', uses24HourClock);
+  const morning = formatClockTime(ALL_DAY_REMINDER_TIME, uses24HourClock);
   if (minutes === 0) return `On the day, ${morning}`;
   return `${formatLeadTime(minutes)} before${minutes % minutesInDay === 0 ? ',' : ''} ${morning}`;
 }

@@ -7,7 +7,8 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { useToday } from '../../../hooks/useClock';
 import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
-import { useActiveMembers, useHousehold } from '../../../hooks/useHousehold';
+import { useHousehold, useMembers } from '../../../hooks/useHousehold';
+import { joinMemberNames } from '../../../lib/members';
 import { formatOccurrenceSpan } from '../../../lib/occurrenceText';
 import { colours, spacing } from '../../../theme';
 import { describeSeries } from '../repeatText';
@@ -17,11 +18,11 @@ export function QuickLinePreview({ content }: { content: EventContent }): ReactE
   const { timeZone } = useHousehold();
   const { uses24HourClock } = useDisplaySettings();
   const today = useToday();
-  const members = useActiveMembers().filter(({ id }) => content.memberIds.includes(id));
+  const members = useMembers(content.memberIds);
   const details = [
     content.visibility === 'private' && 'Private',
     formatOccurrenceSpan(getOccurrence(content, timeZone), today, { timeZone, uses24HourClock }),
-    members.map(({ name }) => name).join(', '),
+    joinMemberNames(members),
     describeSeries(getSeries(content, timeZone), today),
   ];
   return (

@@ -25,7 +25,7 @@ export interface QuickLineContext extends DateContext {
 }
 
 /** `error` is user-facing. hasTiming is false when the line names no date, time or repeat. */
-export type QuickLineResult =
+type QuickLineResult =
   | { content: EventContent; hasTiming: boolean; error?: undefined }
   | { content?: undefined; hasTiming?: undefined; error: string };
 

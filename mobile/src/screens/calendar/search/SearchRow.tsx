@@ -9,6 +9,7 @@ import { ActionRow } from '../../../components/form/ActionRow';
 import { OccurrenceRow } from '../../../components/OccurrenceRow';
 import { useActiveMembers } from '../../../hooks/useHousehold';
 import { formatNearDate } from '../../../lib/dateFormats';
+import { joinMemberNames } from '../../../lib/members';
 import { colours, spacing } from '../../../theme';
 
 export type SearchItem = Contact | Chore | Occurrence;
@@ -37,7 +38,7 @@ function ChoreMatch({ chore, today }: { chore: Chore; today: IsoDate }): ReactEl
   return (
     <ActionRow
       label={chore.title}
-      detail={`${schedule} · ${members.map(({ name }) => name).join(', ') || 'Unassigned'}`}
+      detail={`${schedule} · ${joinMemberNames(members) || 'Unassigned'}`}
       icon="checkmark-circle"
       iconColour={colours.chores}
       onPress={() => navigation.navigate('ChoreEditor', { choreId: chore.id })}

@@ -1,13 +1,14 @@
 import { getOccurrence, type Occurrence } from '@fridgeside/shared/calendar/occurrences';
 import { getSeries } from '@fridgeside/shared/calendar/series';
 import { findNearestStartDay } from '@fridgeside/shared/calendar/seriesExtent';
+import { listContactTexts } from '@fridgeside/shared/contacts/contactSearch';
 import { formatDay, parseDay } from '@fridgeside/shared/dates/days';
 import type { Chore, Contact, HouseholdEvent, IsoDate } from '@fridgeside/shared/records';
 import { compareStrings, getSearchKey } from '@fridgeside/shared/text';
 import type { HouseholdData } from '../../../store/householdData';
 import { isDaySkipped } from '../editor/seriesEvents';
 
-export interface SearchSource extends Pick<
+interface SearchSource extends Pick<
   HouseholdData,
   'members' | 'events' | 'exceptions' | 'chores' | 'contacts'
 > {
@@ -15,7 +16,7 @@ export interface SearchSource extends Pick<
   today: IsoDate;
 }
 
-export interface SearchMatches {
+interface SearchMatches {
   contacts: Contact[];
   chores: Chore[];
   /** Each matching event's next occurrence, soonest first. */
@@ -37,9 +38,7 @@ function getCachedKey(record: object, texts: (string | null | undefined)[]): str
 }
 
 function getContactKey(contact: Contact | undefined): string {
-  if (!contact) return '';
-  const { name, address, note, phone } = contact;
-  return getCachedKey(contact, [name, address, note, phone, phone?.replace(/\D/g, '')]);
+  return contact ? getCachedKey(contact, listContactTexts(contact)) : '';
 }
 
 function getChoreKey(chore: Chore): string {

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { MemberDiscList } from '../../../components/MemberDiscList';
 import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
-import { useActiveMembers, useHousehold, useHouseholdData } from '../../../hooks/useHousehold';
+import { useHousehold, useHouseholdData, useMembers } from '../../../hooks/useHousehold';
+import { joinMemberNames } from '../../../lib/members';
 import { formatEventLocation, formatOccurrenceTime } from '../../../lib/occurrenceText';
 import { colours, getTint, radii, sizes, spacing } from '../../../theme';
 import { formatNextBadge } from './durationText';
@@ -35,10 +36,10 @@ export const AgendaRow = memo(function AgendaRow({
   const { event, startMs } = occurrence;
   const { timeZone } = useHousehold();
   const { uses24HourClock } = useDisplaySettings();
-  const members = useActiveMembers().filter(({ id }) => event.memberIds.includes(id));
+  const members = useMembers(event.memberIds);
   const place = useHouseholdData((data) => data.contacts.get(event.placeId ?? ''));
   const timeText = formatOccurrenceTime(occurrence, today, { timeZone, uses24HourClock });
-  const memberNames = members.map(({ name }) => name).join(', ');
+  const memberNames = joinMemberNames(members);
 
   if (phase === 'past') {
     return (

@@ -3,7 +3,7 @@ import type { MemberChores } from '../../../hooks/useDueChores';
 // The share of a column that shows at the edge, to signal that the grid scrolls sideways.
 const PARTIAL_COLUMN = 0.3;
 
-export interface ChoreGrid {
+interface ChoreGrid {
   groups: MemberChores[];
   columnCount: number;
   rowCount: number;

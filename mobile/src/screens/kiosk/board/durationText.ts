@@ -1,5 +1,5 @@
-import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
-import { formatCount } from '../../../lib/plurals';
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import { formatElapsedTime } from '../../../lib/elapsedTime';
 
 /** The difference between the two instants as a clock without seconds shows them. */
 function countClockMinutes(fromMs: number, toMs: number): number {
@@ -7,12 +7,7 @@ function countClockMinutes(fromMs: number, toMs: number): number {
 }
 
 export function formatAge(sinceMs: number, nowMs: number): string {
-  const minuteCount = countClockMinutes(sinceMs, nowMs);
-  if (minuteCount < 1) return 'just now';
-  if (minuteCount < minutesInHour) return `${formatCount(minuteCount, 'minute')} ago`;
-  if (minuteCount < minutesInDay)
-    return `${formatCount(Math.floor(minuteCount / minutesInHour), 'hour')} ago`;
-  return `${formatCount(Math.floor(minuteCount / minutesInDay), 'day')} ago`;
+  return formatElapsedTime(countClockMinutes(sinceMs, nowMs) * millisecondsInMinute);
 }
 
 /** Counts down during the last hour. */

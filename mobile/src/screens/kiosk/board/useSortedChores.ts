@@ -1,4 +1,4 @@
-import type { ChoreOccurrence } from '@fridgeside/shared/chores/dueChores';
+import { getDoneChoreIds, sortDoneLast } from '@fridgeside/shared/chores/dueChores';
 import type { IsoDate } from '@fridgeside/shared/records';
 import { use, useState } from 'react';
 import { useDueChores, type MemberChores } from '../../../hooks/useDueChores';
@@ -11,15 +11,9 @@ export function useSortedChores(today: IsoDate): MemberChores[] {
   const [groupsWhenIdle, setGroupsWhenIdle] = useState(groups);
   if (isIdle && groupsWhenIdle !== groups) setGroupsWhenIdle(groups);
 
-  const doneIds = new Set(
-    groupsWhenIdle
-      .flatMap(({ occurrences }) => occurrences)
-      .filter(({ completion }) => completion !== null)
-      .map(({ chore }) => chore.id),
-  );
-  const getRank = ({ chore }: ChoreOccurrence): number => Number(doneIds.has(chore.id));
+  const doneIds = getDoneChoreIds(groupsWhenIdle.flatMap(({ occurrences }) => occurrences));
   return groups.map(({ member, occurrences }) => ({
     member,
-    occurrences: [...occurrences].sort((left, right) => getRank(left) - getRank(right)),
+    occurrences: sortDoneLast(occurrences, doneIds),
   }));
 }

@@ -1,15 +1,15 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View, type TextInput } from 'react-native';
+import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { useAppServices } from '../../../appContext';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { OverlayModal } from '../../../components/OverlayModal';
 import { TextBox } from '../../../components/TextBox';
 import { Touchable } from '../../../components/Touchable';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useActiveMembers } from '../../../hooks/useHousehold';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../../lib/pinHash';
 import { formatCount } from '../../../lib/plurals';
-import { useBrowserBack } from '../../../navigation/browserBack';
 import { colours, radii, sizes, spacing, typography } from '../../../theme';
 import { useIdleState } from '../device/useIdleState';
 import { PIN_FIELD_PROPS } from '../pinFieldProps';
@@ -31,7 +31,6 @@ export function PinPad({ onClose }: { onClose: () => void }): ReactElement {
   const isLocked = lockSeconds > 0;
   const message = isLocked ? 'Too many wrong tries' : errorMessage;
   useAnnouncement(message);
-  useBrowserBack(onClose);
 
   useEffect(() => {
     if (isIdle) onClose();
@@ -53,15 +52,7 @@ export function PinPad({ onClose }: { onClose: () => void }): ReactElement {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label="Leave kiosk"
-      onShow={() => inputRef.current?.focus()}
-      onRequestClose={onClose}
-    >
+    <OverlayModal aria-label="Leave kiosk" onShow={() => inputRef.current?.focus()} onRequestClose={onClose}>
       <View {...activityProps} style={styles.backdrop}>
         <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
           <Card style={styles.card}>
@@ -106,7 +97,7 @@ export function PinPad({ onClose }: { onClose: () => void }): ReactElement {
           </Card>
         </ScrollView>
       </View>
-    </Modal>
+    </OverlayModal>
   );
 }
 
