@@ -80,6 +80,8 @@ async function renderScenario(browser, server, { name, content, handleRequest },
     }
     for (const row of rows.filter((candidate) => candidate.actor === actor)) {
       if (row.needsContent && content === 'empty') continue;
+      // Such a row needs a device that has never synced.
+      if (row.blocksApi && handleRequest) continue;
       // Some states are reached through a request.
       const states = handleRequest ? {} : row.states;
       await visitScreen(page, { ...row, states }, ids, (stateName) =>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { colours, fonts, spacing } from '../theme';
+import { colours, fonts, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -27,7 +27,7 @@ export function StatusStrip({
       <AppText variant="detail" colour={colours.onFill} numberOfLines={3} style={styles.message}>
         {message}
       </AppText>
-      {action && <Button {...action} variant="text" accent={colours.onFill} />}
+      {action && <Button {...action} variant="outlined" accent={colours.onFill} style={styles.action} />}
     </View>
   );
 }
@@ -40,5 +40,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
+  action: { minHeight: sizes.target, marginVertical: spacing.xs },
   message: { flexShrink: 1, marginVertical: 6, fontFamily: fonts.semiBold },
 });

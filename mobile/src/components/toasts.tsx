@@ -61,10 +61,10 @@ export function ToastHost(): ReactElement {
     <KeyboardInsetView role="status" style={[StyleSheet.absoluteFill, styles.overlay]}>
       {toast && (
         <View style={[styles.toast, { marginBottom: insets.bottom + spacing.md }]}>
-          <AppText numberOfLines={3} style={styles.message}>
+          <AppText colour={colours.onFill} numberOfLines={3} style={styles.message}>
             {toast.message}
           </AppText>
-          {toast.onUndo && <Button label="Undo" variant="text" onPress={undoToast} />}
+          {toast.onUndo && <Button label="Undo" variant="text" accent={colours.onFill} onPress={undoToast} />}
         </View>
       )}
     </KeyboardInsetView>
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.contentWidth - 2 * spacing.md,
     borderRadius: radii.control,
-    backgroundColor: colours.border,
+    backgroundColor: colours.text,
   },
   message: { flex: 1, margin: spacing.md },
 });
