@@ -5,6 +5,7 @@ import { createScreenHousehold } from '../browser/screenHouseholds';
 import { SCREEN_TABLE } from '../browser/screenTable';
 import { createErrorHandler, isApiUrl, visitScreen } from '../browser/screenVisits';
 import { getPinnedTimeMs } from './pinnedClock';
+import { takeStableScreenshot } from './stableScreenshot';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots/', import.meta.url));
 
@@ -58,9 +59,7 @@ async function saveSizes(page, sizes, scenarioName, stateName) {
   for (const { name, viewport, fontScale } of sizes) {
     await page.setViewportSize(viewport);
     if (fontScale) await page.evaluate(setFontScale, fontScale);
-    // Lets layouts that measure themselves follow the new size.
-    await page.locator('body').scrollIntoViewIfNeeded();
-    await page.screenshot({
+    await takeStableScreenshot(page, {
       path: `${OUTPUT_DIRECTORY}${scenarioName}/${name}/${stateName.replaceAll(' ', '-')}.png`,
     });
     if (fontScale) await page.evaluate(setFontScale, 1);

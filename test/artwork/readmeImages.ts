@@ -7,6 +7,7 @@ import { SCREEN_TABLE } from '../browser/screenTable';
 import { openScreen } from '../browser/screenVisits';
 import { getSnapshot } from '../support/accounts';
 import { getPinnedTimeMs } from './pinnedClock';
+import { takeStableScreenshot } from './stableScreenshot';
 
 const IMAGES = [
   { fileName: 'phone.png', viewport: PHONE, rowNames: ['Today', 'Calendar', 'Groceries', 'Chores'] },
@@ -58,7 +59,7 @@ export async function renderReadmeImages(browser, server) {
     const screenshots = [];
     for (const row of rows) {
       await openScreen(page, row, ids);
-      screenshots.push(await page.screenshot());
+      screenshots.push(await takeStableScreenshot(page));
     }
     await saveFramedImage(browser, screenshots, fileName);
   }

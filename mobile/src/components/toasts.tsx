@@ -64,7 +64,15 @@ export function ToastHost(): ReactElement {
           <AppText colour={colours.onFill} numberOfLines={3} style={styles.message}>
             {toast.message}
           </AppText>
-          {toast.onUndo && <Button label="Undo" variant="text" accent={colours.onFill} onPress={undoToast} />}
+          {toast.onUndo && (
+            <Button
+              label="Undo"
+              variant="text"
+              accent={colours.onFill}
+              onPress={undoToast}
+              style={styles.undo}
+            />
+          )}
         </View>
       )}
     </KeyboardInsetView>
@@ -86,5 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colours.text,
   },
+  // A browser's focus ring is otherwise the toast's own colour.
+  undo: { outlineColor: colours.onFill },
   message: { flex: 1, margin: spacing.md },
 });
