@@ -1,6 +1,6 @@
 import type { DayPlan } from '@fridgeside/shared/calendar/dayPlans';
 import type { Member } from '@fridgeside/shared/records';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -28,7 +28,10 @@ function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps>
   return <KeyboardScrollView {...props} />;
 }
 
-export function DayPlanList({ plan, member, header, quickLine, onAdd }: DayPlanListProps): ReactElement {
+export function DayPlanList(props: DayPlanListProps): ReactElement {
+  const { member, header, quickLine, onAdd } = props;
+  // Deferred, so that the month grid paints before the rows of a crowded day are rendered.
+  const plan = useDeferredValue(props.plan);
   const contentStyle = usePageContentStyle(sizes.columnsWidth);
   const today = useToday();
   const isAway = useIsAwayFromHome();
