@@ -1,7 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const appConfig = require('../mobile/metro.config');
 
 const config = getDefaultConfig(__dirname);
-// The browser's QR decoder is served as an asset.
-config.resolver.assetExts.push('wasm');
+config.resolver.assetExts = appConfig.resolver.assetExts;
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 module.exports = config;
