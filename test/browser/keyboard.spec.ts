@@ -10,7 +10,7 @@ function isFocused(locator) {
 }
 
 /** Presses Tab until `control` has the focus, which must then be visible. */
-async function tabTo(control) {
+async function tabToControl(control) {
   for (let count = 0; count < MAX_TAB_COUNT && !(await isFocused(control)); count++)
     await control.page().keyboard.press('Tab');
   await expect(control).toBeFocused();
@@ -18,7 +18,7 @@ async function tabTo(control) {
 }
 
 async function activateControl(control, key = 'Enter') {
-  await tabTo(control);
+  await tabToControl(control);
   await control.page().keyboard.press(key);
 }
 
@@ -74,14 +74,14 @@ test('a screen opened from a sheet focuses its title', async ({ family, openDevi
 
 test('the arrow keys move through the month', async ({ family, openDevice }) => {
   const page = await openDevice(family.owner, { path: 'calendar', now: NOW });
-  await tabTo(getButton(page, 'Next month'));
+  await tabToControl(getButton(page, 'Next month'));
   for (const key of ['Tab', 'ArrowDown', 'ArrowRight', 'Enter']) await page.keyboard.press(key);
   await expect(getDay(page, 'Wednesday 10 March, selected')).toBeFocused();
 });
 
 test('the arrow keys move through a group of choices', async ({ family, openDevice }) => {
   const page = await openDevice(family.owner, { path: 'chores' });
-  await tabTo(page.getByRole('radio', { name: 'All' }));
+  await tabToControl(page.getByRole('radio', { name: 'All' }));
   for (const key of ['ArrowRight', 'Space']) await page.keyboard.press(key);
   await expect(page.getByRole('radio', { name: 'Mine' })).toBeChecked();
 });
@@ -89,7 +89,7 @@ test('the arrow keys move through a group of choices', async ({ family, openDevi
 test('a focused switch has a visible outline', async ({ family, openDevice }) => {
   const page = await openDevice(family.owner, { path: 'event' });
   const toggle = page.getByRole('switch', { name: 'All day' });
-  await tabTo(toggle);
+  await tabToControl(toggle);
   await expect(toggle.locator('..')).toHaveCSS('outline-style', 'solid');
 });
 

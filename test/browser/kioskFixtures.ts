@@ -21,8 +21,8 @@ export function getExitCorner(page) {
 }
 
 export const test = baseTest.extend({
-  /** openWall(options) opens the family's kiosk at noon today. Options are `lockdown` and openDevice's. */
-  openWall: async ({ server, family, openDevice }, provide) => {
+  /** openKiosk(options) opens the family's kiosk at noon today. Options are `lockdown` and openDevice's. */
+  openKiosk: async ({ server, family, openDevice }, provide) => {
     await provide(async ({ lockdown = false, ...options } = {}) => {
       const kiosk = await createKiosk(server, family, { lockdown });
       const page = await openDevice(kiosk, { viewport: WALL, now: getInstant('12:00'), ...options });

@@ -101,10 +101,10 @@ for (const path of ['kiosk/setup', 'kiosk/pin']) {
 test('a PIN that the owner resets from a phone replaces the old one on the wall', async ({
   family,
   openDevice,
-  openWall,
+  openKiosk,
 }) => {
-  const wall = await openWall();
-  const readKioskState = () => wall.evaluate(() => localStorage.getItem('fridgeside.v1.kiosk'));
+  const kioskPage = await openKiosk();
+  const readKioskState = () => kioskPage.evaluate(() => localStorage.getItem('fridgeside.v1.kiosk'));
   const stateBeforeReset = await readKioskState();
   const phone = await openDevice(family.owner, { path: 'household' });
 
@@ -114,29 +114,29 @@ test('a PIN that the owner resets from a phone replaces the old one on the wall'
 
   await expect(phone).toHaveURL(/\/app\/household$/);
   await expect.poll(readKioskState).not.toBe(stateBeforeReset);
-  await openPinPad(wall);
-  await enterPin(wall, '1234');
-  await expect(wall.getByRole('alert')).toHaveText('Wrong PIN. 4 tries left.');
-  await enterPin(wall, '005678');
-  await expect(getReturnButton(wall)).toBeVisible();
+  await openPinPad(kioskPage);
+  await enterPin(kioskPage, '1234');
+  await expect(kioskPage.getByRole('alert')).toHaveText('Wrong PIN. 4 tries left.');
+  await enterPin(kioskPage, '005678');
+  await expect(getReturnButton(kioskPage)).toBeVisible();
 });
 
 test('a wall tablet that the owner revokes from a phone wipes itself', async ({
   family,
   openDevice,
-  openWall,
+  openKiosk,
 }) => {
   await addEvent(family, 'Film night', getInstant('19:00'));
-  const wall = await openWall();
-  await expect.poll(() => readLocalStorage(wall)).toContain('Film night');
+  const kioskPage = await openKiosk();
+  await expect.poll(() => readLocalStorage(kioskPage)).toContain('Film night');
   const phone = await openDevice(family.owner, { path: 'household/devices' });
 
   await phone.getByRole('button', { name: 'Wall tablet' }).click();
   await phone.getByRole('button', { name: 'Sign it out' }).click();
 
-  await expect(wall.getByRole('button', { name: 'Send code' })).toBeVisible();
-  await expect(getExitCorner(wall).or(getReturnButton(wall))).toHaveCount(0);
-  const storage = await readLocalStorage(wall);
+  await expect(kioskPage.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await expect(getExitCorner(kioskPage).or(getReturnButton(kioskPage))).toHaveCount(0);
+  const storage = await readLocalStorage(kioskPage);
   for (const text of ['Film night', 'Mia', 'pinHash', family.householdId])
     expect(storage).not.toContain(text);
 });

@@ -72,7 +72,7 @@ async function measureResources(page, session) {
 test('date, events, dinner and chores turn together at each household midnight, with or without the server', async ({
   server,
   family,
-  openWall,
+  openKiosk,
 }) => {
   // New York's clocks go forward on 14 March 2027.
   const days = [
@@ -87,31 +87,31 @@ test('date, events, dinner and chores turn together at each household midnight, 
   }
   let instance = await startChildProcess({ ...server, port: 0 });
   try {
-    const wall = await openWall({
+    const kioskPage = await openKiosk({
       serverUrl: instance.url,
       timezoneId: 'Asia/Tokyo',
       now: getInstant('23:55', days[0].date),
     });
     const expectDay = async (index) => {
       const { date, heading } = days[index];
-      await expect(wall.getByRole('heading', { level: 1 })).toHaveText(heading);
-      const text = await wall.locator('#root').textContent();
+      await expect(kioskPage.getByRole('heading', { level: 1 })).toHaveText(heading);
+      const text = await kioskPage.locator('#root').textContent();
       expect(text.match(/(Event|Stew) [\d-]{10}/g)).toEqual([`Stew ${date}`, `Event ${date}`]);
       expect(text.match(/Chore [\d-]{10}/g)).toHaveLength(index + 1);
     };
-    await wall.getByRole('checkbox').waitFor();
+    await kioskPage.getByRole('checkbox').waitFor();
     await expectDay(0);
 
     await instance.close();
-    await expect(wall.getByText('Offline')).toBeVisible();
-    await advanceClockTo(wall, getInstant('00:00', days[1].date));
+    await expect(kioskPage.getByText('Offline')).toBeVisible();
+    await advanceClockTo(kioskPage, getInstant('00:00', days[1].date));
     await expectDay(1);
 
     instance = await startChildProcess({ ...server, port: instance.port });
-    await advanceClockTo(wall, getInstant('23:55', days[1].date));
-    await expect(wall.getByText('Offline')).toHaveCount(0);
+    await advanceClockTo(kioskPage, getInstant('23:55', days[1].date));
+    await expect(kioskPage.getByText('Offline')).toHaveCount(0);
     await expectDay(1);
-    await advanceClockTo(wall, getInstant('00:00', days[2].date));
+    await advanceClockTo(kioskPage, getInstant('00:00', days[2].date));
     await expectDay(2);
   } finally {
     await instance.close();
@@ -120,77 +120,77 @@ test('date, events, dinner and chores turn together at each household midnight, 
 
 test('after a night asleep, a tick is for the new day and the screen stays awake again', async ({
   family,
-  openWall,
+  openKiosk,
 }) => {
   await addChore(family, 'Feed the cat');
-  const wall = await openWall({ now: getInstant('22:00') });
-  await wall.addInitScript(installScreenStandIn);
-  await wall.reload();
-  const countWakeLocks = () => wall.evaluate(() => window.countWakeLocks());
+  const kioskPage = await openKiosk({ now: getInstant('22:00') });
+  await kioskPage.addInitScript(installScreenStandIn);
+  await kioskPage.reload();
+  const countWakeLocks = () => kioskPage.evaluate(() => window.countWakeLocks());
   await expect.poll(countWakeLocks).toBe(1);
 
-  await wall.evaluate(() => window.setVisibility('hidden'));
-  await wall.clock.setSystemTime(getInstant('07:00', TOMORROW));
-  await wall.evaluate(() => window.setVisibility('visible'));
-  await getCheckbox(wall, 'Feed the cat').check();
+  await kioskPage.evaluate(() => window.setVisibility('hidden'));
+  await kioskPage.clock.setSystemTime(getInstant('07:00', TOMORROW));
+  await kioskPage.evaluate(() => window.setVisibility('visible'));
+  await getCheckbox(kioskPage, 'Feed the cat').check();
 
   await expect.poll(() => listServerRecords(family, 'completions')).toMatchObject([{ date: TOMORROW }]);
   await expect.poll(countWakeLocks).toBe(1);
 });
 
-test('the touch that brightens the wall at night ticks nothing', async ({ family, openWall }) => {
+test('the touch that brightens the wall at night ticks nothing', async ({ family, openKiosk }) => {
   await addChore(family, 'Feed the cat');
-  const wall = await openWall({ hasTouch: true });
-  const overlay = wall.getByRole('button', { name: 'Brighten the screen' });
-  await advanceClockTo(wall, getInstant('22:00'));
+  const kioskPage = await openKiosk({ hasTouch: true });
+  const overlay = kioskPage.getByRole('button', { name: 'Brighten the screen' });
+  await advanceClockTo(kioskPage, getInstant('22:00'));
   await overlay.waitFor();
-  const { x, y } = await getCheckbox(wall, 'Feed the cat').boundingBox();
+  const { x, y } = await getCheckbox(kioskPage, 'Feed the cat').boundingBox();
 
-  await wall.touchscreen.tap(x + 30, y + 30);
+  await kioskPage.touchscreen.tap(x + 30, y + 30);
 
   await expect(overlay).toHaveCount(0);
-  await expect(getCheckbox(wall, 'Feed the cat')).not.toBeChecked();
-  await wall.touchscreen.tap(x + 30, y + 30);
-  await expect(getCheckbox(wall, 'Feed the cat')).toBeChecked();
+  await expect(getCheckbox(kioskPage, 'Feed the cat')).not.toBeChecked();
+  await kioskPage.touchscreen.tap(x + 30, y + 30);
+  await expect(getCheckbox(kioskPage, 'Feed the cat')).toBeChecked();
 });
 
-test('the wall brightens by itself in the morning', async ({ openWall }) => {
-  const wall = await openWall();
-  const overlay = wall.getByRole('button', { name: 'Brighten the screen' });
-  await advanceClockTo(wall, getInstant('05:50', TOMORROW));
+test('the wall brightens by itself in the morning', async ({ openKiosk }) => {
+  const kioskPage = await openKiosk();
+  const overlay = kioskPage.getByRole('button', { name: 'Brighten the screen' });
+  await advanceClockTo(kioskPage, getInstant('05:50', TOMORROW));
   await expect(overlay).toBeVisible();
-  await advanceClockTo(wall, getInstant('06:00', TOMORROW));
+  await advanceClockTo(kioskPage, getInstant('06:00', TOMORROW));
   await expect(overlay).toHaveCount(0);
 });
 
-test('the wall says how old it is when it cannot sync', async ({ openWall }) => {
-  const wall = await openWall();
-  await wall.context().setOffline(true);
-  await expect(wall.getByText('Offline — changes will sync')).toBeVisible();
-  await advanceClockTo(wall, getInstant('15:30'));
-  await expect(wall.getByText('Updated 3 hours ago')).toBeVisible();
+test('the wall says how old it is when it cannot sync', async ({ openKiosk }) => {
+  const kioskPage = await openKiosk();
+  await kioskPage.context().setOffline(true);
+  await expect(kioskPage.getByText('Offline — changes will sync')).toBeVisible();
+  await advanceClockTo(kioskPage, getInstant('15:30'));
+  await expect(kioskPage.getByText('Updated 3 hours ago')).toBeVisible();
 });
 
 test('memory, timers and listeners level off over 30 days of syncs and ticks', async ({
   family,
-  openWall,
+  openKiosk,
 }) => {
   await addChore(family, 'Feed the cat');
   await addEvent(family, 'School run', getInstant('08:00'), { rrule: 'FREQ=DAILY' });
-  const wall = await openWall({ reducedMotion: 'reduce' });
-  const session = await wall.context().newCDPSession(wall);
-  await wall.evaluate(trackPendingTimers);
+  const kioskPage = await openKiosk({ reducedMotion: 'reduce' });
+  const session = await kioskPage.context().newCDPSession(kioskPage);
+  await kioskPage.evaluate(trackPendingTimers);
   const simulateDays = async (firstDay, lastDay) => {
     for (let day = firstDay; day <= lastDay; day++) {
       const date = addDays(TODAY, day);
-      await advanceClockTo(wall, getInstant('01:00', date));
-      await advanceClockTo(wall, getInstant('07:00', date));
-      await getCheckbox(wall, 'Feed the cat').check();
+      await advanceClockTo(kioskPage, getInstant('01:00', date));
+      await advanceClockTo(kioskPage, getInstant('07:00', date));
+      await getCheckbox(kioskPage, 'Feed the cat').check();
       await expect.poll(() => listServerRecords(family, 'completions')).toHaveLength(day);
       await family.owner.callApi('PUT', `/meals/${date}`, { dinner: `Stew ${day}` });
-      await expect(wall.getByText(`Stew ${day}`)).toBeVisible();
+      await expect(kioskPage.getByText(`Stew ${day}`)).toBeVisible();
     }
-    return measureResources(wall, session);
+    return measureResources(kioskPage, session);
   };
 
   const afterDay10 = await simulateDays(1, 10);

@@ -39,7 +39,7 @@ test('a tick on Today redraws only its row', async ({ family, openDevice }) => {
   expect(await listRowsRedrawnByTick(await openDevice(family.owner), 'Dishes')).toEqual(['Dishes']);
 });
 
-test('a tick on the kiosk redraws only its row', async ({ family, openWall }) => {
+test('a tick on the kiosk redraws only its row', async ({ family, openKiosk }) => {
   for (const title of TITLES) await addChore(family, title);
-  expect(await listRowsRedrawnByTick(await openWall(), 'Dishes')).toEqual(['Dishes']);
+  expect(await listRowsRedrawnByTick(await openKiosk(), 'Dishes')).toEqual(['Dishes']);
 });

@@ -83,17 +83,17 @@ test('every screen’s address opens with no network', async ({ server, family, 
   await visitEveryScreen(page, server.url, family);
 });
 
-test('the kiosk restarts, and its PIN works, with no network', async ({ openWall }) => {
-  const wall = await openWall({ serviceWorkers: 'allow' });
-  await waitForServiceWorker(wall);
-  await wall.context().setOffline(true);
+test('the kiosk restarts, and its PIN works, with no network', async ({ openKiosk }) => {
+  const kioskPage = await openKiosk({ serviceWorkers: 'allow' });
+  await waitForServiceWorker(kioskPage);
+  await kioskPage.context().setOffline(true);
 
-  await wall.reload();
+  await kioskPage.reload();
 
-  await expect(getExitCorner(wall)).toBeVisible();
-  await openPinPad(wall);
-  await enterPin(wall, '1234');
-  await expect(getReturnButton(wall)).toBeVisible();
+  await expect(getExitCorner(kioskPage)).toBeVisible();
+  await openPinPad(kioskPage);
+  await enterPin(kioskPage, '1234');
+  await expect(getReturnButton(kioskPage)).toBeVisible();
 });
 
 test('no screen contacts another host or violates the content security policy', async ({

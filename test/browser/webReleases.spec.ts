@@ -49,42 +49,42 @@ for (const isSecure of [true, false]) {
   test(`a kiosk ${isSecure ? 'with a service worker' : 'on plain http'} takes a new release and keeps its queued writes`, async ({
     site,
     family,
-    openWall,
+    openKiosk,
   }) => {
-    const wall = await openWall({
+    const kioskPage = await openKiosk({
       serverUrl: isSecure ? site.url : getInsecureUrl(site),
       serviceWorkers: 'allow',
     });
-    if (isSecure) await waitForServiceWorker(wall);
-    await wall.context().route('**/groceries', (route) => route.abort());
-    await addItem(wall, 'Milk');
+    if (isSecure) await waitForServiceWorker(kioskPage);
+    await kioskPage.context().route('**/groceries', (route) => route.abort());
+    await addItem(kioskPage, 'Milk');
 
     site.deployNextRelease();
-    await wall.clock.fastForward(IDLE_DURATION);
+    await kioskPage.clock.fastForward(IDLE_DURATION);
 
-    await expect(getNextReleaseScript(wall)).toBeAttached();
-    await expect(getCheckbox(wall, 'Milk')).toBeVisible();
+    await expect(getNextReleaseScript(kioskPage)).toBeAttached();
+    await expect(getCheckbox(kioskPage, 'Milk')).toBeVisible();
     expect(await listServerRecords(family, 'groceries')).toEqual([]);
-    await wall.context().unrouteAll();
+    await kioskPage.context().unrouteAll();
     await expect.poll(() => listServerRecords(family, 'groceries')).toMatchObject([{ text: 'Milk' }]);
   });
 }
 
-test('a new release waits until the text being typed is gone', async ({ site, openWall }) => {
-  const wall = await openWall({ serverUrl: site.url, serviceWorkers: 'allow' });
-  await waitForServiceWorker(wall);
-  await wall.getByLabel('Add an item').fill('Oat milk');
+test('a new release waits until the text being typed is gone', async ({ site, openKiosk }) => {
+  const kioskPage = await openKiosk({ serverUrl: site.url, serviceWorkers: 'allow' });
+  await waitForServiceWorker(kioskPage);
+  await kioskPage.getByLabel('Add an item').fill('Oat milk');
 
   site.deployNextRelease();
-  await wall.clock.fastForward(IDLE_DURATION);
-  await waitForDownloadedRelease(wall);
-  await wall.clock.fastForward(IDLE_DURATION);
+  await kioskPage.clock.fastForward(IDLE_DURATION);
+  await waitForDownloadedRelease(kioskPage);
+  await kioskPage.clock.fastForward(IDLE_DURATION);
 
-  await wall.getByRole('button', { name: 'Add', exact: true }).click();
-  await expect(getCheckbox(wall, 'Oat milk')).toBeVisible();
-  await expect(getNextReleaseScript(wall)).not.toBeAttached();
-  await wall.clock.fastForward(IDLE_DURATION);
-  await expect(getNextReleaseScript(wall)).toBeAttached();
+  await kioskPage.getByRole('button', { name: 'Add', exact: true }).click();
+  await expect(getCheckbox(kioskPage, 'Oat milk')).toBeVisible();
+  await expect(getNextReleaseScript(kioskPage)).not.toBeAttached();
+  await kioskPage.clock.fastForward(IDLE_DURATION);
+  await expect(getNextReleaseScript(kioskPage)).toBeAttached();
 });
 
 test('a reload takes a new release', async ({ site, family, openDevice }) => {

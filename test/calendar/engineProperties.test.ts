@@ -18,7 +18,7 @@ import {
 } from './helpers';
 import { patternArbitrary } from './ruleArbitraries';
 
-function compactDate(text) {
+function formatCompactDate(text) {
   return text.replace(/[-:]/g, '');
 }
 
@@ -33,7 +33,7 @@ const seriesArbitrary = fc
     size: fc.integer({ min: 1, max: 60 }),
   })
   .map(({ pattern, bound, size, ...start }) => {
-    const untilDate = compactDate(addDays(start.date, 13 * size));
+    const untilDate = formatCompactDate(addDays(start.date, 13 * size));
     const suffixes = {
       none: '',
       count: `;COUNT=${size}`,
@@ -44,7 +44,7 @@ const seriesArbitrary = fc
   });
 
 function listReferenceStarts({ date, time, timeZone, rrule }, from, to) {
-  const rruleString = `DTSTART;TZID=${timeZone}:${compactDate(`${date}T${time}:00`)}\nRRULE:${rrule}`;
+  const rruleString = `DTSTART;TZID=${timeZone}:${formatCompactDate(`${date}T${time}:00`)}\nRRULE:${rrule}`;
   return new RRuleTemporal({ rruleString })
     .between(new Date(addDays(from, -1)), new Date(addDays(to, 2)), true)
     .filter((start) => start.toPlainDate().toString() >= from && start.toPlainDate().toString() <= to)

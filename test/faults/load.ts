@@ -39,9 +39,9 @@ export async function startLoad(deployment, ...servers) {
     for (const { replica } of devices.filter(
       (device) => device.replica.countUnsentWrites() < MAX_QUEUE_LENGTH,
     )) {
-      const create = buildCreate('groceries');
-      replica.enqueue(create, buildUpdate(create, { checked: true }));
-      itemIds.push(create.id);
+      const createWrite = buildCreate('groceries');
+      replica.enqueue(createWrite, buildUpdate(createWrite, { checked: true }));
+      itemIds.push(createWrite.id);
     }
   }, EDIT_INTERVAL_MS);
   deployment.addCleanup(() => clearInterval(editTimer));

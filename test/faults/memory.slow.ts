@@ -12,7 +12,7 @@ import { startDevice } from './load';
 const HEAP_LIMIT_MB = 256;
 
 /** Runs against the release build with a capped heap, and reports the peak resident memory where Linux tells it. */
-function testUnderCap(title, runTest) {
+function testWithHeapLimit(title, runTest) {
   test(title, async (context) => {
     const deployment = await createDeployment(context);
     const environment = { NODE_OPTIONS: `--max-old-space-size=${HEAP_LIMIT_MB}` };
@@ -54,21 +54,21 @@ async function fillCompletions(database, owner) {
 
 /** Downloads six snapshots and two exports at once. */
 async function downloadHousehold(server, { token, householdId }, minByteCount) {
-  const download = async (name) => {
+  const downloadResource = async (name) => {
     const headers = { Authorization: `Bearer ${token}` };
     const response = await fetch(`${server.url}/households/${householdId}/${name}`, { headers });
     let byteCount = 0;
     for await (const chunk of response.body) byteCount += chunk.length;
     assert.ok(byteCount > minByteCount, `${name}: status ${response.status}, ${byteCount} bytes`);
   };
-  await Promise.all([...Array(6).fill('snapshot'), 'export', 'export'].map(download));
+  await Promise.all([...Array(6).fill('snapshot'), 'export', 'export'].map(downloadResource));
 }
 
 for (const [description, fields] of [
   ['the longest notes', { notes: `${'x'.repeat(9999)}🌮` }],
   ['the most events', { title: '🌮' }],
 ]) {
-  testUnderCap(`a household with ${description} is downloaded, moved and deleted`, async (family) => {
+  testWithHeapLimit(`a household with ${description} is downloaded, moved and deleted`, async (family) => {
     const { server, owner, householdId, memberIds } = family;
     await fillQuota(server.database, owner, { ...fields, memberIds: [memberIds.sam] });
     await downloadHousehold(server, owner, 25e6);
@@ -78,7 +78,7 @@ for (const [description, fields] of [
   });
 }
 
-testUnderCap(
+testWithHeapLimit(
   'a household at its quota with the most completions is downloaded',
   async ({ server, owner }) => {
     await fillCompletions(server.database, owner);
@@ -87,23 +87,26 @@ testUnderCap(
   },
 );
 
-testUnderCap('the longest grocery list refuses one more item, and is cleared', async ({ server, owner }) => {
-  await addRecord(owner, 'groceries', { checked: true });
-  await copyRow(server.database, 'groceries', RECORD_LIMITS.groceries - 1);
-  await owner.http.post('/groceries').send({ text: 'Oats' }).expect(413);
-  const ids = (await getSnapshot(owner)).groceries.slice(0, 5000).map(({ id }) => id);
-  await owner.http.post('/groceries/clear').send({ ids }).expect(204);
-  await owner.http.post('/groceries').send({ text: 'Oats' }).expect(200);
-});
+testWithHeapLimit(
+  'the longest grocery list refuses one more item, and is cleared',
+  async ({ server, owner }) => {
+    await addRecord(owner, 'groceries', { checked: true });
+    await copyRow(server.database, 'groceries', RECORD_LIMITS.groceries - 1);
+    await owner.http.post('/groceries').send({ text: 'Oats' }).expect(413);
+    const ids = (await getSnapshot(owner)).groceries.slice(0, 5000).map(({ id }) => id);
+    await owner.http.post('/groceries/clear').send({ ids }).expect(204);
+    await owner.http.post('/groceries').send({ text: 'Oats' }).expect(200);
+  },
+);
 
-testUnderCap('a device replays 2,000 queued writes', async ({ deployment, server, owner }) => {
+testWithHeapLimit('a device replays 2,000 queued writes', async ({ deployment, server, owner }) => {
   const device = await startDevice(deployment, server, owner);
   await device.enqueue(...buildCreates('groceries', 2000));
   await waitUntil(() => device.replica.countUnsentWrites() === 0, 300_000);
   assert.equal((await getSnapshot(owner)).groceries.length, 2000);
 });
 
-testUnderCap('5,000 streams on one token all get a change', async ({ server, owner }) => {
+testWithHeapLimit('5,000 streams on one token all get a change', async ({ server, owner }) => {
   const streams = [];
   while (streams.length < 5000) {
     streams.push(...(await Promise.all(Array.from({ length: 100 }, () => openStream(server, owner)))));
@@ -116,7 +119,7 @@ for (const [description, text, status] of [
   ['empty objects', Array(Math.floor(MAX_JSON_BODY_BYTES / 3) - 10).fill({}), 413],
   ['text', `🌮${'x'.repeat(MAX_JSON_BODY_BYTES - 20)}`, 400],
 ]) {
-  testUnderCap(`200 simultaneous bodies full of ${description} are refused`, async ({ owner }) => {
+  testWithHeapLimit(`200 simultaneous bodies full of ${description} are refused`, async ({ owner }) => {
     const body = JSON.stringify({ text });
     const requests = Array.from({ length: 200 }, () => owner.http.post('/groceries').type('json').send(body));
     assert.deepEqual(listStatuses(await Promise.all(requests)), Array(200).fill(status));

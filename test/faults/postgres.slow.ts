@@ -12,9 +12,9 @@ test('no write is lost or doubled when PostgreSQL crashes five times', async (co
   const deployment = await createDeployment(context, createPrivateCluster);
   const load = await startLoad(deployment, await deployment.startProcess(), await deployment.startProcess());
   for (let round = 0; round < 5; round++) {
-    await deployment.database.crash();
+    await deployment.database.crashCluster();
     await load.waitUntilOffline();
-    await deployment.database.start();
+    await deployment.database.startCluster();
     await load.waitForProgress();
   }
   await load.assertRecovered(context);
@@ -25,7 +25,7 @@ test('while PostgreSQL is down every route answers 503, never a 4xx', async (con
   const server = { ...(await startInProcess(deployment)), database: deployment.database };
   deployment.addCleanup(server.close);
   const fixture = await createRouteFixture(server);
-  await deployment.database.crash();
+  await deployment.database.crashCluster();
   for (const row of ROUTE_TABLE) {
     const { status } = await sendRequest(server, fixture.callers.owner, buildRequest(fixture, row));
     assert.equal(status, 503, row[0]);

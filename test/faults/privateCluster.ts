@@ -37,7 +37,7 @@ export async function createPrivateCluster() {
   const url = getUrl('postgres');
   let postmaster, exited;
 
-  async function start() {
+  async function startCluster() {
     postmaster = spawn('postgres', ['-D', 'data', '-k', directory, '-h', ''], {
       ...options,
       stdio: 'ignore',
@@ -47,18 +47,18 @@ export async function createPrivateCluster() {
   }
 
   /** SIGQUIT ends every backend at once, with no checkpoint, so the next start replays the write-ahead log. */
-  async function crash() {
+  async function crashCluster() {
     postmaster.kill('SIGQUIT');
     await exited;
   }
 
   await runTool('initdb', '-D', 'data', '-U', 'test', '-A', 'trust', '-E', 'UTF8', '--no-sync');
-  await start();
+  await startCluster();
   return {
     url,
     getUrl,
-    start,
-    crash,
+    startCluster,
+    crashCluster,
     runTool,
     async query(text, values) {
       const client = new pg.Client(url);
@@ -66,7 +66,7 @@ export async function createPrivateCluster() {
       return (await client.query(text, values).finally(() => client.end())).rows;
     },
     async drop() {
-      await crash();
+      await crashCluster();
       rmSync(directory, { recursive: true });
     },
   };

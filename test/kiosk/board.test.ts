@@ -58,8 +58,8 @@ test('the grid scrolls sideways when the members with chores do not fit', () => 
 });
 
 test('an age is given in its largest whole unit', () => {
-  const ages = [-5, 0, 1, 59, 60, 1439, 2880].map((minuteCount) => formatAge(0, minuteCount * MINUTE_MS));
-  assert.deepEqual(ages, [
+  const ageTexts = [-5, 0, 1, 59, 60, 1439, 2880].map((minuteCount) => formatAge(0, minuteCount * MINUTE_MS));
+  assert.deepEqual(ageTexts, [
     'just now',
     'just now',
     '1 minute ago',

@@ -149,7 +149,7 @@ test('a slow save that finishes after its editor was left closes no other screen
   const { network } = await renderApp();
   let releaseRequest;
   network.interceptRequests(
-    (deliver) => new Promise((resolve) => (releaseRequest = resolve)).then(deliver),
+    (deliverRequest) => new Promise((resolve) => (releaseRequest = resolve)).then(deliverRequest),
     'createSubscription',
   );
   await pressControl('Household');

@@ -26,14 +26,14 @@ function buildEvent(fields = {}) {
   };
 }
 
-function planFor(userId, events, exceptions = []) {
+function planUserReminders(userId, events, exceptions = []) {
   const draft = new DataDraft({ ...EMPTY_DATA, household: { timeZone: 'America/New_York' } });
   draft.putLists({ members: MEMBERS, events, exceptions });
   return planReminders(draft.data, { userId, nowMs: NOW_MS, uses24HourClock: true });
 }
 
 function listRemindedUsers(event) {
-  return ['alex', 'sam'].filter((userId) => planFor(userId, [event]).length > 0);
+  return ['alex', 'sam'].filter((userId) => planUserReminders(userId, [event]).length > 0);
 }
 
 function listTimes(reminders) {
@@ -78,7 +78,7 @@ test('an event without a reminder reminds nobody', () => {
 });
 
 test('a reminder says when, who and where', () => {
-  const [reminder] = planFor('alex', [
+  const [reminder] = planUserReminders('alex', [
     buildEvent({ memberIds: ['mia-member'], locationText: 'High Street', reminderMinutes: 1440 }),
   ]);
   assert.equal(reminder.body, 'Thu 11 Mar · 09:00 – 10:00 · Mia · High Street');
@@ -86,11 +86,11 @@ test('a reminder says when, who and where', () => {
 
 test('an event of several days reminds once, counted from 09:00 on its first day', () => {
   const camp = buildEvent({ allDay: true, start: '2027-03-19', end: '2027-03-21', reminderMinutes: 0 });
-  assert.deepEqual(listTimes(planFor('alex', [camp])), ['2027-03-19T13:00:00.000Z']);
+  assert.deepEqual(listTimes(planUserReminders('alex', [camp])), ['2027-03-19T13:00:00.000Z']);
 });
 
 test('a skipped occurrence has no reminder', () => {
-  const reminders = planFor(
+  const reminders = planUserReminders(
     'alex',
     [buildEvent({ rrule: 'FREQ=WEEKLY;COUNT=2' })],
     [{ eventId: 'dentist', date: '2027-03-11' }],
@@ -99,7 +99,7 @@ test('a skipped occurrence has no reminder', () => {
 });
 
 test('a reminder whose time has passed is not scheduled', () => {
-  assert.deepEqual(planFor('alex', [buildEvent({ reminderMinutes: 2880 })]), []);
+  assert.deepEqual(planUserReminders('alex', [buildEvent({ reminderMinutes: 2880 })]), []);
 });
 
 test('over the phone’s limit, the earliest reminders are kept', () => {
@@ -110,7 +110,7 @@ test('over the phone’s limit, the earliest reminders are kept', () => {
     end: '2027-04-07T14:00:00.000Z',
     reminderMinutes: 28 * 1440,
   });
-  const reminders = planFor('alex', [...dailyEvents, farEvent]);
+  const reminders = planUserReminders('alex', [...dailyEvents, farEvent]);
   assert.equal(reminders.length, MAX_PENDING_REMINDERS);
   assert.equal(reminders[0].title, 'Passport');
 });
@@ -118,9 +118,9 @@ test('over the phone’s limit, the earliest reminders are kept', () => {
 test('a reminder that was scheduled before a restart is cancelled after it', async () => {
   const notifier = createRecordingNotifier();
   const storage = createStorage();
-  await new ReminderScheduler(notifier, storage).replaceReminders(planFor('alex', [buildEvent()]));
+  await new ReminderScheduler(notifier, storage).replaceReminders(planUserReminders('alex', [buildEvent()]));
   const movedEvent = buildEvent({ start: '2027-03-12T14:00:00.000Z', end: '2027-03-12T15:00:00.000Z' });
-  await new ReminderScheduler(notifier, storage).replaceReminders(planFor('alex', [movedEvent]));
+  await new ReminderScheduler(notifier, storage).replaceReminders(planUserReminders('alex', [movedEvent]));
   assert.deepEqual(listTimes(notifier.pending), ['2027-03-12T13:30:00.000Z']);
 });
 
@@ -136,7 +136,7 @@ for (const [hasPermission, expectedTexts] of [
       hasPermission: () => hasPermission,
       showText: (text) => shownTexts.push(text),
     });
-    await notifier.scheduleReminder(planFor('alex', [buildEvent()])[0]);
+    await notifier.scheduleReminder(planUserReminders('alex', [buildEvent()])[0]);
     context.mock.timers.runAll();
     assert.deepEqual(shownTexts, expectedTexts);
   });

@@ -44,9 +44,9 @@ for (const row of ROUTE_TABLE) {
       const revision = await getRevision(fixture);
       const { status } = await sendRequest(server, fixture.callers[name], buildRequest(fixture, row));
       actual[name] = status < 300 ? OK : status;
-      const mayWrite =
+      const canWrite =
         actual[name] === OK && (!OUTSIDERS.includes(name) || MEMBERSHIP_ROUTES.includes(route));
-      if (!mayWrite) assert.equal(await getRevision(fixture), revision, `${name} changed the household`);
+      if (!canWrite) assert.equal(await getRevision(fixture), revision, `${name} changed the household`);
     }
     assert.deepEqual(actual, expected);
   });

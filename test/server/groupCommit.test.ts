@@ -16,12 +16,12 @@ async function createOwners(count) {
   return families.map(({ owner }) => owner);
 }
 
-/** A write that adds a grocery item, then runs afterAdd, and resolves to its transaction's id. */
-function buildAdd({ token }, text, { writeId = null, afterAdd } = {}) {
+/** A write that adds a grocery item, then runs onAdded, and resolves to its transaction's id. */
+function buildAdd({ token }, text, { writeId = null, onAdded } = {}) {
   async function apply(client, begun) {
     if (begun.revision !== null) await addGroceryItem({ ...begun, client, stamp: begun.nowMs }, { text });
     const { rows } = await client.query('SELECT txid_current() AS id');
-    await afterAdd?.(client);
+    await onAdded?.(client);
     return rows[0].id;
   }
   return { tokenHash: hashSecret(token), writeId, apply };
@@ -73,10 +73,10 @@ test('a full household and an unknown token fail no other write of their group',
 
 test('a write that fails after saving stores nothing, and the rest of its group is stored once', async () => {
   const [owner] = await createOwners(1);
-  const afterAdd = () => Promise.reject({ status: 400 });
+  const onAdded = () => Promise.reject({ status: 400 });
   const results = enqueueTogether(
     buildAdd(owner, 'A'),
-    buildAdd(owner, 'B', { afterAdd }),
+    buildAdd(owner, 'B', { onAdded }),
     buildAdd(owner, 'C'),
   );
   assert.deepEqual(await listErrorStatuses(results), [undefined, 400, undefined]);
@@ -85,9 +85,9 @@ test('a write that fails after saving stores nothing, and the rest of its group 
 
 test('a group whose commit fails is not attempted again', async () => {
   const [owner] = await createOwners(1);
-  const afterAdd = (client) =>
+  const onAdded = (client) =>
     client.query('SELECT pg_terminate_backend(pg_backend_pid())').catch(() => undefined);
-  const results = enqueueTogether(buildAdd(owner, 'A'), buildAdd(owner, 'B', { afterAdd }));
+  const results = enqueueTogether(buildAdd(owner, 'A'), buildAdd(owner, 'B', { onAdded }));
   assert.deepEqual(await listErrorStatuses(results), [503, 503]);
   assert.deepEqual(await listTexts(owner), []);
 });
@@ -107,19 +107,19 @@ test('a locked household delays only its own write', async () => {
 test('a hung group does not block the next', async () => {
   const [hungOwner, owner] = await createOwners(2);
   const queue = new GroupCommitQueue(server.context.pool);
-  const afterAdd = () => queue.enqueueWrite(buildAdd(owner, 'B'));
-  await queue.enqueueWrite(buildAdd(hungOwner, 'A', { afterAdd }));
+  const onAdded = () => queue.enqueueWrite(buildAdd(owner, 'B'));
+  await queue.enqueueWrite(buildAdd(hungOwner, 'A', { onAdded }));
   assert.deepEqual(await listTexts(owner), ['B']);
 });
 
 test('lookups that share a statement each get their own row', async () => {
   const [first, second] = await createOwners(2);
   const actors = [{ token: 'unknown' }, second, first, { token: 'unknown' }, second];
-  const heads = await Promise.all(
+  const snapshotHeads = await Promise.all(
     actors.map(({ token }) => readSnapshotHead(server.context.pool, hashSecret(token))),
   );
   assert.deepEqual(
-    heads.map((head) => head?.userId),
+    snapshotHeads.map((head) => head?.userId),
     actors.map(({ user }) => user?.id),
   );
 });

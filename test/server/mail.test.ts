@@ -46,8 +46,8 @@ for (const [description, origin, serverOptions, isSecure] of [
 test('only localhost and loopback addresses skip the certificate check', () => {
   const loopbackHosts = ['localhost', '127.0.0.1', '[::1]'];
   const otherHosts = ['localhost.example.com', '127.0.0.1.example.com', '192.168.1.2'];
-  const skipsCheck = (host) => !getTlsOptions(`smtp://${host}:587`).rejectUnauthorized;
-  assert.deepEqual([...loopbackHosts, ...otherHosts].filter(skipsCheck), loopbackHosts);
+  const skipsCertificateCheck = (host) => !getTlsOptions(`smtp://${host}:587`).rejectUnauthorized;
+  assert.deepEqual([...loopbackHosts, ...otherHosts].filter(skipsCertificateCheck), loopbackHosts);
 });
 
 test('requireTLS in the URL refuses a server without STARTTLS', async (context) => {

@@ -29,7 +29,7 @@ async function sendWrongCodes(rightCode, count) {
   }
 }
 
-function ageRows(table, interval) {
+function backdateRows(table, interval) {
   return server.database.query(`UPDATE ${table} SET expires_at = expires_at - $1::interval`, [interval]);
 }
 
@@ -81,7 +81,7 @@ for (const [age, status] of [
 ]) {
   test(`a code that is ${age} old answers ${status}`, async () => {
     const code = await requestCode();
-    await ageRows('sign_in_codes', age);
+    await backdateRows('sign_in_codes', age);
     await verifyCode(code).expect(status);
   });
 }
@@ -108,7 +108,7 @@ test('an address gets five codes in 15 minutes', async () => {
   for (let index = 0; index < 5; index++) await requestCode();
   const { headers } = await http.post('/auth/code').send({ email }).expect(429);
   assert.ok(headers['retry-after'] > 800 && headers['retry-after'] <= 900);
-  await ageRows('rate_limit_hits', '15 minutes');
+  await backdateRows('rate_limit_hits', '15 minutes');
   await requestCode();
 });
 
@@ -116,7 +116,7 @@ test('an address gets 30 wrong tries a day', async () => {
   await sendWrongCodes('', 30);
   const code = await requestCode();
   await verifyCode(code).expect(429);
-  await ageRows('rate_limit_hits', '1 day');
+  await backdateRows('rate_limit_hits', '1 day');
   await verifyCode(code).expect(200);
 });
 

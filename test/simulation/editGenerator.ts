@@ -46,8 +46,8 @@ export class EditGenerator {
   /** Ids sort in the order of their creation, so that the choice of a record depends on the seed alone. */
   #createId(kind) {
     const prefix = MARKED_KINDS.includes(kind) ? MARKER_ID_PREFIX : '00000000';
-    const serial = String(this.#uniqueCount++).padStart(8, '0');
-    return `${prefix}-${serial.slice(0, 4)}-${serial.slice(4)}-8000-000000000000`;
+    const serialNumber = String(this.#uniqueCount++).padStart(8, '0');
+    return `${prefix}-${serialNumber.slice(0, 4)}-${serialNumber.slice(4)}-8000-000000000000`;
   }
 
   #createText(kind) {

@@ -64,8 +64,8 @@ export class FakeStorage {
 
   #setValue(key, value, ownWatcher) {
     if (value === null) return void this.values.delete(key);
-    const growth = value.length - (this.values.get(key)?.length ?? -key.length);
-    if (this.quota !== Infinity && growth > 0 && this.getUsedLength() + growth > this.quota)
+    const lengthDelta = value.length - (this.values.get(key)?.length ?? -key.length);
+    if (this.quota !== Infinity && lengthDelta > 0 && this.getUsedLength() + lengthDelta > this.quota)
       throw new Error(`Setting ${key} exceeds the quota of ${this.quota}`);
     this.values.set(key, value);
     this.writtenKeys.push(key);

@@ -204,9 +204,9 @@ export class HouseholdModel {
   #clearGrocery(id, { stamp }) {
     const row = this.rows.groceries.get(id);
     if (!row?.record.checked) return;
-    const existed = row.exists;
+    const didExist = row.exists;
     mergeExistence(row, false, stamp);
-    if (!existed || row.exists) return;
+    if (!didExist || row.exists) return;
     const { text } = row.record;
     const purchaseCount = (this.rows.purchases.get(text)?.record.purchaseCount ?? 0) + 1;
     mergeExistence(this.insertRow('purchases', text, { id: text, text, purchaseCount }), true, stamp);

@@ -5,7 +5,7 @@ import { colours, radii, sizes, spacing, typography } from '../theme';
 export interface TextBoxProps extends TextInputProps {
   label: string;
   /** Without a border or background, for use inside a form row or a card. */
-  isBare?: boolean;
+  isBorderless?: boolean;
   /** For quick-add fields. */
   keepsFocusOnSubmit?: boolean;
   ref?: Ref<TextInput>;
@@ -13,7 +13,7 @@ export interface TextBoxProps extends TextInputProps {
 
 export function TextBox({
   label,
-  isBare = false,
+  isBorderless = false,
   keepsFocusOnSubmit = false,
   style,
   ...props
@@ -27,7 +27,7 @@ export function TextBox({
       // react-native-web reads only blurOnSubmit.
       {...(keepsFocusOnSubmit && { submitBehavior: 'submit', blurOnSubmit: false })}
       {...props}
-      style={[styles.input, !isBare && styles.box, style]}
+      style={[styles.input, !isBorderless && styles.box, style]}
     />
   );
 }

@@ -14,13 +14,13 @@ export function groupByAssignee<Occurrence extends ChoreOccurrence>(
   occurrences: Occurrence[],
   members: Member[],
 ): MemberChores<Occurrence>[] {
-  const unassigned: MemberChores<Occurrence> = { member: null, occurrences: [] };
+  const unassignedGroup: MemberChores<Occurrence> = { member: null, occurrences: [] };
   const groups = members.map((member): MemberChores<Occurrence> => ({ member, occurrences: [] }));
   for (const occurrence of occurrences) {
-    const group = groups.find(({ member }) => member?.id === occurrence.assigneeId) ?? unassigned;
+    const group = groups.find(({ member }) => member?.id === occurrence.assigneeId) ?? unassignedGroup;
     group.occurrences.push(occurrence);
   }
-  return [...groups, unassigned];
+  return [...groups, unassignedGroup];
 }
 
 /** Today's chores for each active member, then the unassigned ones. A group can be empty. */

@@ -9,8 +9,8 @@ export function useOpenedRecord<Kind extends RecordKind>(
   id: string | undefined,
 ): RecordByKind[Kind] | undefined {
   const record = useHouseholdData((maps: RecordMaps) => (id === undefined ? undefined : maps[kind].get(id)));
-  const [opened, setOpened] = useState({ id, record });
-  if (opened.id === id && (opened.record || !record)) return opened.record;
-  setOpened({ id, record });
+  const [openedEntry, setOpenedEntry] = useState({ id, record });
+  if (openedEntry.id === id && (openedEntry.record || !record)) return openedEntry.record;
+  setOpenedEntry({ id, record });
   return record;
 }

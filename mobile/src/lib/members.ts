@@ -34,8 +34,8 @@ export function hasSharedInitial(member: Member, members: Member[]): boolean {
 }
 
 export function findUnusedColour(members: Pick<Member, 'colour'>[]): string {
-  const unused = MEMBER_COLOURS.find(({ value }) => !members.some((member) => member.colour === value));
-  return (unused ?? MEMBER_COLOURS[0]).value;
+  const unusedColour = MEMBER_COLOURS.find(({ value }) => !members.some((member) => member.colour === value));
+  return (unusedColour ?? MEMBER_COLOURS[0]).value;
 }
 
 export function canEditMember(editor: Member, member: Member): boolean {

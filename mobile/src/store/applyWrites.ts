@@ -27,7 +27,7 @@ const AUTHOR_FIELDS: Partial<Record<EditableKind, string>> = {
 function applyCreate(
   draft: DataDraft,
   write: WriteOfType<'create'>,
-  common: CommonFields,
+  commonFields: CommonFields,
   author: Author,
 ): void {
   const { kind, id, content } = write;
@@ -35,7 +35,7 @@ function applyCreate(
   if (draft.data[kind].has(id)) return;
   const authorField = AUTHOR_FIELDS[kind];
   const authorFields = authorField ? { [authorField]: author.userId } : {};
-  const record = { ...RECORD_DEFAULTS[kind], ...content, ...common, ...authorFields, id };
+  const record = { ...RECORD_DEFAULTS[kind], ...content, ...commonFields, ...authorFields, id };
   draft.putRecord(kind, record as RecordByKind[EditableKind]);
 }
 
@@ -55,7 +55,7 @@ function applyDelete(draft: DataDraft, { kind, id }: WriteOfType<'delete'>): voi
 function applySplit(
   draft: DataDraft,
   { id, date, scope, part }: WriteOfType<'splitEvent'>,
-  common: CommonFields,
+  commonFields: CommonFields,
 ): void {
   const series = draft.data.events.get(id);
   if (!series || draft.data.events.has(part.id)) return;
@@ -63,10 +63,10 @@ function applySplit(
     ...series,
     ...part,
     ...getInheritedFields(series, part.visibility),
-    ...common,
+    ...commonFields,
   });
   if (scope === 'one') {
-    draft.putRecord('exceptions', { ...common, eventId: id, date, kind: 'skip' });
+    draft.putRecord('exceptions', { ...commonFields, eventId: id, date, kind: 'skip' });
     return;
   }
   draft.updateRecord('events', id, endSeriesBefore(series, date));
@@ -76,34 +76,34 @@ function applySplit(
   }
 }
 
-function applyWrite(draft: DataDraft, write: Write, common: CommonFields, author: Author): void {
+function applyWrite(draft: DataDraft, write: Write, commonFields: CommonFields, author: Author): void {
   switch (write.type) {
     case 'create':
-      return applyCreate(draft, write, common, author);
+      return applyCreate(draft, write, commonFields, author);
     case 'update':
       if (write.kind === 'events' && write.changes.visibility)
         applyVisibility(draft, write.id, write.changes.visibility);
-      return draft.updateRecord(write.kind, write.id, { ...write.changes, ...common });
+      return draft.updateRecord(write.kind, write.id, { ...write.changes, ...commonFields });
     case 'delete':
       return applyDelete(draft, write);
     case 'restore':
       if (!draft.data[write.kind].has(write.id)) draft.putLists(write.records);
       return;
     case 'splitEvent':
-      return applySplit(draft, write, common);
+      return applySplit(draft, write, commonFields);
     case 'setException': {
       const { eventId, date, isSkipped } = write;
       if (!isSkipped) return draft.removeRecords('exceptions', [getChildKey(eventId, date)]);
-      return draft.putRecord('exceptions', { ...common, eventId, date, kind: 'skip' });
+      return draft.putRecord('exceptions', { ...commonFields, eventId, date, kind: 'skip' });
     }
     case 'setCompletion': {
       const { choreId, date, completion } = write;
       if (!completion) return draft.removeRecords('completions', [getChildKey(choreId, date)]);
-      return draft.putRecord('completions', { ...common, choreId, date, ...completion });
+      return draft.putRecord('completions', { ...commonFields, choreId, date, ...completion });
     }
     case 'setDinner':
       return draft.putRecord('meals', {
-        ...common,
+        ...commonFields,
         date: write.date,
         dinner: write.dinner,
         updatedBy: author.userId ?? '',

@@ -12,7 +12,7 @@ interface DisplacedWrite {
 }
 
 type WriteBuilder<Kind extends RecordKind> = (
-  held: RecordByKind[Kind],
+  local: RecordByKind[Kind],
   restored?: RecordByKind[Kind],
 ) => Write | null;
 
@@ -35,26 +35,26 @@ function pickContent(record: object): object {
 
 function buildRecordWrite(
   kind: EditableKind,
-  held: RecordByKind[EditableKind],
+  local: RecordByKind[EditableKind],
   restored?: object,
 ): Write | null {
-  const content = pickContent(held);
-  if (!restored) return { type: 'create', kind, id: held.id, content } as Write;
+  const content = pickContent(local);
+  if (!restored) return { type: 'create', kind, id: local.id, content } as Write;
   const changes =
     kind === 'events'
       ? pickChangedEventFields(restored as EventContent, content as EventContent)
       : pickChangedFields(restored, content);
-  return Object.keys(changes).length > 0 ? { type: 'update', kind, id: held.id, changes } : null;
+  return Object.keys(changes).length > 0 ? { type: 'update', kind, id: local.id, changes } : null;
 }
 
 const WRITE_BUILDERS: { [Kind in RecordKind]?: WriteBuilder<Kind> } = {
-  members: (held, restored) =>
-    held.role === 'child' && held.active ? buildRecordWrite('members', held, restored) : null,
-  contacts: (held, restored) => buildRecordWrite('contacts', held, restored),
-  events: (held, restored) =>
-    held.subscriptionId === null ? buildRecordWrite('events', held, restored) : null,
-  chores: (held, restored) => buildRecordWrite('chores', held, restored),
-  groceries: (held, restored) => buildRecordWrite('groceries', held, restored),
+  members: (local, restored) =>
+    local.role === 'child' && local.active ? buildRecordWrite('members', local, restored) : null,
+  contacts: (local, restored) => buildRecordWrite('contacts', local, restored),
+  events: (local, restored) =>
+    local.subscriptionId === null ? buildRecordWrite('events', local, restored) : null,
+  chores: (local, restored) => buildRecordWrite('chores', local, restored),
+  groceries: (local, restored) => buildRecordWrite('groceries', local, restored),
   exceptions: ({ eventId, date }, restored) =>
     restored ? null : { type: 'setException', eventId, date, isSkipped: true },
   completions: ({ choreId, date, doneBy, doneAt }, restored) =>
@@ -65,10 +65,10 @@ const WRITE_BUILDERS: { [Kind in RecordKind]?: WriteBuilder<Kind> } = {
 
 function listKindWrites<Kind extends RecordKind>(
   kind: Kind,
-  held: RecordMaps,
+  local: RecordMaps,
   restored: RecordMaps,
 ): DisplacedWrite[] {
-  return [...held[kind]].flatMap(([key, record]) => {
+  return [...local[kind]].flatMap(([key, record]) => {
     const write = WRITE_BUILDERS[kind]?.(record, restored[kind].get(key));
     return write ? [{ write, editedAt: record.updatedAt }] : [];
   });
@@ -82,11 +82,11 @@ function isAllowedForKiosk({ write }: DisplacedWrite): boolean {
 
 /** Lists the writes that put back what this device holds and a database restored from a backup lacks. */
 export function listDisplacedWrites(
-  held: HouseholdData,
+  local: HouseholdData,
   restored: HouseholdData,
   author: Author,
 ): DisplacedWrite[] {
-  const writes = RECORD_KINDS.flatMap((kind) => listKindWrites(kind, held, restored));
+  const writes = RECORD_KINDS.flatMap((kind) => listKindWrites(kind, local, restored));
   return author.userId === null ? writes.filter(isAllowedForKiosk) : writes;
 }
 

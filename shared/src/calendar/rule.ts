@@ -62,8 +62,8 @@ function splitParts(rrule: string): Map<string, string> {
   const parts = new Map<string, string>();
   for (const part of rrule.split(';')) {
     if (part === '') continue;
-    const [name = '', value, surplus] = part.split('=');
-    if (!value || surplus !== undefined || parts.has(name) || !/^[A-Z-]{1,20}$/.test(name)) {
+    const [name = '', value, extraValue] = part.split('=');
+    if (!value || extraValue !== undefined || parts.has(name) || !/^[A-Z-]{1,20}$/.test(name)) {
       throw new RuleError('The repeat rule cannot be read.');
     }
     if (!SUPPORTED_PARTS.includes(name)) throw new RuleError(`Repeat rules with ${name} are not supported.`);

@@ -97,18 +97,19 @@ function parseAngle(text: string): Angle | null {
 }
 
 /** Tries each separator, because a comma can also be a decimal mark and a space can precede minutes. */
-function listReadings(text: string): Coordinates[] {
-  const readings = new Map<string, Coordinates>();
+function listCandidateCoordinates(text: string): Coordinates[] {
+  const candidates = new Map<string, Coordinates>();
   for (let index = 1; index < text.length; index++) {
     const isSeparator = /[ ,;/]/.test(text.charAt(index));
     if (!isSeparator && !/[NSEW]/.test(text.slice(index - 1, index + 1))) continue;
-    const first = parseAngle(text.slice(0, index));
-    const second = parseAngle(text.slice(isSeparator ? index + 1 : index));
-    if (!first || !second || !VALID_AXIS_PAIRS.includes(`${first.axis} ${second.axis}`)) continue;
-    const [lat, lng] = first.axis === 'lng' ? [second, first] : [first, second];
-    readings.set(`${lat.degrees},${lng.degrees}`, { lat: lat.degrees, lng: lng.degrees });
+    const firstAngle = parseAngle(text.slice(0, index));
+    const secondAngle = parseAngle(text.slice(isSeparator ? index + 1 : index));
+    if (!firstAngle || !secondAngle || !VALID_AXIS_PAIRS.includes(`${firstAngle.axis} ${secondAngle.axis}`))
+      continue;
+    const [lat, lng] = firstAngle.axis === 'lng' ? [secondAngle, firstAngle] : [firstAngle, secondAngle];
+    candidates.set(`${lat.degrees},${lng.degrees}`, { lat: lat.degrees, lng: lng.degrees });
   }
-  return [...readings.values()];
+  return [...candidates.values()];
 }
 
 /** Reads decimal degrees, degrees with minutes and seconds, or a maps link that holds coordinates. */
@@ -119,9 +120,9 @@ export function parseCoordinates(input: string): ParseResult<Coordinates> {
   const pair = normalizePair(text);
   // This is either two whole numbers, or one number with a decimal comma.
   if (/^[+-]?\d+,\d+$/.test(pair)) return { error: AMBIGUOUS_MESSAGE };
-  const [reading, otherReading] = pair.length > MAX_PAIR_LENGTH ? [] : listReadings(pair);
-  if (!reading) return { error: UNREADABLE_MESSAGE };
-  return otherReading ? { error: AMBIGUOUS_MESSAGE } : createCoordinates(reading.lat, reading.lng);
+  const [candidate, otherCandidate] = pair.length > MAX_PAIR_LENGTH ? [] : listCandidateCoordinates(pair);
+  if (!candidate) return { error: UNREADABLE_MESSAGE };
+  return otherCandidate ? { error: AMBIGUOUS_MESSAGE } : createCoordinates(candidate.lat, candidate.lng);
 }
 
 /** Returns '' unless both values are present. */

@@ -33,8 +33,8 @@ export class MemoryNetwork {
   }
 
   dropResponses(methodName, shouldDrop = () => true) {
-    this.interceptRequests(async (deliver) => {
-      const response = await deliver();
+    this.interceptRequests(async (deliverRequest) => {
+      const response = await deliverRequest();
       if (shouldDrop()) throw new UnreachableError('network');
       return response;
     }, methodName);
@@ -45,8 +45,8 @@ export class MemoryNetwork {
   }
 
   delayResponses(delayMs, methodName) {
-    this.interceptRequests(async (deliver) => {
-      const response = await deliver();
+    this.interceptRequests(async (deliverRequest) => {
+      const response = await deliverRequest();
       await new Promise((resolve) => this.server.clock.startTimer(resolve, delayMs));
       return response;
     }, methodName);
@@ -95,7 +95,7 @@ export class MemoryNetwork {
 
   #sendRequest(methodName, handler, parameters, timeoutMs) {
     this.requests.push({ methodName, parameters });
-    const deliver = async () => cloneAsJson(await handler(...parameters));
+    const deliverRequest = async () => cloneAsJson(await handler(...parameters));
     const interceptor = this.#findInterceptor(methodName);
     const signal = parameters.find((parameter) => parameter?.aborted !== undefined);
     let cancelTimeout;
@@ -106,7 +106,7 @@ export class MemoryNetwork {
           timeoutMs,
         );
       signal?.addEventListener('abort', () => reject(new UnreachableError('network')));
-      (interceptor ? interceptor(deliver) : deliver()).then(resolve, reject);
+      (interceptor ? interceptor(deliverRequest) : deliverRequest()).then(resolve, reject);
     }).finally(() => cancelTimeout?.());
   }
 }

@@ -47,7 +47,7 @@ export function TextRow<Values extends FieldValues, Output>({
         </AppText>
         <TextBox
           {...props}
-          isBare
+          isBorderless
           ref={inputRef}
           value={value ?? ''}
           aria-invalid={fieldState.invalid}

@@ -41,7 +41,7 @@ export function TimeInput({ label, value, onChange, onValidityChange }: TimeInpu
   return (
     <View style={styles.box}>
       <TextBox
-        isBare
+        isBorderless
         selectTextOnFocus
         label={label}
         inputMode="decimal"

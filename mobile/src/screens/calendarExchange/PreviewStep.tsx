@@ -57,14 +57,14 @@ export function PreviewStep({ file, onImported, onRestart }: PreviewStepProps): 
   const [memberIds, setMemberIds] = useState<string[]>([]);
   // No default: family could expose a personal calendar, and importing again cannot widen a private one.
   const [visibility, setVisibility] = useState<Visibility | null>(null);
-  const checkFit = (fit: DeviceFit): boolean => fit.fitsDevice && memberIds.length <= fit.maxMemberCount;
-  const fitsWhole = checkFit(preview);
+  const canFit = (fit: DeviceFit): boolean => fit.fitsDevice && memberIds.length <= fit.maxMemberCount;
+  const fitsWhole = canFit(preview);
   // Until the user decides, old events are left out exactly when the whole file does not fit.
   const [omitsOldEvents = !fitsWhole, setOmitsOldEvents] = useState<boolean>();
   const [sentFraction, setSentFraction] = useState(0);
   const recent = omitsOldEvents ? preview.recent : null;
   const { eventCount } = recent ?? preview;
-  const fitsDevice = checkFit(recent ?? preview);
+  const fitsDevice = canFit(recent ?? preview);
   const {
     mutate: importFile,
     error,

@@ -36,9 +36,9 @@ export function SubscriptionStatusGroup({
   const { refreshError, omittedCount } = subscription;
 
   async function refreshSubscription(): Promise<void> {
-    const refreshed = await backend.refreshSubscription(subscriptionId);
+    const refreshedSubscription = await backend.refreshSubscription(subscriptionId);
     await Promise.all([sync.syncNow(), isCreator && refetchDetails()]);
-    showToast(refreshed.refreshError ? 'Could not update' : 'Up to date');
+    showToast(refreshedSubscription.refreshError ? 'Could not update' : 'Up to date');
   }
 
   return (

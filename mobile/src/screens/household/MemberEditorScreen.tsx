@@ -15,9 +15,9 @@ import { transferOwnership } from './departureRows';
 import { MemberForm } from './MemberForm';
 
 function describeRemoval({ name, role }: Member): string {
-  const effects = `${name}’s open chores become Unassigned, and ${name} is taken off events.`;
-  if (role === 'child') return `${effects} This cannot be undone.`;
-  return `${effects} They lose access at once, and their private events are erased unless they rejoin within 30 days.`;
+  const effectsText = `${name}’s open chores become Unassigned, and ${name} is taken off events.`;
+  if (role === 'child') return `${effectsText} This cannot be undone.`;
+  return `${effectsText} They lose access at once, and their private events are erased unless they rejoin within 30 days.`;
 }
 
 function OwnerActions({ member }: { member: Member }): ReactElement {

@@ -102,7 +102,7 @@ export function DinnerField({ date, label, emptyText, leading }: DinnerFieldProp
           <WrappingTextBox
             {...limitProps}
             ref={inputRef}
-            isBare
+            isBorderless
             label={label}
             placeholder={showsEmptyText ? undefined : 'What’s for dinner?'}
             enterKeyHint="done"

@@ -24,8 +24,8 @@ function HouseholdLine(): ReactElement {
   const { uses24HourClock } = useDisplaySettings();
   const nowMs = useCurrentMinuteMs();
   const isAway = useIsAwayFromHome();
-  const homeTime = formatClockTime(getZonedDateTime(nowMs, timeZone).time, uses24HourClock);
-  return <AppText isQuiet>{isAway ? `${name} · ${homeTime} home time` : name}</AppText>;
+  const householdTime = formatClockTime(getZonedDateTime(nowMs, timeZone).time, uses24HourClock);
+  return <AppText isQuiet>{isAway ? `${name} · ${householdTime} home time` : name}</AppText>;
 }
 
 export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement {

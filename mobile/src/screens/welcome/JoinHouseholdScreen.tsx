@@ -24,13 +24,13 @@ function CurrentHouseholdNotice({ code }: { code: string }): ReactElement {
   const backend = useBackend();
   const { name } = useHousehold();
   const ownMember = useOwnMember();
-  const advice = useIsSoleAdult() ? 'If you made it by mistake, delete it to join.' : 'Leave it to join.';
+  const hintText = useIsSoleAdult() ? 'If you made it by mistake, delete it to join.' : 'Leave it to join.';
   return (
     <>
       <NoticeCard
         icon="information-circle"
         accent={colours.warning}
-        message={`You can be in one household at a time, and you are in ${name}. ${advice}`}
+        message={`You can be in one household at a time, and you are in ${name}. ${hintText}`}
       />
       {ownMember && (
         <FormGroup>

@@ -31,24 +31,29 @@ export function BusyNote({ timing, memberIds, eventId }: BusyNoteProps): ReactEl
   const { timeZone } = useHousehold();
   const { uses24HourClock } = useDisplaySettings();
   const members = useMembers(memberIds);
-  const edited = getOccurrence(timing, timeZone);
-  const lastDay = Math.min(Math.max(edited.firstDay, edited.lastDay), edited.firstDay + MAX_CHECKED_DAYS);
-  const clashes = useDayPlans(formatDay(edited.firstDay), formatDay(lastDay)).flatMap(
+  const editedOccurrence = getOccurrence(timing, timeZone);
+  const lastDay = Math.min(
+    Math.max(editedOccurrence.firstDay, editedOccurrence.lastDay),
+    editedOccurrence.firstDay + MAX_CHECKED_DAYS,
+  );
+  const conflicts = useDayPlans(formatDay(editedOccurrence.firstDay), formatDay(lastDay)).flatMap(
     ({ date, occurrences }) =>
       occurrences
-        .filter((occurrence) => occurrence.event.id !== eventId && areOverlapping(occurrence, edited))
+        .filter(
+          (occurrence) => occurrence.event.id !== eventId && areOverlapping(occurrence, editedOccurrence),
+        )
         .map((occurrence) => ({ date, occurrence })),
   );
 
   return (
     <View aria-live="polite">
       {members.map(({ id, name }) => {
-        const clash = clashes.find(({ occurrence }) => occurrence.event.memberIds.includes(id));
-        if (!clash) return null;
+        const conflict = conflicts.find(({ occurrence }) => occurrence.event.memberIds.includes(id));
+        if (!conflict) return null;
         const details = [
-          clash.occurrence.event.title,
-          lastDay > edited.firstDay && formatDate(clash.date, 'short'),
-          formatOccurrenceTime(clash.occurrence, clash.date, { timeZone, uses24HourClock }),
+          conflict.occurrence.event.title,
+          lastDay > editedOccurrence.firstDay && formatDate(conflict.date, 'short'),
+          formatOccurrenceTime(conflict.occurrence, conflict.date, { timeZone, uses24HourClock }),
         ];
         return (
           <View key={id} style={styles.note}>

@@ -12,9 +12,9 @@ import { findRangeError } from './editorSchema';
 import type { EditorValues } from './editorValues';
 
 function useZoneNote(timeZone: string): string | undefined {
-  const isHomeZone = useHousehold().timeZone === timeZone;
+  const isHouseholdZone = useHousehold().timeZone === timeZone;
   const isAway = useIsAwayFromHome();
-  if (isHomeZone) return isAway ? 'Times are in home time.' : undefined;
+  if (isHouseholdZone) return isAway ? 'Times are in home time.' : undefined;
   return `Times are in ${timeZone.replace(/^(?!Etc).*\//, '').replace(/_/g, ' ')} time.`;
 }
 

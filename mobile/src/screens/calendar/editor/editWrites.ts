@@ -17,7 +17,7 @@ import {
   type SeriesScope,
 } from './seriesEvents';
 import {
-  carryTiming,
+  propagateTiming,
   findLastReachedPart,
   hasTimingChanged,
   listMovedSkipDates,
@@ -132,7 +132,7 @@ function buildScopedWrites(edit: EventEdit, scope: SeriesScope, partId: string):
     const startsAtOpenOccurrence = scope === 'following' || (isFirstRecord && !isEarlier);
     if (target.id === edit.event.id && startsAtOpenOccurrence) return buildOpenEventWrites(edit, partId);
     if (scope === 'following' && isEarlier) return [];
-    const timing = hasTimingChanged(edit) ? carryTiming(target, edit, isFirstRecord) : undefined;
+    const timing = hasTimingChanged(edit) ? propagateTiming(target, edit, isFirstRecord) : undefined;
     return buildUpdateWrites(target, timing, edit);
   });
 }
@@ -142,7 +142,7 @@ function buildContentWrites(edit: EventEdit, scope: SeriesScope, partId: string)
   const otherEdit = omitEndChange(edit);
   const lastPart = hasChangedFields(otherEdit.after, edit.after) ? findLastReachedPart(edit) : undefined;
   if (!lastPart) return buildScopedWrites(edit, scope, partId);
-  const timing = carryTiming(lastPart, otherEdit, false) ?? pickTiming(lastPart);
+  const timing = propagateTiming(lastPart, otherEdit, false) ?? pickTiming(lastPart);
   const { recurrenceEnd } = buildTiming(edit.after, edit.timeZone);
   const changes = { ...timing, rrule: timing.rrule && removeRuleBounds(timing.rrule), recurrenceEnd };
   return [

@@ -20,9 +20,9 @@ function formatReminder(minutes: number, allDay: boolean, uses24HourClock: boole
   if (!allDay) return minutes === 0 ? 'At the start' : `${formatLeadTime(minutes)} before`;
   if (minutes === EVENING_BEFORE_MINUTES)
     return `The evening before, ${formatClockTime('18:00', uses24HourClock)}`;
-  const morning = formatClockTime(ALL_DAY_REMINDER_TIME, uses24HourClock);
-  if (minutes === 0) return `On the day, ${morning}`;
-  return `${formatLeadTime(minutes)} before${minutes % minutesInDay === 0 ? ',' : ''} ${morning}`;
+  const timeText = formatClockTime(ALL_DAY_REMINDER_TIME, uses24HourClock);
+  if (minutes === 0) return `On the day, ${timeText}`;
+  return `${formatLeadTime(minutes)} before${minutes % minutesInDay === 0 ? ',' : ''} ${timeText}`;
 }
 
 /** Includes currentMinutes, which an import or the other kind of event may have set to any value. */

@@ -45,7 +45,7 @@ function getEarliestStartDay(
  * The record keeps its own days unless the days changed, and its own times unless the times changed.
  * Returns undefined when the change does not concern the record.
  */
-export function carryTiming(
+export function propagateTiming(
   target: HouseholdEvent,
   edit: EventEdit,
   isFirstRecord: boolean,
