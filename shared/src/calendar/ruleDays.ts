@@ -111,8 +111,11 @@ function dependsOnMonth({ rule, countsMonths }: DayPattern): boolean {
 }
 
 function filterByWeekday(rule: RecurrenceRule, periodStart: EpochDay, periodEnd: EpochDay): EpochDay[] {
-  // Only a daily rule is without weekdays.
-  if (rule.byDay.length === 0) return [periodStart];
+  // The two commonest rules, every day and one day a week, need no scan.
+  const firstWeekday = rule.byDay[0]?.weekday;
+  if (firstWeekday === undefined) return [periodStart];
+  if (rule.frequency === 'WEEKLY' && rule.byDay.length === 1)
+    return [getWeekStart(periodEnd - 1, firstWeekday)];
   const days: EpochDay[] = [];
   for (let day = periodStart; day < periodEnd; day++) {
     if (matchesWeekday(rule.byDay, day, periodStart, periodEnd)) days.push(day);
@@ -123,6 +126,7 @@ function filterByWeekday(rule: RecurrenceRule, periodStart: EpochDay, periodEnd:
 function filterByMonthAndDay(rule: RecurrenceRule, periodStart: EpochDay, periodEnd: EpochDay): EpochDay[] {
   const { byDay, byMonth, byMonthDay, byYearDay } = rule;
   const ordinalsSpanYear = rule.frequency === 'YEARLY' && byMonth.length === 0;
+  const onlyMonthDay = byMonthDay.length === 1 ? (byMonthDay[0] ?? 0) : 0;
   const days: EpochDay[] = [];
   let monthIndex = getMonthIndex(periodStart);
   for (let monthEnd = getMonthStart(monthIndex); monthEnd < periodEnd; monthIndex++) {
@@ -132,7 +136,9 @@ function filterByMonthAndDay(rule: RecurrenceRule, periodStart: EpochDay, period
     if (byMonth.length > 0 && !byMonth.includes(month)) continue;
     const scopeStart = ordinalsSpanYear ? periodStart : monthStart;
     const scopeEnd = ordinalsSpanYear ? periodEnd : monthEnd;
-    for (let day = Math.max(monthStart, periodStart); day < monthEnd && day < periodEnd; day++) {
+    const scanStart = Math.max(periodStart, onlyMonthDay > 0 ? monthStart + onlyMonthDay - 1 : monthStart);
+    const scanEnd = Math.min(periodEnd, monthEnd, onlyMonthDay > 0 ? monthStart + onlyMonthDay : monthEnd);
+    for (let day = scanStart; day < scanEnd; day++) {
       const isSelected =
         matchesPosition(byMonthDay, day - monthStart, monthEnd - monthStart) &&
         matchesWeekday(byDay, day, scopeStart, scopeEnd) &&
