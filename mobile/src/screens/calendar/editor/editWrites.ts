@@ -1,5 +1,5 @@
 import { getPartTiming } from '@fridgeside/shared/calendar/occurrences';
-import { buildTiming } from '@fridgeside/shared/calendar/repeatFields';
+import { buildTiming, NO_REPEAT } from '@fridgeside/shared/calendar/repeatFields';
 import { removeRuleBounds } from '@fridgeside/shared/calendar/rule';
 import { getSeries } from '@fridgeside/shared/calendar/series';
 import { getOccurrencePartId, pickTiming, type SplitScope } from '@fridgeside/shared/calendar/timing';
@@ -17,10 +17,12 @@ import {
   type SeriesScope,
 } from './seriesEvents';
 import {
-  propagateTiming,
   findLastReachedPart,
+  findShiftedEnd,
+  hasEndChanged,
   hasTimingChanged,
   listMovedSkipDates,
+  propagateTiming,
   type EventEdit,
 } from './seriesTiming';
 
@@ -51,7 +53,11 @@ export function listEditScopes(edit: EventEdit): SeriesScope[] {
     hasTimingChanged(omitEndChange(edit)) || Object.keys(pickScopedChanges(edit)).length > 0;
   if (!hasScopedChanges) return ['all'];
   if (event.rrule === null || !hasAnyOccurrence(after, timeZone)) return ['one'];
-  if (!hasChangedFields(before.repeat, after.repeat)) return listSeriesScopes(edit);
+  if (!hasChangedFields(before.repeat, after.repeat)) {
+    // Only a single event can move to a day that the repeat does not include.
+    const { startDay } = getSeries(buildTiming(after, timeZone), timeZone);
+    return formatDay(startDay) === after.times.startDate ? listSeriesScopes(edit) : ['one'];
+  }
   // Turning the repeat off keeps the occurrences that came before.
   if (after.repeat.frequency === 'none') return ['following'];
   return listSeriesScopes(edit).filter((scope) => scope !== 'one');
@@ -81,8 +87,9 @@ function buildSkipWrites(
 function buildChangedTiming(edit: EventEdit, scope: SplitScope): EventTiming | undefined {
   if (!hasTimingChanged(edit)) return undefined;
   const { after, timeZone } = edit;
-  const repeat = scope === 'one' ? { ...after.repeat, frequency: 'none' as const } : after.repeat;
-  return buildTiming({ ...after, repeat }, timeZone);
+  if (scope === 'one') return buildTiming({ ...after, repeat: NO_REPEAT }, timeZone);
+  const timing = buildTiming(after, timeZone);
+  return { ...timing, recurrenceEnd: findShiftedEnd(edit.event, edit) ?? timing.recurrenceEnd };
 }
 
 function buildSplitWrites(edit: EventEdit, scope: SplitScope, partId: string): Write[] {
@@ -140,7 +147,7 @@ function buildScopedWrites(edit: EventEdit, scope: SeriesScope, partId: string):
 /** A new end of the repeat that reaches a later part goes to that part, which the open event would else overlap. */
 function buildContentWrites(edit: EventEdit, scope: SeriesScope, partId: string): Write[] {
   const otherEdit = omitEndChange(edit);
-  const lastPart = hasChangedFields(otherEdit.after, edit.after) ? findLastReachedPart(edit) : undefined;
+  const lastPart = hasEndChanged(edit) ? findLastReachedPart(edit) : undefined;
   if (!lastPart) return buildScopedWrites(edit, scope, partId);
   const timing = propagateTiming(lastPart, otherEdit, false) ?? pickTiming(lastPart);
   const { recurrenceEnd } = buildTiming(edit.after, edit.timeZone);
