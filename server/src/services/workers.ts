@@ -16,6 +16,8 @@ export async function runWorker<Message>(
   timeoutMs: number,
 ): Promise<Message> {
   const worker = new Worker(scriptUrl, { ...input, resourceLimits: RESOURCE_LIMITS });
+  // An error after the message or the timeout would otherwise have no listener, and end the process.
+  worker.on('error', () => undefined);
   try {
     const [message] = await once(worker, 'message', { signal: AbortSignal.timeout(timeoutMs) });
     return message as Message;
