@@ -170,3 +170,24 @@ test('a private split is never merged into a family part', async () => {
   await splitSeries('one', { id }, partner).expect(200);
   await splitSeries('one', { id, notes: 'Secret', visibility: 'private' }).expect(404);
 });
+
+test('a split that merges into a private part does not publish it', async () => {
+  const id = randomUUID();
+  await owner.callApi('PUT', `/events/${series.id}`, { visibility: 'private' });
+  await splitSeries('one', { id, notes: 'Secret' }).expect(200);
+  await splitSeries('one', { id, title: 'Gala', visibility: 'family' }).expect(200);
+  assert.deepEqual((await getSnapshot(partner)).events, []);
+});
+
+test('a "following" split cannot end the series by merging into a single part', async () => {
+  const { id } = (await splitSeries('one')).body;
+  await splitSeries('following', { id, notes: 'Gala' }).expect(404);
+  assert.equal((await findRecord(owner, 'events', series.id)).recurrenceEnd, null);
+});
+
+test('a new address of a place does not replace an event’s own location text', async () => {
+  const place = await addRecord(owner, 'contacts', { address: '1 Old Road' });
+  const { id } = await addRecord(partner, 'events', { placeId: place.id, locationText: 'Side door' });
+  await owner.callApi('PATCH', `/contacts/${place.id}`, { address: '2 New Road' });
+  assert.equal((await findRecord(partner, 'events', id)).locationText, 'Side door');
+});

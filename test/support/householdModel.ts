@@ -129,9 +129,11 @@ export class HouseholdModel {
 
   #copyPlaceText(place, previousPlace) {
     const locationText = getPlaceText(place);
-    if (locationText === getPlaceText(previousPlace)) return;
+    const previousText = getPlaceText(previousPlace);
+    if (locationText === previousText) return;
     for (const row of this.rows.events.values()) {
-      if (row.record.placeId === place.id) assignFields(row, { locationText });
+      const hasOwnText = ![null, previousText].includes(row.record.locationText);
+      if (row.record.placeId === place.id && !hasOwnText) assignFields(row, { locationText });
     }
   }
 

@@ -6,7 +6,20 @@ import type { HouseholdTransaction } from '../db/revisions';
 import { mergeChanges, overwriteFields, type Changes } from './merge';
 import { getRow, saveMergedRow } from './records';
 
-/** Also updates the events' copies of a place's address, which exports read and which outlive the place. */
+/** Events hold a copy of their place's text, which exports read and which outlives the place. Other text stays. */
+async function updatePlaceTextCopies(
+  transaction: HouseholdTransaction,
+  place: Contact,
+  previousText: string,
+): Promise<void> {
+  const locationText = getPlaceText(place);
+  if (locationText === previousText) return;
+  const changedRows = (await listPlaceEventRows(transaction, place.id))
+    .filter(({ record }) => record.locationText === null || record.locationText === previousText)
+    .map((eventRow) => overwriteFields(eventRow, { locationText }));
+  await saveRows(transaction, 'events', changedRows);
+}
+
 export async function editContact(
   transaction: HouseholdTransaction,
   id: string,
@@ -15,14 +28,6 @@ export async function editContact(
   const row = await getRow(transaction, 'contacts', id);
   const mergedRow = mergeChanges('contacts', row, changes, transaction.stamp);
   const contact = await saveMergedRow(transaction, 'contacts', row, mergedRow);
-  const locationText = getPlaceText(contact);
-  if (contact.kind === 'place' && locationText !== getPlaceText(row.record)) {
-    const eventRows = await listPlaceEventRows(transaction, id);
-    await saveRows(
-      transaction,
-      'events',
-      eventRows.map((eventRow) => overwriteFields(eventRow, { locationText })),
-    );
-  }
+  if (contact.kind === 'place') await updatePlaceTextCopies(transaction, contact, getPlaceText(row.record));
   return contact;
 }

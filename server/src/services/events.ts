@@ -155,17 +155,22 @@ async function copyExceptions(
   );
 }
 
-/** Merges into the part if another device has already split off the same occurrence. */
+/**
+ * With the scope "one", merges into the part if another device has already split off the same occurrence.
+ * part.visibility overrides changes.visibility, so that a split never publishes anything.
+ */
 async function savePart(
   write: UserWrite,
   part: HouseholdEvent,
   changes: EventChanges,
+  scope: EventSplit['scope'],
 ): Promise<HouseholdEvent> {
-  const row = await findRow(write, 'events', part.id);
+  const partChanges = { ...changes, visibility: part.visibility };
   // A detached part can have another visibility than its series, so nothing is merged into or out of one.
-  if (row && part.seriesId !== null && row.record.seriesId === part.seriesId)
-    return editEvent(write, requireWritable(write, row), changes);
-  return insertRecord(write, 'events', part, { ...changes, visibility: part.visibility });
+  const row = scope === 'one' && part.seriesId !== null ? await findRow(write, 'events', part.id) : undefined;
+  if (row?.record.seriesId === part.seriesId)
+    return editEvent(write, requireWritable(write, row), partChanges);
+  return insertRecord(write, 'events', part, partChanges);
 }
 
 /** A timing that only repeats the occurrence's own is no edit, so it must not undo another person's move. */
@@ -194,7 +199,7 @@ export async function splitEvent(write: UserWrite, id: string, split: EventSplit
     seriesRow = overwriteFields(mergeChanges('events', seriesRow, timing, write.stamp), timing);
   }
   await saveMergedRow(write, 'events', storedRow, seriesRow);
-  const storedPart = await savePart(write, part, changes);
+  const storedPart = await savePart(write, part, changes, split.scope);
   if (split.scope === 'one') await setException(write, id, split.date, true);
   else await copyExceptions(write, id, partId, split.date);
   return storedPart;
