@@ -17,7 +17,7 @@ import type { ServerSettings } from './settings';
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
 
-export interface ServerOptions {
+interface ServerOptions {
   settings: ServerSettings;
   mailer: Mailer;
   fetchCalendar: CalendarFetcher;
@@ -27,7 +27,7 @@ export interface ServerOptions {
   createListener?: (context: ServerContext) => Express;
 }
 
-export interface RunningServer {
+interface RunningServer {
   context: ServerContext;
   port: number;
   /** Lets running requests and jobs finish, then releases every resource. */

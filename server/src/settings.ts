@@ -41,7 +41,7 @@ const environmentSchema = z.object({
   LOG_LEVEL: z._default(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`), 'info'),
 });
 
-export type Environment = z.output<typeof environmentSchema>;
+type Environment = z.output<typeof environmentSchema>;
 
 /** Throws one error that names every invalid variable. An empty variable counts as unset. */
 export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {

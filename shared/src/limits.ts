@@ -52,8 +52,8 @@ export const CALENDAR_FETCH_TIMEOUT_MS = 20_000;
 export const MAX_CALENDAR_REDIRECTS = 5;
 
 /**
- * The share of a device's store that events may fill. A browser holds about 5 million characters and
- * Android 6 MB; the remainder is for the other records and the write queue.
+ * The share of a device's store that events may fill. A browser holds about 5 million characters;
+ * the remainder is for the other records and the write queue.
  */
 export const DEVICE_EVENT_BUDGET_BYTES = 3_500_000;
 export const SUBSCRIPTION_BUDGET_BYTES = 750_000;

@@ -1,6 +1,5 @@
-import pg from 'pg';
 import type { Logger } from 'pino';
-import { CONNECT_TIMEOUT_MS } from './connection';
+import { createClient } from './connection';
 
 /**
  * Runs `work` unless another process holds lockName, and returns whether it ran.
@@ -11,11 +10,9 @@ export async function runWithAdvisoryLock(
   lockName: string,
   work: () => Promise<void>,
 ): Promise<boolean> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
-  client.on('error', (error) => logger.warn({ error, lockName }, 'advisory lock connection lost'));
+  const client = createClient(databaseUrl, (error) =>
+    logger.warn({ error, lockName }, 'advisory lock connection lost'),
+  );
   await client.connect();
   try {
     const { rows } = await client.query<{ isLocked: boolean }>(

@@ -1,19 +1,30 @@
 import type { IsoDate } from '@fridgeside/shared/records';
+import { runQuery } from './connection';
 import { selectRows, type Row } from './records';
 import type { HouseholdTransaction } from './revisions';
 
-/** Lists the events split from seriesId, directly or through other parts. */
+// The events of household $1 that were split from the series in the array $2, directly or through other parts.
+const PART_IDS_SQL = `
+  WITH RECURSIVE parts AS (
+    SELECT id FROM events WHERE series_id = ANY($2) AND household_id = $1
+    UNION
+    SELECT events.id FROM events JOIN parts ON events.series_id = parts.id WHERE household_id = $1)
+  SELECT id FROM parts`;
+
 export function listPartRows(transaction: HouseholdTransaction, seriesId: string): Promise<Row<'events'>[]> {
-  return selectRows(
-    transaction,
-    'events',
-    `record.id IN (
-       WITH RECURSIVE parts AS (
-         SELECT id FROM events WHERE series_id = $2 AND household_id = $1
-         UNION
-         SELECT events.id FROM events JOIN parts ON events.series_id = parts.id WHERE household_id = $1)
-       SELECT id FROM parts)`,
-    [seriesId],
+  return selectRows(transaction, 'events', `record.id IN (${PART_IDS_SQL})`, [[seriesId]]);
+}
+
+export async function makePartsPrivate(
+  { client, householdId, revision }: HouseholdTransaction,
+  seriesIds: string[],
+): Promise<void> {
+  if (seriesIds.length === 0) return;
+  await runQuery(
+    client,
+    `UPDATE events SET visibility = 'private', revision = $3
+     WHERE household_id = $1 AND visibility = 'family' AND id IN (${PART_IDS_SQL})`,
+    [householdId, seriesIds, revision],
   );
 }
 

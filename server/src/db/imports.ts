@@ -80,21 +80,3 @@ export async function listErasedIds(
   );
   return rows.map(({ id }) => id);
 }
-
-/** Makes private every event that was split from seriesIds, directly or through other parts. */
-export async function makePartsPrivate(
-  { client, householdId, revision }: HouseholdTransaction,
-  seriesIds: string[],
-): Promise<void> {
-  if (seriesIds.length === 0) return;
-  await runQuery(
-    client,
-    `WITH RECURSIVE parts AS (
-       SELECT id FROM events WHERE series_id = ANY($3) AND household_id = $1
-       UNION
-       SELECT events.id FROM events JOIN parts ON events.series_id = parts.id WHERE household_id = $1)
-     UPDATE events SET visibility = 'private', revision = $2
-     WHERE household_id = $1 AND visibility = 'family' AND id IN (SELECT id FROM parts)`,
-    [householdId, revision, seriesIds],
-  );
-}

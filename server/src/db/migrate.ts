@@ -1,13 +1,13 @@
 import { runner } from 'node-pg-migrate';
-import pg from 'pg';
+import type { Client } from 'pg';
 import type { Logger } from 'pino';
 import { MIGRATIONS_DIRECTORY } from '../paths';
-import { CONNECT_TIMEOUT_MS } from './connection';
+import { createClient } from './connection';
 
 // SQL_ASCII stores UTF-8 unchanged. Any other encoding would fail every write that holds an emoji.
 const SUPPORTED_ENCODINGS = ['UTF8', 'SQL_ASCII'];
 
-async function requireSupportedEncoding(client: pg.Client): Promise<void> {
+async function requireSupportedEncoding(client: Client): Promise<void> {
   const { rows } = await client.query<{ server_encoding: string }>('SHOW server_encoding');
   const encoding = rows[0]?.server_encoding ?? '';
   if (!SUPPORTED_ENCODINGS.includes(encoding)) throw new Error(`its encoding is ${encoding}, not UTF8`);
@@ -15,11 +15,7 @@ async function requireSupportedEncoding(client: pg.Client): Promise<void> {
 
 /** Processes that start together wait on one advisory lock, so each migration runs once. */
 async function applyMigrations(databaseUrl: string, logger: Logger): Promise<void> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-  });
-  client.on('error', (error) => logger.warn({ error }, 'migration connection lost'));
+  const client = createClient(databaseUrl, (error) => logger.warn({ error }, 'migration connection lost'));
   await client.connect();
   try {
     await requireSupportedEncoding(client);

@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import pg from 'pg';
 import type { Logger } from 'pino';
-import { CONNECT_TIMEOUT_MS, runQuery, type Queryable } from './connection';
+import { CONNECT_TIMEOUT_MS, createClient, runQuery, type Queryable } from './connection';
 
 const CHANNEL = 'household_changes';
 const RECONNECT_DELAY_MS = 500;
@@ -29,15 +28,12 @@ async function listenOnConnection({
   onPayload,
   onConnect,
 }: ListenerOptions): Promise<void> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    application_name: 'fridgeside-listener',
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    query_timeout: CONNECT_TIMEOUT_MS,
-  });
   const failure = new AbortController();
   const endSignal = AbortSignal.any([signal, failure.signal]);
-  client.on('error', (error) => failure.abort(error));
+  const client = createClient(databaseUrl, (error) => failure.abort(error), {
+    application_name: 'fridgeside-listener',
+    query_timeout: CONNECT_TIMEOUT_MS,
+  });
   client.on('notification', ({ payload = '' }) => onPayload(payload));
   try {
     await client.connect();

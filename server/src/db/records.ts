@@ -1,8 +1,7 @@
 import type { RecordByKind, RecordKind } from '@fridgeside/shared/records';
-import type { RecordLists } from '@fridgeside/shared/wire';
 import { buildLookupStatement, runBatchedLookup, runBatchedStatement } from './batchedQueries';
-import { queryRow, runQuery, type Queryable } from './connection';
-import { buildVisibleCondition, RECORD_SQL } from './recordSql';
+import { queryRow, runQuery } from './connection';
+import { RECORD_SQL } from './recordSql';
 import type { HouseholdTransaction } from './revisions';
 
 /** A record with its merge state. */
@@ -71,7 +70,7 @@ export async function saveRows<Kind extends RecordKind>(
 
 function buildCountSql(kind: RecordKind): string {
   const whereSql = 'WHERE household_id = input."householdId"';
-  // A removed member stays for good, so it must not use up the limit.
+  // A removed member's row is never deleted, so it must not count towards the limit.
   if (kind === 'members') return `SELECT count(*) FROM members ${whereSql} AND active`;
   // An untick leaves a row that no quota covers, so it counts.
   if (kind === 'completions') return `SELECT count(*) FROM completions ${whereSql}`;
@@ -105,23 +104,4 @@ export async function readInsertState(
   );
   // A SELECT without FROM always returns a row.
   return (await runBatchedLookup(client, statement, { householdId, id })) as InsertState;
-}
-
-/** Lists, from one consistent state, what a user may see. A null userId sees what a kiosk does. */
-export function listVisibleRecords<Kind extends RecordKind>(
-  database: Queryable,
-  kinds: Kind[],
-  viewer: { householdId: string; userId: string | null },
-): Promise<Pick<RecordLists, Kind>> {
-  const lists = kinds.map(
-    (kind) => `(
-      SELECT coalesce(json_agg(fields), '[]') FROM (
-        SELECT ${RECORD_SQL[kind].selectList} FROM ${kind} record
-        WHERE record.household_id = $1 AND ${buildVisibleCondition(kind)}) fields) AS ${kind}`,
-  );
-  return queryRow<Pick<RecordLists, Kind>>(
-    database,
-    `SELECT ${lists.join(', ')} FROM (SELECT $2::uuid AS user_id, true AS includes_history) viewer`,
-    [viewer.householdId, viewer.userId],
-  );
 }

@@ -8,12 +8,12 @@ import type { HouseholdTransaction } from './revisions';
 
 const ERASURE_CUTOFF_SQL = `now() - interval '30 days'`;
 // Writes are refused at three times the quota, so a household near that has its deleted content erased early.
-const CROWDED_HOUSEHOLDS_SQL = `
+const NEAR_QUOTA_HOUSEHOLDS_SQL = `
   SELECT id FROM households JOIN record_usage ON household_id = id
   GROUP BY id HAVING sum(total_bytes) > 2 * max_content_bytes`;
 const DELETION_CUTOFF_SQL = `(
   SELECT CASE WHEN count(*) > 0 THEN now() - interval '1 hour' ELSE ${ERASURE_CUTOFF_SQL} END
-  FROM (${CROWDED_HOUSEHOLDS_SQL}) crowded WHERE crowded.id = $1)`;
+  FROM (${NEAR_QUOTA_HOUSEHOLDS_SQL}) near_quota WHERE near_quota.id = $1)`;
 
 // An untick or an unskip has no content. Its row stays, because its stamp rejects a stale tick or skip.
 const ERASABLE_KINDS = RECORD_KINDS.filter((kind) => RECORD_TABLES[kind].keyFields[0] === 'id');
@@ -38,13 +38,13 @@ export async function listHouseholdsWithExpiredContent(database: Queryable): Pro
       (kind) => `SELECT household_id AS id FROM ${kind} WHERE deleted_at < ${ERASURE_CUTOFF_SQL}`,
     ),
     `SELECT household_id FROM members WHERE left_at < ${ERASURE_CUTOFF_SQL}`,
-    CROWDED_HOUSEHOLDS_SQL,
+    NEAR_QUOTA_HOUSEHOLDS_SQL,
   ];
   const rows = await runQuery<{ id: string }>(database, selects.join(' UNION '));
   return rows.map(({ id }) => id);
 }
 
-/** Deletes rows for good, keeps their ids, and invalidates cursors that have not seen their last change. */
+/** Deletes rows permanently, keeps their ids, and invalidates cursors that have not seen their last change. */
 async function eraseRows(
   { client, householdId }: HouseholdTransaction,
   kind: RecordKind,

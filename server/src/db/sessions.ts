@@ -12,6 +12,11 @@ export interface Viewer {
   role: ViewerRole | null;
 }
 
+export interface HouseholdUser {
+  householdId: string;
+  userId: string;
+}
+
 export interface SessionViewer extends Viewer {
   sessionId: string;
   isLastSeenStale: boolean;

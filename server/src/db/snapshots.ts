@@ -5,7 +5,7 @@ import { queryRow, runQuery, type Queryable } from './connection';
 import { HOUSEHOLD_JSON_FIELDS } from './households';
 import { buildVisibleCondition, RECORD_SQL } from './recordSql';
 import { formatInstantSql, RECORD_TABLES } from './recordTables';
-import { VIEWER_SELECT_LIST, type SessionViewer } from './sessions';
+import { VIEWER_SELECT_LIST, type HouseholdUser, type SessionViewer } from './sessions';
 
 export interface Cursor {
   revision: string;
@@ -15,7 +15,7 @@ export interface Cursor {
 }
 
 /** Only the viewer's fields are set when the viewer has no household. */
-export interface SnapshotHead extends SessionViewer {
+interface SnapshotHead extends SessionViewer {
   cursor: string;
   serverTime: string;
   householdJson: string;
@@ -95,10 +95,7 @@ const EXPORT_STATEMENT = `
   FROM (SELECT $1::uuid AS household_id, $2::uuid AS user_id, 0 AS since, true AS includes_history) viewer`;
 
 /** Every record that the user may see, with the whole completion history, as the members of a JSON object. */
-export async function readExportLists(
-  database: Queryable,
-  viewer: { householdId: string; userId: string },
-): Promise<string> {
+export async function readExportLists(database: Queryable, viewer: HouseholdUser): Promise<string> {
   const values = [viewer.householdId, viewer.userId];
   return (await queryRow<{ listsJson: string }>(database, EXPORT_STATEMENT, values)).listsJson;
 }

@@ -1,7 +1,10 @@
 import type { SubscriptionDetails } from '@fridgeside/shared/calendarExchange';
+import type { Subscription } from '@fridgeside/shared/records';
 import { runQuery, type Queryable } from './connection';
 import { selectRows, type Row } from './records';
+import { buildVisibleCondition, RECORD_SQL } from './recordSql';
 import type { HouseholdTransaction } from './revisions';
+import type { HouseholdUser } from './sessions';
 
 export interface SubscriptionKey {
   householdId: string;
@@ -20,6 +23,20 @@ const ACTIVE_SOURCES_SQL = `
   JOIN subscriptions ON subscriptions.id = source.subscription_id AND subscriptions.household_id = source.household_id
   JOIN members ON members.user_id = subscriptions.created_by AND members.household_id = source.household_id
   WHERE subscriptions.deleted_at IS NULL AND members.active`;
+
+export async function findVisibleSubscription(
+  database: Queryable,
+  { householdId, userId }: HouseholdUser,
+  id: string,
+): Promise<Subscription | undefined> {
+  const [row] = await runQuery<Row<'subscriptions'>>(
+    database,
+    `SELECT ${RECORD_SQL.subscriptions.rowSelectList} FROM subscriptions record, (SELECT $2::uuid AS user_id) viewer
+     WHERE record.household_id = $1 AND record.id = $3 AND ${buildVisibleCondition('subscriptions')}`,
+    [householdId, userId, id],
+  );
+  return row?.record;
+}
 
 export async function findActiveSource(
   database: Queryable,

@@ -8,7 +8,7 @@ const MAX_GROUP_SIZE = 64;
 // The next group waits no longer than this for the previous one, so that a hung connection stalls only its own.
 const MAX_GROUP_WAIT_MS = 100;
 
-export interface RequestedWrite<Result> extends WriteIdentity {
+interface RequestedWrite<Result> extends WriteIdentity {
   /** May run again after a rollback, so it must have no effect outside the transaction. */
   apply: (client: PoolClient, begun: BegunWrite) => Promise<Result>;
 }

@@ -24,7 +24,7 @@ const DESIGN_SET = {
 // A display name such as (UTC+01:00) Amsterdam holds a colon, and some programs omit its quotes.
 const UNQUOTED_TZID_PATTERN = /;TZID=(\(?(?:UTC|GMT)? ?[+-]\d\d?:\d\d(?!\d)[^:;"]*)/i;
 
-export interface Property {
+interface Property {
   name: string;
   tzid: string | null;
   /** THISANDFUTURE on an override that also changes the later occurrences. */

@@ -5,7 +5,7 @@ import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 const DATE_VALUE_PATTERN =
   /^(\d{4})-?(\d\d)-?(\d\d)(?:[T ](\d\d):?(\d\d)(?::?(\d\d)(?:\.\d+)?)?|T)?(Z|[+-]\d\d:?\d\d)?$/i;
 
-export interface DateValue {
+interface DateValue {
   isDate: boolean;
   /** The written date and time, encoded as if it were a UTC timestamp. */
   wallMs: number;

@@ -9,7 +9,7 @@ import { findNamedZone, getCanonicalZone, guessZoneFromLabel, REPRESENTATIVE_ZON
 
 const MAX_TZID_LENGTH = 100;
 
-export interface ZonedInstant {
+interface ZonedInstant {
   epochMs: number;
   /** An IANA name. */
   timeZone: string;

@@ -4,7 +4,7 @@ import { runWithAdvisoryLock } from '../db/advisoryLocks';
 import { purgeExpiredData } from './purge';
 import { refreshDueSubscriptions } from './refreshSubscriptions';
 
-export interface Job {
+interface Job {
   name: string;
   cronExpression: string;
   /** Must be idempotent, and must return soon after `signal` aborts. */

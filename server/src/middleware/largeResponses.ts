@@ -1,8 +1,8 @@
 import type { ServerResponse } from 'node:http';
-import { finished } from 'node:stream/promises';
+import { finished, pipeline } from 'node:stream/promises';
 import pLimit from 'p-limit';
 
-/** A body up to this size is sent without waiting for a turn. */
+/** A body up to this size is sent without queueing. */
 export const MAX_ORDINARY_RESPONSE_BYTES = 6 * 1024 * 1024;
 
 // Memory belongs to the process, so the queues do too. A body takes the most while it is being read.
@@ -36,4 +36,17 @@ export function sendLargeResponse(response: ServerResponse, send: () => Promise<
     await Promise.allSettled([finished(response)]);
     clearTimeout(timer);
   });
+}
+
+/** Sends a body as fast as the client reads it. */
+export async function sendChunks(response: ServerResponse, chunks: AsyncIterable<string>): Promise<void> {
+  const timer = setTimeout(() => response.destroy(), SEND_TIMEOUT_MS);
+  try {
+    await pipeline(chunks, response);
+  } catch (error) {
+    // A client that disconnects or stops reading is no server fault.
+    if ((error as NodeJS.ErrnoException).code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  } finally {
+    clearTimeout(timer);
+  }
 }

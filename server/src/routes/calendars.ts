@@ -1,6 +1,5 @@
-import { pipeline } from 'node:stream/promises';
 import { boundaryDateSchema } from '@fridgeside/shared/schemas/fields';
-import { Router, type Response } from 'express';
+import { Router } from 'express';
 import * as z from 'zod/mini';
 import type { ServerContext } from '../context';
 import {
@@ -12,26 +11,13 @@ import {
 import { createNotFoundError } from '../errors';
 import { requireRole } from '../middleware/access';
 import { getPublicUrl, parseInput } from '../middleware/input';
+import { sendChunks } from '../middleware/largeResponses';
 import { createWriteHandler } from '../middleware/writes';
 import { openAgenda } from '../services/calendars/agenda';
 import { openCalendarExport } from '../services/calendars/calendarExport';
 import { generateToken, hashSecret } from '../services/secrets';
 
-const SEND_TIMEOUT_MS = 120_000;
-
 const agendaQuerySchema = z.object({ from: boundaryDateSchema, to: boundaryDateSchema });
-
-async function sendChunks(response: Response, chunks: AsyncIterable<string>): Promise<void> {
-  const timer = setTimeout(() => response.destroy(), SEND_TIMEOUT_MS);
-  try {
-    await pipeline(chunks, response);
-  } catch (error) {
-    // A client that disconnects or stops reading is no server fault.
-    if ((error as NodeJS.ErrnoException).code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-  } finally {
-    clearTimeout(timer);
-  }
-}
 
 /** The agenda, the export and the management of the published feed, under /households. */
 export function createCalendarsRouter(context: ServerContext): Router {

@@ -27,7 +27,7 @@ export class ChangeSignals {
       databaseUrl,
       logger,
       signal: this.shutdown.signal,
-      onConnect: () => streams.verifyAll(),
+      onConnect: () => streams.verifyAllStreams(),
       onPayload: (payload) => {
         const [processId, householdId = '', change = ''] = payload.split(' ');
         if (processId !== this.processId) this.deliverChange(householdId, change);
@@ -57,7 +57,7 @@ export class ChangeSignals {
   }
 
   private deliverChange(householdId: string, change: string): void {
-    if (change === ACCESS_CHANGE) this.streams.verifyHousehold(householdId);
+    if (change === ACCESS_CHANGE) this.streams.verifyHouseholdStreams(householdId);
     else this.streams.announceRevision(householdId, Number(change));
   }
 

@@ -4,6 +4,7 @@ import type { Invite } from '@fridgeside/shared/wire';
 import type { ServerContext } from '../context';
 import { runTransaction } from '../db/connection';
 import { findOpenInvite, insertInvite, type OpenInvite } from '../db/invites';
+import type { HouseholdUser } from '../db/sessions';
 import { ApiError, createNotFoundError } from '../errors';
 import { consumeRateLimit, enforceRateLimit, recordRateLimitHit } from './rateLimits';
 import { generateCode, hashSecret } from './secrets';
@@ -21,7 +22,7 @@ export function createInviteGoneError(): ApiError {
 
 export async function createInvite(
   { pool }: ServerContext,
-  { userId, householdId }: { userId: string; householdId: string },
+  { userId, householdId }: HouseholdUser,
   publicUrl: string,
 ): Promise<Invite> {
   const code = generateCode(INVITE_ALPHABET, INVITE_CODE_LENGTH);

@@ -6,7 +6,7 @@ import { composeSignInMail } from './signInMail';
 const SMTP_TIMEOUT_MS = 10_000;
 
 export interface Mailer {
-  /** Rejects with RecipientRejectedError if the mail server refuses the address for good. */
+  /** Rejects with RecipientRejectedError if the mail server rejects the address permanently. */
   sendSignInCode(email: string, code: string): Promise<void>;
 }
 

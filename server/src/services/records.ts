@@ -8,7 +8,7 @@ import type { HouseholdTransaction } from '../db/revisions';
 import { ApiError, createNotFoundError } from '../errors';
 import { mergeChanges, mergeExistence, overwriteFields, type Changes } from './merge';
 
-export type NewRecord<Kind extends RecordKind> = Omit<RecordByKind[Kind], 'householdId' | 'updatedAt'>;
+type NewRecord<Kind extends RecordKind> = Omit<RecordByKind[Kind], 'householdId' | 'updatedAt'>;
 
 export function buildRow<Kind extends RecordKind>(
   transaction: HouseholdTransaction,

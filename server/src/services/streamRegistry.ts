@@ -71,11 +71,11 @@ export class StreamRegistry {
     for (const stream of this.streamsByHouseholdId.get(householdId) ?? []) sendRevision(stream, revision);
   }
 
-  verifyHousehold(householdId: string): void {
+  verifyHouseholdStreams(householdId: string): void {
     void this.verifyStreams([...(this.streamsByHouseholdId.get(householdId) ?? [])]);
   }
 
-  verifyAll(): void {
+  verifyAllStreams(): void {
     void this.verifyStreams(this.listStreams());
   }
 

@@ -1,12 +1,13 @@
 import type { ImportResult } from '@fridgeside/shared/calendarExchange';
 import type { ImportOptions } from '@fridgeside/shared/schemas/calendarExchange';
 import type { ServerContext } from '../../context';
+import { makePartsPrivate } from '../../db/events';
 import { getHousehold } from '../../db/households';
 import { saveSeriesIdentities } from '../../db/importedSeries';
-import { makePartsPrivate } from '../../db/imports';
 import { findUserMemberRow } from '../../db/members';
 import { saveRows } from '../../db/records';
 import type { HouseholdTransaction } from '../../db/revisions';
+import type { HouseholdUser } from '../../db/sessions';
 import { createHouseholdNotFoundError } from '../../errors';
 import { listCountedEvents } from '../../ical/parsedSeries';
 import { parseInWorker } from '../../ical/parseInWorker';
@@ -15,7 +16,7 @@ import { filterMemberIds } from '../references';
 import { runServerWrite } from '../serverWrites';
 import { excludeOwnExports } from './calendarExport';
 import { requireImportCapacity } from './importCapacity';
-import { identifySeries, type IdentifiedSeries, type Importer } from './importIdentity';
+import { identifySeries, type IdentifiedSeries } from './importIdentity';
 import { listMergeWarnings, loadStoredRows, mergeSeries, type MergeSettings } from './importMerge';
 
 /** Saves one batch and adds its counts and notices to `result`. */
@@ -67,7 +68,7 @@ async function importBatch(
 /** An interrupted import keeps its finished batches. Importing the file again completes it. */
 export async function importCalendar(
   context: ServerContext,
-  importer: Importer,
+  importer: HouseholdUser,
   bytes: Uint8Array,
   { from, ...options }: ImportOptions,
 ): Promise<ImportResult> {

@@ -1,12 +1,8 @@
 import type { Queryable } from '../../db/connection';
 import { hasImportedSeries, listContentMatches, type SeriesIdentity } from '../../db/importedSeries';
+import type { HouseholdUser } from '../../db/sessions';
 import type { ParsedCalendar, ParsedSeries } from '../../ical/types';
 import { deriveId } from '../secrets';
-
-export interface Importer {
-  householdId: string;
-  userId: string;
-}
 
 /** A series with the id of its main event. */
 export type IdentifiedSeries = ParsedSeries & SeriesIdentity;
@@ -45,7 +41,7 @@ async function mapEarlierIds(
  */
 export async function identifySeries(
   database: Queryable,
-  { householdId, userId }: Importer,
+  { householdId, userId }: HouseholdUser,
   { name, batches }: ParsedCalendar,
   memberIds: string[],
 ): Promise<Iterable<IdentifiedSeries[]>> {

@@ -4,10 +4,11 @@ import type { Visibility } from '@fridgeside/shared/records';
 import { listDirectPartRows, listErasedIds } from '../../db/imports';
 import { findRowsById, type Row } from '../../db/records';
 import type { HouseholdTransaction } from '../../db/revisions';
+import type { HouseholdUser } from '../../db/sessions';
 import type { ParsedEvent, ParsedPart, ParsedSeries } from '../../ical/types';
 import { getStampName, overwriteFields, type Changes } from '../merge';
 import { buildRow } from '../records';
-import { getImportedPartId, type IdentifiedSeries, type Importer } from './importIdentity';
+import { getImportedPartId, type IdentifiedSeries } from './importIdentity';
 import {
   applySourceFields,
   groupRows,
@@ -23,7 +24,7 @@ const DELETED_WARNING = 'Some of these events were deleted here earlier, and the
 const PRIVATE_WARNING =
   'Some of these events were already private, and they stay private. Open one to share it.';
 
-export interface MergeSettings extends Importer {
+export interface MergeSettings extends HouseholdUser {
   timeZone: string;
   visibility: Visibility;
   memberIds: string[];

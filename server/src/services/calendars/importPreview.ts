@@ -7,6 +7,7 @@ import { compareStrings } from '@fridgeside/shared/text';
 import type { Queryable } from '../../db/connection';
 import { getHousehold } from '../../db/households';
 import { measureEvents, type EventTotals } from '../../db/imports';
+import type { HouseholdUser } from '../../db/sessions';
 import {
   estimateStoredBytes,
   listCountedEvents,
@@ -18,7 +19,7 @@ import type { ParsedEvent, ParsedSeries } from '../../ical/types';
 import { iterateInTimeSlices } from '../batches';
 import { excludeOwnExports } from './calendarExport';
 import { measureReplacedEvents } from './importCapacity';
-import { identifySeries, type Importer } from './importIdentity';
+import { identifySeries } from './importIdentity';
 
 const SAMPLE_COUNT = 4;
 // How much history "leave out old events" keeps: the first of these that fits.
@@ -80,7 +81,7 @@ async function summarizeEvents(
 
 export async function previewImport(
   database: Queryable,
-  importer: Importer,
+  importer: HouseholdUser,
   bytes: Uint8Array,
 ): Promise<ImportPreview> {
   const { householdId } = importer;

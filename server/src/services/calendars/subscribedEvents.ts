@@ -26,7 +26,7 @@ import {
 const PAST_DISTANCE_WEIGHT = 4;
 
 /** A main event or a part. Subscribed events cannot be edited, so parts need no link to their series. */
-export interface SubscribedEvent {
+interface SubscribedEvent {
   event: ParsedEvent;
   skippedDates: IsoDate[];
   lastDate: IsoDate;
@@ -139,7 +139,10 @@ export async function replaceSubscribedEvents(
       // Having a zone pins the event to its instant when the household changes zone. A floating one moves.
       timeZone: isSingle && event.timeZone !== null ? householdZone : event.timeZone,
       visibility: event.isPrivate ? 'private' : subscription.visibility,
-      ...{ id, subscriptionId, createdBy, memberIds },
+      id,
+      subscriptionId,
+      createdBy,
+      memberIds,
     };
     const storedRow = storedRowsById.get(id);
     const row = storedRow

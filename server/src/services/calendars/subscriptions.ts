@@ -3,8 +3,14 @@ import type { SubscriptionDetails } from '@fridgeside/shared/calendarExchange';
 import type { Subscription, SubscriptionContent } from '@fridgeside/shared/records';
 import type { NewSubscription } from '@fridgeside/shared/schemas/calendarExchange';
 import type { Queryable } from '../../db/connection';
-import { findRow, listVisibleRecords, saveRows } from '../../db/records';
-import { deleteSource, findActiveSource, listSubscribedEventRows } from '../../db/subscriptions';
+import { findRow, saveRows } from '../../db/records';
+import type { HouseholdUser } from '../../db/sessions';
+import {
+  deleteSource,
+  findActiveSource,
+  findVisibleSubscription,
+  listSubscribedEventRows,
+} from '../../db/subscriptions';
 import { createForbiddenError, createNotFoundError } from '../../errors';
 import type { UserWrite } from '../../middleware/writes';
 import { mergeChanges } from '../merge';
@@ -15,26 +21,20 @@ import { saveDownloadedCalendar, type DownloadedCalendar } from './subscriptionR
 
 const DEFAULT_NAME = 'Calendar';
 
-interface AdultViewer {
-  householdId: string;
-  userId: string;
-}
-
 /** Throws a 404 for a subscription that is missing, deleted or another adult's private one. */
 export async function getVisibleSubscription(
   database: Queryable,
-  viewer: AdultViewer,
+  viewer: HouseholdUser,
   id: string,
 ): Promise<Subscription> {
-  const { subscriptions } = await listVisibleRecords(database, ['subscriptions'], viewer);
-  const subscription = subscriptions.find((candidate) => candidate.id === id);
+  const subscription = await findVisibleSubscription(database, viewer, id);
   if (!subscription) throw createNotFoundError();
   return subscription;
 }
 
 export async function getSubscriptionDetails(
   database: Queryable,
-  viewer: AdultViewer,
+  viewer: HouseholdUser,
   id: string,
 ): Promise<SubscriptionDetails> {
   const subscription = await getVisibleSubscription(database, viewer, id);
