@@ -164,3 +164,14 @@ test('a slow save that finishes after its editor was left closes no other screen
   await expectText(/^Subscribed to/);
   expect(screen.getByText('Subscribe to a calendar')).toBeOnTheScreen();
 });
+
+test('a chore added outside the member filter is confirmed', async () => {
+  await renderApp();
+  await pressControl('Chores');
+  await pressControl('Mine', 'radio');
+  await pressControl('Add a chore');
+  await typeText('Title', 'Bins');
+  await pressControl('Unassigned', 'radio');
+  await pressControl('Save');
+  await expectText('Added “Bins”. Choose All to see it.');
+});

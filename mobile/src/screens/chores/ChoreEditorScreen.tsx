@@ -57,7 +57,7 @@ function createDraftContext(
 }
 
 function ChoreEditor(props: ChoreEditorProps): ReactElement {
-  const { chore } = props;
+  const { chore, memberId } = props;
   const replica = useReplica();
   const members = useActiveMembers();
   const today = useToday();
@@ -77,12 +77,16 @@ function ChoreEditor(props: ChoreEditorProps): ReactElement {
   });
 
   function createChores(content: ChoreContent, isForEachChild: boolean): void {
-    for (const assigneeId of isForEachChild ? listChildIds(members) : [content.assigneeId]) {
+    const assigneeIds = isForEachChild ? listChildIds(members) : [content.assigneeId];
+    for (const assigneeId of assigneeIds) {
       const id = replica.createId();
       replica.enqueue({ type: 'create', kind: 'chores', id, content: { ...content, assigneeId } });
     }
-    // Today lists only what is due, so it cannot confirm a later chore.
-    if (content.dueDate > today) showToast(`Added for ${formatDueDate(content.dueDate, today)}`);
+    // The list behind the editor cannot confirm a chore that is due later, or is outside its member filter.
+    const isOutsideFilter =
+      memberId !== undefined && ![...assigneeIds, ...content.rotationIds].includes(memberId);
+    if (isOutsideFilter) showToast(`Added “${content.title}”. Choose All to see it.`);
+    else if (content.dueDate > today) showToast(`Added for ${formatDueDate(content.dueDate, today)}`);
   }
 
   function saveChore(validValues: ChoreValues): void {
