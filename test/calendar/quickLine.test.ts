@@ -111,6 +111,12 @@ const EXAMPLES = {
   'Therapy 4pm private after school': 'Therapy after school | Fri 12 Mar, 16:00 – 17:00 | private',
   'Talk 4pm private with tutor': 'Talk with tutor | Fri 12 Mar, 16:00 – 17:00 | private',
   'Private Monday school complaint': 'school complaint | Mon 15 Mar, all day | private',
+  'Swim Mon and Wed 4pm Mia': 'Swim | Mon 15 Mar, 16:00 – 17:00 | Mia | FREQ=WEEKLY;BYDAY=MO,WE | 2027-03-21',
+  'Exams on Tuesday, Thursday & Friday':
+    'Exams | Tue 16 Mar, all day | FREQ=WEEKLY;BYDAY=TU,TH,FR | 2027-03-22',
+  'Swim 4pm Mon/Wed for 2 weeks': 'Swim | Mon 15 Mar, 16:00 – 17:00 | FREQ=WEEKLY;BYDAY=MO,WE | 2027-03-28',
+  'Swim Mon 4pm and Wed 5pm': 'This names two days. Add each on its own line.',
+  'Swim Mon 4pm and Wed': 'This names two days. Add each on its own line.',
   'tomorrow 3pm': 'Give the event a title.',
 };
 

@@ -6,7 +6,7 @@ import { EMPTY_DETAILS, hasAnyOccurrence } from '../editor/editorValues';
 import { maskTitleWeekdays, WEEKDAY_PATTERN } from './dateWords';
 import { findMentions, removeClosingNames, type NamedMember } from './memberMentions';
 import { findRepeatEnd } from './repeatEnd';
-import { findRepeatPhrase } from './repeatPhrase';
+import { findRepeatPhrase, findWeekdayList } from './repeatPhrase';
 import { fillSpans, getMatchSpan, type Span } from './spans';
 import { findTimePhrases, type DateContext } from './timePhrases';
 
@@ -42,7 +42,8 @@ function includePreposition(line: string, span: Span): Span {
 export function parseQuickLine(text: string, context: QuickLineContext): QuickLineResult {
   if (text.length > MAX_LINE_LENGTH) return { error: 'This is too long for one line. Use + to add notes.' };
   const fullLine = collapseWhitespace(text);
-  const repeatPhrase = findRepeatPhrase(fullLine);
+  const explicitRepeat = findRepeatPhrase(fullLine);
+  const repeatPhrase = explicitRepeat ?? findWeekdayList(fullLine);
   const repeatEnd = repeatPhrase && findRepeatEnd(fullLine, context);
   const privateMatch = PRIVATE_WORD.exec(fullLine) ?? undefined;
   const phraseSpans = [repeatPhrase?.span, repeatEnd?.span, privateMatch && getMatchSpan(privateMatch)];
@@ -53,8 +54,9 @@ export function parseQuickLine(text: string, context: QuickLineContext): QuickLi
   );
   const mentions = findMentions(line, context.members);
   const removeNames = (remainder: string): string => removeClosingNames(remainder, mentions);
-  const dateLine = repeatPhrase?.repeat.weekdays ? maskTitleWeekdays(line) : line;
-  const { times, spans } = findTimePhrases(dateLine, context, removeNames);
+  const dateLine = explicitRepeat?.repeat.weekdays ? maskTitleWeekdays(line) : line;
+  const { times, spans, hasConflictingDays } = findTimePhrases(dateLine, context, removeNames);
+  if (hasConflictingDays) return { error: 'This names two days. Add each on its own line.' };
   const remainder = fillSpans(
     line,
     spans.map((span) => includePreposition(line, span)),

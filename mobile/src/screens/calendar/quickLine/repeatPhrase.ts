@@ -9,12 +9,21 @@ const WEEKLY_PHRASE = new RegExp(
   'i',
 );
 const WEEKDAYS_WITHOUT_EVERY = new RegExp(`\\b(?:on )?(weekdays|${WEEKDAY_LIST})\\b`, 'gi');
+const SEVERAL_WEEKDAYS = new RegExp(
+  `\\b(${WEEKDAY_PATTERN})(?:(?:, ?| ?[&/+] ?|,? and )(?:on )?${WEEKDAY_PATTERN}\\b)+`,
+  'i',
+);
 const OTHER_PHRASE = /\bevery (day|month|year)\b/i;
 const FREQUENCY_BY_UNIT: Record<string, RepeatFields['frequency']> = {
   day: 'daily',
   month: 'monthly',
   year: 'yearly',
 };
+
+interface RepeatPhrase {
+  span: Span;
+  repeat: Partial<RepeatFields>;
+}
 
 function parseWeekdays(text: string): number[] | null {
   if (/^weekdays?$/i.test(text)) return [1, 2, 3, 4, 5];
@@ -25,7 +34,7 @@ function parseWeekdays(text: string): number[] | null {
 }
 
 /** Finds a phrase such as "every day", "Mondays" or "every other Tue and Thu". chrono has no notion of repeats. */
-export function findRepeatPhrase(text: string): { span: Span; repeat: Partial<RepeatFields> } | undefined {
+export function findRepeatPhrase(text: string): RepeatPhrase | undefined {
   const weeklyMatch = WEEKLY_PHRASE.exec(text);
   if (weeklyMatch) {
     const [, intervalText, daysText = ''] = weeklyMatch;
@@ -49,5 +58,17 @@ export function findRepeatPhrase(text: string): { span: Span; repeat: Partial<Re
   return {
     span: getMatchSpan(match),
     repeat: { frequency: FREQUENCY_BY_UNIT[match[1]?.toLowerCase() ?? ''] },
+  };
+}
+
+/** Reads "Mon and Wed" as a repeat for one week. The span leaves out the first weekday, which gives the start date. */
+export function findWeekdayList(text: string): RepeatPhrase | undefined {
+  const match = SEVERAL_WEEKDAYS.exec(text);
+  if (!match) return undefined;
+  const [phrase, firstWeekday = ''] = match;
+  const { start, end } = getMatchSpan(match);
+  return {
+    span: { start: start + firstWeekday.length, end },
+    repeat: { frequency: 'weekly', weekdays: parseWeekdays(phrase), end: 1 },
   };
 }

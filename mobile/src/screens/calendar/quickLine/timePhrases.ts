@@ -7,9 +7,11 @@ import {
   addDays,
   formatDay,
   getEpochDay,
+  getWeekday,
   isSupportedDate,
   listDates,
   padTwoDigits,
+  parseDay,
   type EpochDay,
 } from '@fridgeside/shared/dates/days';
 import type { IsoDate } from '@fridgeside/shared/records';
@@ -114,6 +116,12 @@ function findDateResult(results: ParsedResult[]): ParsedResult | undefined {
   );
 }
 
+/** True for the "Mon 4pm" of "Mon 4pm and Wed 5pm", when `date` is the Wednesday. */
+function namesOtherDay({ start }: ParsedResult, date: IsoDate): boolean {
+  if (start.isCertain('day')) return getDay(start) !== parseDay(date);
+  return start.isCertain('weekday') && start.get('weekday') !== getWeekday(parseDay(date));
+}
+
 function buildAllDayFields(
   date: IsoDate,
   result: ParsedResult | undefined,
@@ -146,7 +154,7 @@ export function findTimePhrases(
   line: string,
   context: DateContext,
   removeNames: (text: string) => string,
-): { times: TimeFields; spans: Span[] } {
+): { times: TimeFields; spans: Span[]; hasConflictingDays: boolean } {
   const results = parseDates(maskOtherWords(line), context);
   const dateResult = findDateResult(results);
   let timeResult = results.find(({ start }) => start.isCertain('hour'));
@@ -174,5 +182,5 @@ export function findTimePhrases(
   const times = timeResult
     ? buildTimedFields(date, timeResult, duration, line)
     : buildAllDayFields(date, dateResult, duration);
-  return { times, spans };
+  return { times, spans, hasConflictingDays: timeResult !== undefined && namesOtherDay(timeResult, date) };
 }
