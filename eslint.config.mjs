@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import js from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -14,6 +16,24 @@ function restrictImports(files, workspaceNames, otherPatterns = []) {
   return {
     files,
     rules: { 'no-restricted-imports': ['error', { patterns: [workspacePattern, ...otherPatterns] }] },
+  };
+}
+
+/** What two screen areas share belongs outside both. */
+function isolateScreenAreas() {
+  const basePath = join(import.meta.dirname, 'mobile/src');
+  const areaZones = readdirSync(join(basePath, 'screens')).map((area) => ({
+    target: `screens/${area}`,
+    from: 'screens',
+    except: [area],
+  }));
+  const sharedZone = {
+    target: ['api', 'components', 'events', 'hooks', 'lib', 'reminders', 'store'],
+    from: 'screens',
+  };
+  return {
+    files: ['mobile/src/**'],
+    rules: { 'import/no-restricted-paths': ['error', { basePath, zones: [...areaZones, sharedZone] }] },
   };
 }
 
@@ -59,4 +79,5 @@ export default defineConfig(
   restrictImports(['server/**'], ['dev', 'test', 'mobile']),
   restrictImports(['mobile/**'], ['dev', 'test', 'server']),
   restrictImports(['mobile/src/**'], ['dev', 'test', 'server', 'adapters']),
+  isolateScreenAreas(),
 );

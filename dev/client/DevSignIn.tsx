@@ -2,8 +2,8 @@ import { useAppServices, type WelcomeFooterProps } from '@fridgeside/mobile/src/
 import { ActionRow } from '@fridgeside/mobile/src/components/form/ActionRow';
 import { ErrorText } from '@fridgeside/mobile/src/components/form/ErrorText';
 import { FormGroup } from '@fridgeside/mobile/src/components/form/FormGroup';
-import { MemberDisc } from '@fridgeside/mobile/src/components/MemberDisc';
-import { signIn } from '@fridgeside/mobile/src/store/sessionActions';
+import { MemberDisc } from '@fridgeside/mobile/src/components/members/MemberDisc';
+import { signIn } from '@fridgeside/mobile/src/store/actions/sessionActions';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import axios from 'axios';
 import type { ReactElement } from 'react';

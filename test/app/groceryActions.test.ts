@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { MAX_CLEARED_IDS, MAX_PASTED_ITEMS } from '@fridgeside/shared/groceries/rules';
-import { applyWrites } from '../../mobile/src/store/applyWrites';
 import {
   addGroceries,
   clearCheckedGroceries,
   listUncheckedIds,
   moveGrocery,
   toggleGrocery,
-} from '../../mobile/src/store/groceryActions';
+} from '../../mobile/src/store/actions/groceryActions';
 import { EMPTY_DATA } from '../../mobile/src/store/householdData';
+import { applyWrites } from '../../mobile/src/store/sync/applyWrites';
 
 /** A replica without storage that records its writes. Each initial item's id is its text. */
 function createRecordingReplica(texts, checked = false) {

@@ -4,8 +4,8 @@ import { test } from 'node:test';
 import { getOccurrence } from '@fridgeside/shared/calendar/occurrences';
 import { findTimingError } from '@fridgeside/shared/calendar/timing';
 import fc from 'fast-check';
+import { parseQuickLine } from '../../mobile/src/events/quickLine/parseQuickLine';
 import { formatOccurrenceSpan } from '../../mobile/src/lib/occurrenceText';
-import { parseQuickLine } from '../../mobile/src/screens/calendar/quickLine/parseQuickLine';
 import { HOME_ZONE, PROCESS_ZONES, setProcessZone } from './helpers';
 
 const CONTEXT = {

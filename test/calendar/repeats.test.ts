@@ -5,8 +5,8 @@ import { getSeries } from '@fridgeside/shared/calendar/series';
 import { createAllDayFields } from '@fridgeside/shared/calendar/timeFields';
 import { addDays } from '@fridgeside/shared/dates/days';
 import fc from 'fast-check';
-import { readEditorValues } from '../../mobile/src/screens/calendar/editor/editorValues';
-import { describeSeries } from '../../mobile/src/screens/calendar/repeatText';
+import { readEditorValues } from '../../mobile/src/events/editorValues';
+import { describeSeries } from '../../mobile/src/events/repeatText';
 import { buildEvent, dateArbitrary, HOME_ZONE, listStarts } from './helpers';
 import { patternArbitrary } from './ruleArbitraries';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { buildEditWrites, listEditScopes } from '../../mobile/src/screens/calendar/editor/editWrites';
-import { refreshOpenOccurrence } from '../../mobile/src/screens/calendar/editor/seriesEvents';
+import { buildEditWrites, listEditScopes } from '../../mobile/src/events/editWrites';
+import { refreshOpenOccurrence } from '../../mobile/src/events/seriesEvents';
 import { startSeries } from './seriesFixture';
 
 test('a new time for this and following is one write, and earlier lessons stay', async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { listEditScopes } from '../../mobile/src/screens/calendar/editor/editWrites';
+import { listEditScopes } from '../../mobile/src/events/editWrites';
 import { startSeries } from './seriesFixture';
 
 test('an earlier weekday for all keeps the first lesson of a later part', async () => {

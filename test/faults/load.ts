@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { createHttpBackend } from '../../mobile/adapters/http/backend';
-import { SYSTEM_CLOCK } from '../../mobile/src/store/systemClock';
+import { SYSTEM_CLOCK } from '../../mobile/src/store/sync/systemClock';
 import { createFamily, createKiosk, getSnapshot } from '../support/accounts';
 import { TestDevice } from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';

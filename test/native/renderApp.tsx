@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../../mobile/src/App';
-import { SYSTEM_CLOCK } from '../../mobile/src/store/systemClock';
+import { SYSTEM_CLOCK } from '../../mobile/src/store/sync/systemClock';
 import { createMemoryFamily, OWNER_EMAIL } from '../support/memoryServer/memoryFamily';
 import { MemoryNetwork } from '../support/memoryServer/memoryNetwork';
 import { TestDevice } from '../support/testDevice';

@@ -1,6 +1,10 @@
 import { createKeyAfter } from '@fridgeside/shared/groceries/ordering';
-import { clearCheckedGroceries, listUncheckedIds, moveGrocery } from '../../mobile/src/store/groceryActions';
-import { deleteRecord } from '../../mobile/src/store/recordActions';
+import {
+  clearCheckedGroceries,
+  listUncheckedIds,
+  moveGrocery,
+} from '../../mobile/src/store/actions/groceryActions';
+import { deleteRecord } from '../../mobile/src/store/actions/recordActions';
 import { MARKED_KINDS, MARKER_ID_PREFIX, MARKER_TEXT_PREFIX } from './privacyChecker';
 
 // Few, so that edits collide, and far ahead, so that no completion is old enough to be pruned.

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { pickChangedEventFields } from '../../mobile/src/store/changedFields';
 import {
   addGroceries,
   clearCheckedGroceries,
   moveGrocery,
   toggleGrocery,
-} from '../../mobile/src/store/groceryActions';
-import { deleteRecord } from '../../mobile/src/store/recordActions';
+} from '../../mobile/src/store/actions/groceryActions';
+import { deleteRecord } from '../../mobile/src/store/actions/recordActions';
+import { pickChangedEventFields } from '../../mobile/src/store/changedFields';
 import { buildCompletion, buildCreate, buildUpdate, listGroceryTexts } from '../support/writes';
 import { disconnectDevice, MINUTE_MS, reconnectDevice, startFamily } from './helpers';
 

@@ -1,4 +1,4 @@
-import { signIn } from '../../mobile/src/store/sessionActions';
+import { signIn } from '../../mobile/src/store/actions/sessionActions';
 import { FakeClock, flushPromises } from '../support/fakeClock';
 import { createMemoryFamily, OWNER_EMAIL, PARTNER_EMAIL } from '../support/memoryServer/memoryFamily';
 import { MemoryNetwork } from '../support/memoryServer/memoryNetwork';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startKiosk } from '../../mobile/src/store/sessionActions';
+import { startKiosk } from '../../mobile/src/store/actions/sessionActions';
 import { flushPromises } from '../support/fakeClock';
 import { buildCreate, buildDinner, buildUpdate, getDinner, listGroceryTexts } from '../support/writes';
 import { disconnectDevice, KIOSK_SETTINGS, MINUTE_MS, reconnectDevice, startFamily } from './helpers';

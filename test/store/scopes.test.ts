@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { acceptInvite, signOut, startKiosk } from '../../mobile/src/store/actions/sessionActions';
 import { UnreachableError } from '../support/commonjs/appErrors';
-import { acceptInvite, signOut, startKiosk } from '../../mobile/src/store/sessionActions';
 import { flushPromises } from '../support/fakeClock';
 import { OWNER_EMAIL, PARTNER_EMAIL } from '../support/memoryServer/memoryFamily';
 import {

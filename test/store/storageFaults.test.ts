@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { signOut, startKiosk } from '../../mobile/src/store/sessionActions';
+import { signOut, startKiosk } from '../../mobile/src/store/actions/sessionActions';
 import { OWNER_EMAIL } from '../support/memoryServer/memoryFamily';
 import {
   buildCreate,

@@ -13,7 +13,7 @@ import { colours, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { MemberDiscList } from './MemberDiscList';
+import { MemberDiscList } from './members/MemberDiscList';
 import { Touchable } from './Touchable';
 
 const DISCS_PER_LINE = 3;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Replica } from '../store/replica';
+import type { Replica } from '../store/sync/replica';
 import { useReplica } from './useHousehold';
 
 type DraftName = 'groceryQuickAdd' | 'quickLine';

@@ -3,8 +3,8 @@ import { createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { listActiveMembers } from '../lib/members';
 import type { HouseholdData } from '../store/householdData';
-import type { Replica } from '../store/replica';
 import type { OpenHousehold } from '../store/sessionManager';
+import type { Replica } from '../store/sync/replica';
 
 export const OpenHouseholdContext = createContext<OpenHousehold | null>(null);
 

@@ -1,7 +1,7 @@
 import type { DeletableKind } from '../api/writes';
 import { showToast } from '../components/toasts';
-import { deleteRecord } from '../store/recordActions';
-import type { Replica } from '../store/replica';
+import { deleteRecord } from '../store/actions/recordActions';
+import type { Replica } from '../store/sync/replica';
 
 export function deleteWithUndo(replica: Replica, kind: DeletableKind, id: string, name: string): void {
   showToast(`Deleted “${name}”`, deleteRecord(replica, kind, id));

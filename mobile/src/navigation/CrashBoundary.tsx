@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyNotice } from '../components/EmptyNotice';
+import { EmptyNotice } from '../components/notices/EmptyNotice';
 import { colours } from '../theme';
 
 type CrashBoundaryProps = PropsWithChildren<{ onBack?: () => void }>;

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { SyncNotices } from '../components/SyncNotices';
+import { SyncNotices } from '../components/notices/SyncNotices';
 import { CrashBoundary } from './CrashBoundary';
 import { usePendingInviteRedirect } from './useInviteLinks';
 import { useScreenFocus } from './useScreenFocus';

@@ -1,6 +1,6 @@
 import { createElement, useEffect, useState, type ComponentType, type ReactElement } from 'react';
-import { LoadingNotice } from '../components/LoadingNotice';
-import { RetryNotice } from '../components/RetryNotice';
+import { LoadingNotice } from '../components/notices/LoadingNotice';
+import { RetryNotice } from '../components/notices/RetryNotice';
 
 // Leaves the first screen the main thread until it has painted.
 const PRELOAD_DELAY_MS = 300;

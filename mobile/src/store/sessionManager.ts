@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SecretStorage, StoreAdapters } from '../api/adapters';
 import type { Backend } from '../api/backend';
 import { KioskStore } from './kioskState';
-import { Replica } from './replica';
 import { SerialQueue } from './serialQueue';
 import { createSignedOutSession, getStoreScope, loadSession, saveSession, type Session } from './session';
 import { removeOtherScopes, type StoreScope } from './storage/scopedStorage';
-import { SyncLoop } from './syncLoop';
+import { Replica } from './sync/replica';
+import { SyncLoop } from './sync/syncLoop';
 
 export interface OpenHousehold {
   replica: Replica;

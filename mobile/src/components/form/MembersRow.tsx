@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useActiveMembers } from '../../hooks/useHousehold';
 import { toggleItem } from '../../lib/lists';
-import { MemberPill } from '../MemberPill';
+import { MemberPill } from '../members/MemberPill';
 import { ChoicesRow } from './ChoicesRow';
 
 interface MembersRowProps {

@@ -2,9 +2,9 @@ import { filterContacts, indexContacts } from '@fridgeside/shared/contacts/conta
 import type { ContactKind } from '@fridgeside/shared/records';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { EmptyNotice } from '../../components/EmptyNotice';
 import { IconButton } from '../../components/IconButton';
 import { KeyboardInsetView } from '../../components/keyboard';
+import { EmptyNotice } from '../../components/notices/EmptyNotice';
 import { usePageContentStyle } from '../../components/Page';
 import { SearchBox } from '../../components/SearchBox';
 import { useHeaderActions } from '../../hooks/useHeaderActions';

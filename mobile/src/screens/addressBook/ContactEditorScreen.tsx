@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { requestChoice } from '../../components/dialogs';
 import { FormGroup } from '../../components/form/FormGroup';
 import { TextRow } from '../../components/form/TextRow';
-import { MissingNotice } from '../../components/MissingNotice';
+import { MissingNotice } from '../../components/notices/MissingNotice';
 import { Page } from '../../components/Page';
 import { useToday } from '../../hooks/useClock';
 import { useEditorHeader } from '../../hooks/useEditorHeader';
@@ -15,7 +15,7 @@ import { useReplica } from '../../hooks/useHousehold';
 import { useOpenedRecord } from '../../hooks/useOpenedRecord';
 import { deleteWithUndo } from '../../lib/deleteWithUndo';
 import type { ScreenProps } from '../../navigation/types';
-import { updateRecord } from '../../store/recordActions';
+import { updateRecord } from '../../store/actions/recordActions';
 import { colours } from '../../theme';
 import { BirthdayFields } from './BirthdayFields';
 import {

@@ -4,7 +4,7 @@ import type { IsoDate } from '@fridgeside/shared/records';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { MemberFilter } from '../../components/MemberFilter';
+import { MemberFilter } from '../../components/members/MemberFilter';
 import { MonthPanel } from '../../components/month/MonthPanel';
 import { usePageContentStyle } from '../../components/Page';
 import { useToday } from '../../hooks/useClock';

@@ -1,7 +1,7 @@
 import type { ImportResult } from '@fridgeside/shared/calendarExchange';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { EmptyNotice } from '../../components/EmptyNotice';
+import { EmptyNotice } from '../../components/notices/EmptyNotice';
 import { Page } from '../../components/Page';
 import { formatCount } from '../../lib/plurals';
 import type { ScreenProps } from '../../navigation/types';

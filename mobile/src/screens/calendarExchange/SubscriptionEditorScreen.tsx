@@ -7,7 +7,7 @@ import { ErrorText } from '../../components/form/ErrorText';
 import { FormGroup } from '../../components/form/FormGroup';
 import { RequestRow } from '../../components/form/RequestRow';
 import { TextRow } from '../../components/form/TextRow';
-import { MissingNotice } from '../../components/MissingNotice';
+import { MissingNotice } from '../../components/notices/MissingNotice';
 import { Page } from '../../components/Page';
 import { useEditorHeader } from '../../hooks/useEditorHeader';
 import { useOpenHousehold } from '../../hooks/useHousehold';

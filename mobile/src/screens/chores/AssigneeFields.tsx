@@ -3,12 +3,12 @@ import { ChoicesRow } from '../../components/form/ChoicesRow';
 import { FormGroup } from '../../components/form/FormGroup';
 import { MembersRow } from '../../components/form/MembersRow';
 import { ToggleRow } from '../../components/form/ToggleRow';
-import { MemberPill } from '../../components/MemberPill';
+import { MemberPill } from '../../components/members/MemberPill';
 import { Pill } from '../../components/Pill';
 import { useActiveMembers } from '../../hooks/useHousehold';
+import { describeTurns } from '../../lib/choreText';
 import { listChildIds } from '../../lib/members';
 import { colours } from '../../theme';
-import { describeTurns } from './choreText';
 import type { ChoreFieldsProps } from './choreValues';
 
 export function AssigneeFields({

@@ -8,22 +8,22 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { FormGroup } from '../../components/form/FormGroup';
 import { TextRow } from '../../components/form/TextRow';
-import { MissingNotice } from '../../components/MissingNotice';
+import { MissingNotice } from '../../components/notices/MissingNotice';
 import { Page } from '../../components/Page';
 import { showToast } from '../../components/toasts';
 import { useToday } from '../../hooks/useClock';
 import { useEditorHeader } from '../../hooks/useEditorHeader';
 import { useActiveMembers, useReplica } from '../../hooks/useHousehold';
 import { useOpenedRecord } from '../../hooks/useOpenedRecord';
+import { formatDueDate } from '../../lib/choreText';
 import { deleteWithUndo } from '../../lib/deleteWithUndo';
 import { listChildIds } from '../../lib/members';
 import type { ScreenProps } from '../../navigation/types';
+import { updateRecord } from '../../store/actions/recordActions';
 import { pickChangedFields } from '../../store/changedFields';
 import type { HouseholdData } from '../../store/householdData';
-import { updateRecord } from '../../store/recordActions';
 import { colours } from '../../theme';
 import { AssigneeFields } from './AssigneeFields';
-import { formatDueDate } from './choreText';
 import {
   convertToChoreContent,
   createChoreValues,

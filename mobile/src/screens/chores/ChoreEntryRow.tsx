@@ -3,15 +3,15 @@ import type { IsoDate } from '@fridgeside/shared/records';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChoreLabel, getChoreLabelText } from '../../components/chores/ChoreLabel';
 import { Icon } from '../../components/Icon';
 import { TickRow } from '../../components/TickRow';
 import { Touchable } from '../../components/Touchable';
 import { useReplica } from '../../hooks/useHousehold';
+import { describeEntry } from '../../lib/choreText';
 import { deleteWithUndo } from '../../lib/deleteWithUndo';
-import { toggleChore } from '../../store/recordActions';
+import { toggleChore } from '../../store/actions/recordActions';
 import { colours, radii, spacing } from '../../theme';
-import { ChoreLabel, getChoreLabelText } from './ChoreLabel';
-import { describeEntry } from './choreText';
 import { sectionStyles } from './sectionStyles';
 import { SwipeToDelete } from './SwipeToDelete';
 

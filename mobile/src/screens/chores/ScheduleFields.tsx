@@ -15,8 +15,8 @@ import { InputsRow } from '../../components/form/InputsRow';
 import { PillsRow } from '../../components/form/PillsRow';
 import { ToggleRow } from '../../components/form/ToggleRow';
 import { WeekdaysRow } from '../../components/form/WeekdaysRow';
+import { describeNextDue, describeWeekInterval, SCHOOL_DAYS } from '../../lib/choreText';
 import { colours } from '../../theme';
-import { describeNextDue, describeWeekInterval, SCHOOL_DAYS } from './choreText';
 import type { ChoreFieldsProps } from './choreValues';
 
 const DEFAULT_PAUSE_DAYS = 7;

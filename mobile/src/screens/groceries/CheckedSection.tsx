@@ -9,7 +9,7 @@ import { showToast } from '../../components/toasts';
 import { Touchable } from '../../components/Touchable';
 import { useHouseholdData, useReplica } from '../../hooks/useHousehold';
 import { formatCount } from '../../lib/plurals';
-import { clearCheckedGroceries } from '../../store/groceryActions';
+import { clearCheckedGroceries } from '../../store/actions/groceryActions';
 import { colours, radii, sizes, spacing } from '../../theme';
 import { GroceryRow } from './GroceryRow';
 import { useRowState } from './rowState';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { describeAdditions } from '../../components/groceries/describeAdditions';
+import { GroceryQuickAdd } from '../../components/groceries/GroceryQuickAdd';
 import { KeyboardInsetView } from '../../components/keyboard';
 import { usePageContentStyle } from '../../components/Page';
 import { showToast } from '../../components/toasts';
 import type { ScreenProps } from '../../navigation/types';
-import type { AddGroceriesResult } from '../../store/groceryActions';
-import { describeAdditions } from './describeAdditions';
+import type { AddGroceriesResult } from '../../store/actions/groceryActions';
 import { GroceryEditSheet } from './GroceryEditSheet';
 import { GroceryList } from './GroceryList';
-import { GroceryQuickAdd } from './GroceryQuickAdd';
 import { highlightRow } from './rowState';
 
 function handleAdd({ additions, undo }: AddGroceriesResult): void {

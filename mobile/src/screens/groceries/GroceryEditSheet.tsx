@@ -8,7 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { WrappingTextBox } from '../../components/WrappingTextBox';
 import { useHouseholdData, useReplica } from '../../hooks/useHousehold';
 import { deleteWithUndo } from '../../lib/deleteWithUndo';
-import { addGroceries, renameGrocery } from '../../store/groceryActions';
+import { addGroceries, renameGrocery } from '../../store/actions/groceryActions';
 import { colours, spacing } from '../../theme';
 import { MoveButtons } from './MoveButtons';
 import { closeEditSheet, useRowState } from './rowState';

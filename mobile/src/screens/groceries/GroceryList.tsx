@@ -7,10 +7,10 @@ import DraggableFlatList, {
 } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { shallow } from 'zustand/vanilla/shallow';
-import { EmptyNotice } from '../../components/EmptyNotice';
+import { EmptyNotice } from '../../components/notices/EmptyNotice';
 import { usePageContentStyle } from '../../components/Page';
 import { useHouseholdData, useReplica } from '../../hooks/useHousehold';
-import { moveGrocery } from '../../store/groceryActions';
+import { moveGrocery } from '../../store/actions/groceryActions';
 import { colours } from '../../theme';
 import { CheckedSection } from './CheckedSection';
 import { GroceryRow } from './GroceryRow';

@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { TickRow } from '../../components/TickRow';
 import { Touchable } from '../../components/Touchable';
 import { useHouseholdData, useReplica } from '../../hooks/useHousehold';
-import { toggleGrocery } from '../../store/groceryActions';
+import { toggleGrocery } from '../../store/actions/groceryActions';
 import { colours, radii, sizes, spacing } from '../../theme';
 import { DragHandle } from './DragHandle';
 import { openEditSheet, retainRow, useRowState } from './rowState';

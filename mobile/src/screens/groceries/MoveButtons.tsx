@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useHouseholdData, useReplica } from '../../hooks/useHousehold';
-import { listUncheckedIds, moveGrocery } from '../../store/groceryActions';
+import { listUncheckedIds, moveGrocery } from '../../store/actions/groceryActions';
 import { colours, radii, spacing } from '../../theme';
 import { highlightRow } from './rowState';
 

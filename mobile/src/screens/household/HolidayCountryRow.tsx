@@ -8,7 +8,7 @@ import { OptionRow } from '../../components/form/OptionRow';
 import { rowStyles } from '../../components/form/rowStyles';
 import { useHousehold, useOwnMember } from '../../hooks/useHousehold';
 import { useBackend } from '../../hooks/useSession';
-import { updateHousehold } from '../../store/householdActions';
+import { updateHousehold } from '../../store/actions/householdActions';
 
 const LABEL = 'Holidays';
 const NO_COUNTRY_OPTION = { value: null, label: 'None' };

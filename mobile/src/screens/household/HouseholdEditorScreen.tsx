@@ -12,8 +12,8 @@ import { Page } from '../../components/Page';
 import { useEditorHeader } from '../../hooks/useEditorHeader';
 import { useHousehold } from '../../hooks/useHousehold';
 import { setRequestError } from '../../lib/formErrors';
+import { updateHousehold } from '../../store/actions/householdActions';
 import { pickChangedFields } from '../../store/changedFields';
-import { updateHousehold } from '../../store/householdActions';
 
 function HouseholdForm(): ReactElement {
   const { sessionManager } = useAppServices();

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppServices } from '../../appContext';
+import { SignOutRow } from '../../components/account/accountRows';
+import { DepartureGroup } from '../../components/account/departureRows';
 import { AppText } from '../../components/AppText';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
 import { RequestRow } from '../../components/form/RequestRow';
-import { LoadingNotice } from '../../components/LoadingNotice';
+import { LoadingNotice } from '../../components/notices/LoadingNotice';
 import { Page } from '../../components/Page';
 import { useToday } from '../../hooks/useClock';
 import { useHousehold, useOwnMember } from '../../hooks/useHousehold';
 import { formatTimeZone } from '../../lib/dateFormats';
 import type { ScreenProps } from '../../navigation/types';
-import { exportHousehold } from '../../store/householdActions';
+import { exportHousehold } from '../../store/actions/householdActions';
 import { spacing } from '../../theme';
-import { SignOutRow } from './accountRows';
-import { DepartureGroup } from './departureRows';
 import { HolidayCountryRow } from './HolidayCountryRow';
 import { MembersGroup } from './MembersGroup';
 

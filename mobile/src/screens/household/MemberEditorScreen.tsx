@@ -2,16 +2,16 @@ import type { Member } from '@fridgeside/shared/records';
 import type { MemberContent } from '@fridgeside/shared/schemas/households';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useAppServices } from '../../appContext';
+import { transferOwnership } from '../../components/account/departureRows';
 import { FormGroup } from '../../components/form/FormGroup';
 import { RequestRow } from '../../components/form/RequestRow';
 import { showToast } from '../../components/toasts';
 import { useHouseholdData, useOwnMember, useReplica } from '../../hooks/useHousehold';
 import { canEditMember } from '../../lib/members';
 import type { ScreenProps } from '../../navigation/types';
+import { removeMember } from '../../store/actions/householdActions';
+import { updateRecord } from '../../store/actions/recordActions';
 import { pickChangedFields } from '../../store/changedFields';
-import { removeMember } from '../../store/householdActions';
-import { updateRecord } from '../../store/recordActions';
-import { transferOwnership } from './departureRows';
 import { MemberForm } from './MemberForm';
 
 function describeRemoval({ name, role }: Member): string {

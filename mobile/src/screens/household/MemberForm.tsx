@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ColourRow } from '../../components/form/ColourRow';
 import { FormGroup } from '../../components/form/FormGroup';
 import { TextRow } from '../../components/form/TextRow';
-import { MemberDisc } from '../../components/MemberDisc';
+import { MemberDisc } from '../../components/members/MemberDisc';
 import { Page } from '../../components/Page';
 import { useEditorHeader } from '../../hooks/useEditorHeader';
 

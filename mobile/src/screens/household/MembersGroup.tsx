@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
-import { MemberDisc } from '../../components/MemberDisc';
+import { MemberDisc } from '../../components/members/MemberDisc';
 import { useActiveMembers } from '../../hooks/useHousehold';
 import { canEditMember } from '../../lib/members';
 import { spacing } from '../../theme';

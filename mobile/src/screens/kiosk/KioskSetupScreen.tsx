@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useAppServices } from '../../appContext';
-import { EmptyNotice } from '../../components/EmptyNotice';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
+import { EmptyNotice } from '../../components/notices/EmptyNotice';
 import { OwnerOnly } from '../../components/OwnerOnly';
 import { Page } from '../../components/Page';
 import { useHousehold } from '../../hooks/useHousehold';
-import { startKiosk } from '../../store/sessionActions';
+import { startKiosk } from '../../store/actions/sessionActions';
 import { colours } from '../../theme';
 import { PinForm } from './setup/PinForm';
 

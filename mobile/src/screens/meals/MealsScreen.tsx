@@ -6,12 +6,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DinnerField } from '../../components/dinner/DinnerField';
 import { Page } from '../../components/Page';
 import { WeekPager } from '../../components/WeekPager';
 import { useToday } from '../../hooks/useClock';
 import { formatDate, formatNearDate } from '../../lib/dateFormats';
 import { colours, radii, spacing } from '../../theme';
-import { DinnerField } from './DinnerField';
 
 const DATE_BADGE_SIZE = 48;
 

@@ -2,8 +2,8 @@ import type { IsoDate } from '@fridgeside/shared/records';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DinnerField } from '../../components/dinner/DinnerField';
 import { colours, spacing } from '../../theme';
-import { DinnerField } from '../meals/DinnerField';
 import { TodayCard } from './TodayCard';
 
 export function DinnerCard({ today }: { today: IsoDate }): ReactElement {

@@ -8,13 +8,13 @@ import type { IsoDate } from '@fridgeside/shared/records';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ChoreLabel, getChoreLabelText } from '../../components/chores/ChoreLabel';
+import { MemberProgress } from '../../components/chores/MemberProgress';
 import { TickRow } from '../../components/TickRow';
 import type { MemberChores } from '../../hooks/useDueChores';
 import { useReplica } from '../../hooks/useHousehold';
-import { toggleChore } from '../../store/recordActions';
+import { toggleChore } from '../../store/actions/recordActions';
 import { colours, spacing } from '../../theme';
-import { ChoreLabel, getChoreLabelText } from '../chores/ChoreLabel';
-import { MemberProgress } from '../chores/MemberProgress';
 
 const PAGE_SIZE = 20;
 

@@ -13,7 +13,7 @@ import { TextRow } from '../../components/form/TextRow';
 import { showToast } from '../../components/toasts';
 import { useBackend } from '../../hooks/useSession';
 import { setRequestError } from '../../lib/formErrors';
-import { signIn } from '../../store/sessionActions';
+import { signIn } from '../../store/actions/sessionActions';
 
 interface CodeFormProps {
   email: string;

@@ -13,7 +13,7 @@ import { Page } from '../../components/Page';
 import { useUser } from '../../hooks/useSession';
 import { getDeviceCountryCode, getDeviceTimeZone } from '../../lib/deviceLocale';
 import { setRequestError } from '../../lib/formErrors';
-import { createHousehold } from '../../store/sessionActions';
+import { createHousehold } from '../../store/actions/sessionActions';
 import { MEMBER_COLOURS } from '../../theme';
 import { OWN_NAME_FIELD, OWN_PROFILE_FOOTER } from './ownProfile';
 

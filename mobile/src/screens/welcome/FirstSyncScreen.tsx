@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useAppServices } from '../../appContext';
 import { Button } from '../../components/Button';
-import { LoadingNotice } from '../../components/LoadingNotice';
+import { LoadingNotice } from '../../components/notices/LoadingNotice';
+import { RetryNotice } from '../../components/notices/RetryNotice';
 import { Page } from '../../components/Page';
-import { RetryNotice } from '../../components/RetryNotice';
 import { useOpenHousehold } from '../../hooks/useHousehold';
-import { signOut } from '../../store/sessionActions';
+import { signOut } from '../../store/actions/sessionActions';
 
 /** Shown until a device has its first snapshot of the household. */
 export function FirstSyncScreen(): ReactElement {

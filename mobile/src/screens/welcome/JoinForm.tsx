@@ -10,7 +10,7 @@ import { FormGroup } from '../../components/form/FormGroup';
 import { TextRow } from '../../components/form/TextRow';
 import { useUser } from '../../hooks/useSession';
 import { setRequestError } from '../../lib/formErrors';
-import { acceptInvite } from '../../store/sessionActions';
+import { acceptInvite } from '../../store/actions/sessionActions';
 import { MEMBER_COLOURS } from '../../theme';
 import { OWN_NAME_FIELD, OWN_PROFILE_FOOTER } from './ownProfile';
 

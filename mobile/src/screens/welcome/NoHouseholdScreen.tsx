@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { DeleteAccountRow, SignOutRow } from '../../components/account/accountRows';
 import { Button } from '../../components/Button';
 import { FormGroup } from '../../components/form/FormGroup';
 import type { ScreenProps } from '../../navigation/types';
-import { DeleteAccountRow, SignOutRow } from '../household/accountRows';
 import { EntryPage } from './EntryPage';
 import { NoticeCard } from './NoticeCard';
 

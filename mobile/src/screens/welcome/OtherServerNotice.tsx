@@ -3,14 +3,14 @@ import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { getErrorMessage, UnreachableError } from '../../api/errors';
 import { useAppServices } from '../../appContext';
+import { confirmSignOut } from '../../components/account/accountRows';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/form/ErrorText';
 import { useUser } from '../../hooks/useSession';
 import { buildWebInviteLink, type InviteReference } from '../../lib/inviteLinks';
 import { findRespondingServer, getServerHost } from '../../lib/serverAddress';
-import { signOut } from '../../store/sessionActions';
+import { signOut } from '../../store/actions/sessionActions';
 import { colours } from '../../theme';
-import { confirmSignOut } from '../household/accountRows';
 import { NoticeCard } from './NoticeCard';
 
 /** For an invite from another server than the session's. That server gets no request until the user agrees. */

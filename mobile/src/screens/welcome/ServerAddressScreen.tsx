@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppServices } from '../../appContext';
 import { Button } from '../../components/Button';
-import { EmptyNotice } from '../../components/EmptyNotice';
 import { FormGroup } from '../../components/form/FormGroup';
 import { TextRow } from '../../components/form/TextRow';
+import { EmptyNotice } from '../../components/notices/EmptyNotice';
 import { Page } from '../../components/Page';
 import { useSessionState } from '../../hooks/useSession';
 import { findRespondingServer, listCandidateOrigins } from '../../lib/serverAddress';
 import type { ScreenProps } from '../../navigation/types';
-import { signOut } from '../../store/sessionActions';
+import { signOut } from '../../store/actions/sessionActions';
 
 const INVALID_ADDRESS_MESSAGE = 'Enter an address, like family.example.com or 192.168.1.20:3000.';
 const NO_SERVER_MESSAGE = 'No Fridgeside server answered there. Check the address and your connection.';

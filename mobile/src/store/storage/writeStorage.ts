@@ -1,8 +1,8 @@
 import { RECORD_KINDS } from '@fridgeside/shared/recordKeys';
 import { compareStrings } from '@fridgeside/shared/text';
 import type { StampedWrite } from '../../api/writes';
-import { describeWrite } from '../describeWrite';
 import { EMPTY_DATA } from '../householdData';
+import { describeWrite } from '../sync/describeWrite';
 import type { ScopedStorage } from './scopedStorage';
 
 export interface StoredWrite extends StampedWrite {

@@ -4,15 +4,15 @@ import { formatDay, isSupportedDate, parseDay } from '@fridgeside/shared/dates/d
 import { getZonedDateTime } from '@fridgeside/shared/dates/zones';
 import type { HouseholdEvent } from '@fridgeside/shared/records';
 import { useState, type ReactElement } from 'react';
-import { MissingNotice } from '../../../components/MissingNotice';
+import { MissingNotice } from '../../../components/notices/MissingNotice';
+import { createEditorValues, readEditorValues, type EditorValues } from '../../../events/editorValues';
+import { isDaySkipped } from '../../../events/seriesEvents';
 import { useHousehold, useReplica } from '../../../hooks/useHousehold';
 import { useOpenedRecord } from '../../../hooks/useOpenedRecord';
 import type { ScreenProps } from '../../../navigation/types';
 import type { HouseholdData } from '../../../store/householdData';
 import type { CalendarParams } from '../routes';
-import { createEditorValues, readEditorValues, type EditorValues } from './editorValues';
 import { EventEditorForm } from './EventEditorForm';
-import { isDaySkipped } from './seriesEvents';
 import { SubscribedEventView } from './SubscribedEventView';
 
 interface EventEditorProps {

@@ -11,12 +11,12 @@ import { OptionSheet, type Option } from '../../../components/form/OptionSheet';
 import { TextRow } from '../../../components/form/TextRow';
 import { ToggleRow } from '../../../components/form/ToggleRow';
 import { IconButton } from '../../../components/IconButton';
+import type { EditorValues } from '../../../events/editorValues';
+import { canSaveAsPlace } from '../../../events/newPlace';
 import { useHouseholdData } from '../../../hooks/useHousehold';
 import { buildEventMapsUrl } from '../../../lib/maps';
 import { colours, spacing } from '../../../theme';
-import type { EditorValues } from './editorValues';
 import { MapsRow } from './MapsRow';
-import { canSaveAsPlace } from './newPlace';
 
 function listPlaceOptions(contacts: Iterable<Contact>): Option<string>[] {
   return Array.from(contacts)

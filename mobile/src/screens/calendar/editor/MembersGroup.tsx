@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { FormGroup } from '../../../components/form/FormGroup';
 import { MembersRow } from '../../../components/form/MembersRow';
 import { VisibilityRow } from '../../../components/form/VisibilityRow';
+import type { EditorValues } from '../../../events/editorValues';
 import { useActiveMembers, useHousehold, useReplica } from '../../../hooks/useHousehold';
 import { BusyNote } from './BusyNote';
-import type { EditorValues } from './editorValues';
 
 const VISIBILITY_NOTES = {
   family: 'Everyone at home sees it, on the wall too.',

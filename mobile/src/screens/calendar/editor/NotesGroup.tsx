@@ -4,8 +4,8 @@ import { useAppServices } from '../../../appContext';
 import { FormGroup } from '../../../components/form/FormGroup';
 import { OptionRow } from '../../../components/form/OptionRow';
 import { TextRow } from '../../../components/form/TextRow';
+import type { EditorValues } from '../../../events/editorValues';
 import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
-import type { EditorValues } from './editorValues';
 import { listReminderOptions } from './reminderOptions';
 
 /** The notes, under the reminder on a platform that has reminders. */

@@ -22,14 +22,14 @@ import { OptionRow } from '../../../components/form/OptionRow';
 import type { Option } from '../../../components/form/OptionSheet';
 import { rowStyles } from '../../../components/form/rowStyles';
 import { WeekdaysRow } from '../../../components/form/WeekdaysRow';
+import type { EditorValues } from '../../../events/editorValues';
+import { describeRuleDays, describeSeries } from '../../../events/repeatText';
+import { isDaySkipped } from '../../../events/seriesEvents';
+import { hasTimingChanged } from '../../../events/seriesTiming';
 import { useToday } from '../../../hooks/useClock';
 import { useHousehold, useHouseholdData } from '../../../hooks/useHousehold';
 import { formatNearDate } from '../../../lib/dateFormats';
 import { formatCount } from '../../../lib/plurals';
-import { describeRuleDays, describeSeries } from '../repeatText';
-import type { EditorValues } from './editorValues';
-import { isDaySkipped } from './seriesEvents';
-import { hasTimingChanged } from './seriesTiming';
 
 const DEFAULT_LENGTH_IN_DAYS = 90;
 const INTERVAL_CHOICES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];

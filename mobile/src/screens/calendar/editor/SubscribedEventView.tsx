@@ -7,8 +7,9 @@ import { AppText } from '../../../components/AppText';
 import { ActionRow } from '../../../components/form/ActionRow';
 import { FormGroup } from '../../../components/form/FormGroup';
 import { VisibilityRow } from '../../../components/form/VisibilityRow';
-import { MissingNotice } from '../../../components/MissingNotice';
+import { MissingNotice } from '../../../components/notices/MissingNotice';
 import { Page } from '../../../components/Page';
+import { describeSeries } from '../../../events/repeatText';
 import { useToday } from '../../../hooks/useClock';
 import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
 import { useHousehold, useHouseholdData, useMembers } from '../../../hooks/useHousehold';
@@ -16,7 +17,6 @@ import { buildEventMapsUrl } from '../../../lib/maps';
 import { joinMemberNames } from '../../../lib/members';
 import { formatOccurrenceSpan } from '../../../lib/occurrenceText';
 import { spacing } from '../../../theme';
-import { describeSeries } from '../repeatText';
 import { MapsRow } from './MapsRow';
 
 /** An event of a subscribed calendar, which only its publisher can change. */

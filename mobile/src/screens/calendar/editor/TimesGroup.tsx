@@ -6,10 +6,10 @@ import { FormGroup } from '../../../components/form/FormGroup';
 import { InputsRow } from '../../../components/form/InputsRow';
 import { TimeInput } from '../../../components/form/TimeInput';
 import { ToggleRow } from '../../../components/form/ToggleRow';
+import { findRangeError } from '../../../events/editorSchema';
+import type { EditorValues } from '../../../events/editorValues';
 import { useIsAwayFromHome } from '../../../hooks/useClock';
 import { useHousehold } from '../../../hooks/useHousehold';
-import { findRangeError } from './editorSchema';
-import type { EditorValues } from './editorValues';
 
 function useZoneNote(timeZone: string): string | undefined {
   const isHouseholdZone = useHousehold().timeZone === timeZone;

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormGroup } from '../../../components/form/FormGroup';
 import { TextRow } from '../../../components/form/TextRow';
+import { readEditorValues, type EditorValues } from '../../../events/editorValues';
+import { parseQuickLine } from '../../../events/quickLine/parseQuickLine';
 import { spacing } from '../../../theme';
-import { parseQuickLine } from '../quickLine/parseQuickLine';
 import { QuickLinePreview } from '../quickLine/QuickLinePreview';
 import { useQuickLineContext } from '../quickLine/useQuickLineContext';
-import { readEditorValues, type EditorValues } from './editorValues';
 
 interface TitleGroupProps {
   form: UseFormReturn<EditorValues>;

@@ -1,7 +1,7 @@
 import { requestChoice } from '../../../components/dialogs';
-import { hasVisibilityChanged, listEditScopes } from './editWrites';
-import { listSeriesScopes, type OpenOccurrence, type SeriesScope } from './seriesEvents';
-import type { EventEdit } from './seriesTiming';
+import { hasVisibilityChanged, listEditScopes } from '../../../events/editWrites';
+import { listSeriesScopes, type OpenOccurrence, type SeriesScope } from '../../../events/seriesEvents';
+import type { EventEdit } from '../../../events/seriesTiming';
 
 const SCOPE_LABELS: Record<SeriesScope, string> = {
   one: 'This event only',

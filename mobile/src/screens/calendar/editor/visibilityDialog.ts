@@ -1,7 +1,7 @@
 import type { Visibility } from '@fridgeside/shared/records';
 import { requestChoice } from '../../../components/dialogs';
-import { hasPrivateWord } from '../quickLine/parseQuickLine';
-import type { EventDetails } from './editorValues';
+import type { EventDetails } from '../../../events/editorValues';
+import { hasPrivateWord } from '../../../events/quickLine/parseQuickLine';
 
 /** Asks before a title that says "private" goes on the wall. Resolves to null if the user cancels. */
 export async function confirmVisibility({ title, visibility }: EventDetails): Promise<Visibility | null> {

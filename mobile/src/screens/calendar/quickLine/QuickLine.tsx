@@ -7,11 +7,11 @@ import { ErrorText } from '../../../components/form/ErrorText';
 import { IconButton } from '../../../components/IconButton';
 import { TextBox } from '../../../components/TextBox';
 import { showToast } from '../../../components/toasts';
+import { parseQuickLine } from '../../../events/quickLine/parseQuickLine';
 import { useDraftText } from '../../../hooks/useDraftText';
 import { useReplica } from '../../../hooks/useHousehold';
 import { useUnloadWarning } from '../../../hooks/useUnloadWarning';
 import { colours, spacing } from '../../../theme';
-import { parseQuickLine } from './parseQuickLine';
 import { QuickLinePreview } from './QuickLinePreview';
 import { useQuickLineContext } from './useQuickLineContext';
 

@@ -5,13 +5,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { describeSeries } from '../../../events/repeatText';
 import { useToday } from '../../../hooks/useClock';
 import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
 import { useHousehold, useMembers } from '../../../hooks/useHousehold';
 import { joinMemberNames } from '../../../lib/members';
 import { formatOccurrenceSpan } from '../../../lib/occurrenceText';
 import { colours, spacing } from '../../../theme';
-import { describeSeries } from '../repeatText';
 
 /** Shows what the quick line understood, before it is saved. */
 export function QuickLinePreview({ content }: { content: EventContent }): ReactElement {

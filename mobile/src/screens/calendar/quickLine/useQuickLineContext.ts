@@ -1,8 +1,8 @@
 import type { IsoDate } from '@fridgeside/shared/records';
+import type { QuickLineContext } from '../../../events/quickLine/parseQuickLine';
 import { useToday } from '../../../hooks/useClock';
 import { useActiveMembers, useHousehold } from '../../../hooks/useHousehold';
 import { getDeviceCountryCode } from '../../../lib/deviceLocale';
-import type { QuickLineContext } from './parseQuickLine';
 
 const isMonthFirst = getDeviceCountryCode() === 'US';
 

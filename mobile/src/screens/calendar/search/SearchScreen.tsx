@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { EmptyNotice } from '../../../components/EmptyNotice';
 import { KeyboardInsetView } from '../../../components/keyboard';
+import { EmptyNotice } from '../../../components/notices/EmptyNotice';
 import { usePageContentStyle } from '../../../components/Page';
 import { SearchBox } from '../../../components/SearchBox';
 import { useToday } from '../../../hooks/useClock';

@@ -5,8 +5,8 @@ import { listContactTexts } from '@fridgeside/shared/contacts/contactSearch';
 import { formatDay, parseDay } from '@fridgeside/shared/dates/days';
 import type { Chore, Contact, HouseholdEvent, IsoDate } from '@fridgeside/shared/records';
 import { compareStrings, getSearchKey } from '@fridgeside/shared/text';
+import { isDaySkipped } from '../../../events/seriesEvents';
 import type { HouseholdData } from '../../../store/householdData';
-import { isDaySkipped } from '../editor/seriesEvents';
 
 interface SearchSource extends Pick<
   HouseholdData,

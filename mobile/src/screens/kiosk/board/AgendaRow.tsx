@@ -3,7 +3,7 @@ import type { IsoDate } from '@fridgeside/shared/records';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { MemberDiscList } from '../../../components/MemberDiscList';
+import { MemberDiscList } from '../../../components/members/MemberDiscList';
 import { useDisplaySettings } from '../../../hooks/useDisplaySettings';
 import { useHousehold, useHouseholdData, useMembers } from '../../../hooks/useHousehold';
 import { joinMemberNames } from '../../../lib/members';
