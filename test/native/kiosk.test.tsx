@@ -1,17 +1,23 @@
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { addNetworkStateListener } from 'expo-network';
 import { BackHandler } from 'react-native';
+import { buildCreate } from '../support/writes';
 import { pressControl, renderApp, typeText } from './renderApp';
 
-/** Resolves to the exit corner. */
-async function startKiosk({ lockdown = false } = {}) {
-  await renderApp();
+async function submitKioskSetup({ lockdown = false } = {}) {
   await pressControl('Household');
   await pressControl('Kiosk Setup');
   await typeText('PIN', '1234');
   await typeText('Confirm PIN', '1234');
   fireEvent(screen.getByLabelText('Lockdown'), 'valueChange', lockdown);
   await pressControl('Start Kiosk');
+}
+
+/** Resolves to the exit corner. */
+async function startKiosk(options) {
+  await renderApp();
+  await submitKioskSetup(options);
   return screen.findByLabelText('Leave kiosk');
 }
 
@@ -38,3 +44,15 @@ test.each([true, false])(
     expect([...backHandlers].some((handler) => handler())).toBe(lockdown);
   },
 );
+
+test('starting the kiosk asks before it erases changes that the server has lost', async () => {
+  const { household, sendRemoteWrite } = await renderApp();
+  const restoreBackup = household.createBackup();
+  await sendRemoteWrite(buildCreate('groceries'));
+  await screen.findByText('1 item');
+  restoreBackup();
+  const [reportNetworkState] = addNetworkStateListener.mock.lastCall;
+  await act(async () => reportNetworkState({ type: 'WIFI', isConnected: true }));
+  await submitKioskSetup();
+  expect(await screen.findByText('Sign out and lose 1 unsent change?')).toBeOnTheScreen();
+});

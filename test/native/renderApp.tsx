@@ -33,6 +33,7 @@ export async function renderApp({ writes = [], email = OWNER_EMAIL, ...adapterOv
   await act(() => jest.advanceTimersByTimeAsync(0));
   return {
     server,
+    household,
     network,
     /** A write from another device. */
     sendRemoteWrite: (write) => act(async () => sendWrite(write)),

@@ -1,11 +1,13 @@
+import type { KioskStart } from '@fridgeside/shared/schemas/households';
 import type { ReactElement } from 'react';
 import { useAppServices } from '../../appContext';
+import { confirmSignOut } from '../../components/account/accountRows';
 import { ActionRow } from '../../components/form/ActionRow';
 import { FormGroup } from '../../components/form/FormGroup';
 import { EmptyNotice } from '../../components/notices/EmptyNotice';
 import { OwnerOnly } from '../../components/OwnerOnly';
 import { Page } from '../../components/Page';
-import { useHousehold } from '../../hooks/useHousehold';
+import { useHousehold, useReplica } from '../../hooks/useHousehold';
 import { startKiosk } from '../../store/actions/sessionActions';
 import { colours } from '../../theme';
 import { PinForm } from './setup/PinForm';
@@ -15,6 +17,15 @@ const EXIT_HINT = 'To leave the kiosk, hold the lock in its top right corner and
 export function KioskSetupScreen(): ReactElement {
   const { sessionManager } = useAppServices();
   const { kioskPinSet } = useHousehold();
+  const replica = useReplica();
+
+  async function handleStart(settings: KioskStart): Promise<void> {
+    // startKiosk sends the queue, but erases displaced writes, of which this device may have the only copy.
+    const hasDisplacedWrites = replica.store.getState().displacedWrites.length > 0;
+    if (hasDisplacedWrites && !(await confirmSignOut(sessionManager))) return;
+    await startKiosk(sessionManager, settings);
+  }
+
   return (
     <OwnerOnly action="start the kiosk">
       <Page>
@@ -34,7 +45,7 @@ export function KioskSetupScreen(): ReactElement {
         <PinForm
           pinFooter={kioskPinSet ? `${EXIT_HINT} It replaces the PIN on any other wall tablet.` : EXIT_HINT}
           submitLabel="Start Kiosk"
-          onSubmit={(settings) => startKiosk(sessionManager, settings)}
+          onSubmit={handleStart}
         />
       </Page>
     </OwnerOnly>
