@@ -31,8 +31,8 @@ test('a save follows a series that was split while the editor was open', async (
   const { alex, buildEdit, saveEdit, assertRows } = await startSeries();
   const openEdit = buildEdit('03-18', { title: 'Organ' });
   await saveEdit('03-18', 'following', { time: '17:00' });
-  const open = refreshOpenOccurrence({ ...openEdit, events: alex.data.events });
-  await alex.enqueue(...buildEditWrites({ ...openEdit, ...open }, 'following', randomUUID()));
+  const openOccurrence = refreshOpenOccurrence({ ...openEdit, events: alex.data.events });
+  await alex.enqueue(...buildEditWrites({ ...openEdit, ...openOccurrence }, 'following', randomUUID()));
   await assertRows(['03-04 16:00', '03-11 16:00', '03-18 17:00 Organ', '03-25 17:00 Organ']);
 });
 

@@ -32,15 +32,15 @@ export async function startSeries(fields = {}) {
   }
 
   function buildEdit(monthAndDay, { day = monthAndDay, time, repeat, ...details }) {
-    const open = openOccurrence(monthAndDay);
-    const before = readEditorValues(open.event, open.date, HOME_ZONE);
+    const occurrence = openOccurrence(monthAndDay);
+    const before = readEditorValues(occurrence.event, occurrence.date, HOME_ZONE);
     const after = {
       ...before,
       details: { ...before.details, ...details },
       times: moveStart(before.times, `2027-${day}`, time),
       repeat: { ...before.repeat, ...repeat },
     };
-    return { ...open, before, after };
+    return { ...occurrence, before, after };
   }
 
   return {

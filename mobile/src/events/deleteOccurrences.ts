@@ -35,25 +35,34 @@ function deleteOne(replica: Replica, { event, events, date }: OpenOccurrence): U
   return isStandalone ? deleteRecord(replica, 'events', event.id) : skipOccurrence(replica, event.id, date);
 }
 
-function deleteFollowing(replica: Replica, open: OpenOccurrence): Undo[] {
-  const seriesEvents = listSeriesEvents(open);
+function deleteFollowing(replica: Replica, openOccurrence: OpenOccurrence): Undo[] {
+  const seriesEvents = listSeriesEvents(openOccurrence);
   // A delete takes the event's parts with it, so it applies only when none of them is earlier.
   const deletedEvents = seriesEvents.filter((event) =>
-    [event, ...listSeriesParts(seriesEvents, event.id)].every((part) => !hasEarlierStart(part, open)),
+    [event, ...listSeriesParts(seriesEvents, event.id)].every(
+      (part) => !hasEarlierStart(part, openOccurrence),
+    ),
   );
   const truncatedEvents = seriesEvents.filter(
     (event) =>
-      !deletedEvents.includes(event) && getSeries(event, open.timeZone).lastStartDay >= parseDay(open.date),
+      !deletedEvents.includes(event) &&
+      getSeries(event, openOccurrence.timeZone).lastStartDay >= parseDay(openOccurrence.date),
   );
   return [
-    ...truncatedEvents.map((event) => truncateEvent(replica, event, open)),
+    ...truncatedEvents.map((event) => truncateEvent(replica, event, openOccurrence)),
     ...deleteTrees(replica, deletedEvents),
   ];
 }
 
-export function deleteOccurrences(replica: Replica, open: OpenOccurrence, scope: SeriesScope): Undo {
-  if (scope === 'one') return deleteOne(replica, open);
+export function deleteOccurrences(
+  replica: Replica,
+  openOccurrence: OpenOccurrence,
+  scope: SeriesScope,
+): Undo {
+  if (scope === 'one') return deleteOne(replica, openOccurrence);
   const undos =
-    scope === 'all' ? deleteTrees(replica, listSeriesEvents(open)) : deleteFollowing(replica, open);
+    scope === 'all'
+      ? deleteTrees(replica, listSeriesEvents(openOccurrence))
+      : deleteFollowing(replica, openOccurrence);
   return () => undos.forEach((undo) => undo());
 }

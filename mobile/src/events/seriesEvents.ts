@@ -25,14 +25,17 @@ export function isDaySkipped(
 }
 
 /** Points at the latest record with the open occurrence: a part, if the series was split after the editor opened. */
-export function refreshOpenOccurrence(open: OpenOccurrence): OpenOccurrence {
-  const day = parseDay(open.date);
+export function refreshOpenOccurrence(openOccurrence: OpenOccurrence): OpenOccurrence {
+  const day = parseDay(openOccurrence.date);
   const hasOccurrence = (event: HouseholdEvent): boolean =>
-    listStartDays(getSeries(event, open.timeZone), day, day).length > 0;
-  const latestEvent = open.events.get(open.event.id) ?? open.event;
-  if (hasOccurrence(latestEvent)) return { ...open, event: latestEvent };
-  const parts = listSeriesParts(open.events.values(), open.event.id);
-  return { ...open, event: parts.find((part) => part.rrule !== null && hasOccurrence(part)) ?? latestEvent };
+    listStartDays(getSeries(event, openOccurrence.timeZone), day, day).length > 0;
+  const latestEvent = openOccurrence.events.get(openOccurrence.event.id) ?? openOccurrence.event;
+  if (hasOccurrence(latestEvent)) return { ...openOccurrence, event: latestEvent };
+  const parts = listSeriesParts(openOccurrence.events.values(), openOccurrence.event.id);
+  return {
+    ...openOccurrence,
+    event: parts.find((part) => part.rrule !== null && hasOccurrence(part)) ?? latestEvent,
+  };
 }
 
 /**
@@ -62,10 +65,10 @@ export function hasEarlierStart(event: HouseholdEvent, { date, timeZone }: OpenO
 }
 
 /** "This and following" is left out on the first occurrence, where it equals "all". */
-export function listSeriesScopes(open: OpenOccurrence): SeriesScope[] {
-  const seriesEvents = listSeriesEvents(open);
-  if (open.event.rrule === null && seriesEvents.length === 1) return ['one'];
-  return seriesEvents.some((event) => hasEarlierStart(event, open))
+export function listSeriesScopes(openOccurrence: OpenOccurrence): SeriesScope[] {
+  const seriesEvents = listSeriesEvents(openOccurrence);
+  if (openOccurrence.event.rrule === null && seriesEvents.length === 1) return ['one'];
+  return seriesEvents.some((event) => hasEarlierStart(event, openOccurrence))
     ? ['one', 'following', 'all']
     : ['one', 'all'];
 }

@@ -32,8 +32,9 @@ export function indexLatestCompletions(
   const latestByChoreId = new Map<string, ChoreCompletion>();
   for (const completion of completions) {
     if (completion.date > today && !oneOffIds.has(completion.choreId)) continue;
-    const latest = latestByChoreId.get(completion.choreId);
-    if (!latest || completion.date > latest.date) latestByChoreId.set(completion.choreId, completion);
+    const previousCompletion = latestByChoreId.get(completion.choreId);
+    if (!previousCompletion || completion.date > previousCompletion.date)
+      latestByChoreId.set(completion.choreId, completion);
   }
   return latestByChoreId;
 }

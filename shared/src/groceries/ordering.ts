@@ -7,7 +7,7 @@ const NON_BASE_62_CHARACTER = /[^0-9A-Za-z]/;
 
 type SortPosition = Pick<GroceryItem, 'id' | 'sortKey'>;
 
-export function compareGroceries(left: SortPosition, right: SortPosition): number {
+function compareGroceries(left: SortPosition, right: SortPosition): number {
   return compareStrings(left.sortKey, right.sortKey) || compareStrings(left.id, right.id);
 }
 

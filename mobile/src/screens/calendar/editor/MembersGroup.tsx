@@ -8,7 +8,7 @@ import { MembersRow } from '../../../components/form/MembersRow';
 import { VisibilityRow } from '../../../components/form/VisibilityRow';
 import type { EditorValues } from '../../../events/editorValues';
 import { useActiveMembers, useHousehold, useReplica } from '../../../hooks/useHousehold';
-import { BusyNote } from './BusyNote';
+import { ConflictNote } from './ConflictNote';
 
 const VISIBILITY_NOTES = {
   family: 'Everyone at home sees it, on the wall too.',
@@ -36,7 +36,7 @@ export function MembersGroup({ control, event }: MembersGroupProps): ReactElemen
     <FormGroup footer={isCreator ? VISIBILITY_NOTES[visibility.value] : lockedNote}>
       <View>
         <MembersRow label="Members" memberIds={memberIds.value} onChange={memberIds.onChange} />
-        <BusyNote
+        <ConflictNote
           timing={buildTiming({ times, repeat, timeZone }, household.timeZone)}
           memberIds={memberIds.value}
           eventId={event?.id}

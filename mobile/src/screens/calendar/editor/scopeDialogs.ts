@@ -31,8 +31,8 @@ export async function requestEditScope(edit: EventEdit): Promise<SeriesScope | n
 }
 
 /** Resolves to null if the user cancels. A single event needs no question, because its delete has Undo. */
-export async function requestDeleteScope(open: OpenOccurrence): Promise<SeriesScope | null> {
-  const scopes = listSeriesScopes(open);
+export async function requestDeleteScope(openOccurrence: OpenOccurrence): Promise<SeriesScope | null> {
+  const scopes = listSeriesScopes(openOccurrence);
   if (scopes.length === 1) return 'one';
   return requestChoice({
     title: 'Delete a repeating event',

@@ -12,7 +12,7 @@ import { useReplica } from '../../../hooks/useHousehold';
 import { describeLateness } from '../../../lib/choreText';
 import { toggleChore } from '../../../store/actions/recordActions';
 import { colours, getTint, sizes, spacing } from '../../../theme';
-import { Cheer } from './Cheer';
+import { AllDoneBadge } from './AllDoneBadge';
 import { KioskTickRow } from './KioskTickRow';
 import { PanelScrollView } from './PanelScrollView';
 
@@ -74,7 +74,7 @@ export function ChoreColumn({ member, occurrences, today }: MemberChores & { tod
           </AppText>
         )}
       </PanelScrollView>
-      <View aria-live="polite">{isAllDone && <Cheer accent={accent} />}</View>
+      <View aria-live="polite">{isAllDone && <AllDoneBadge accent={accent} />}</View>
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { colours, radii, sizes, spacing } from '../../../theme';
 
 const INITIAL_SCALE = 0.4;
 
-export function Cheer({ accent }: { accent: string }): ReactElement {
+export function AllDoneBadge({ accent }: { accent: string }): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [scale] = useState(() => new Animated.Value(isMotionReduced ? 1 : INITIAL_SCALE));
 
@@ -23,7 +23,7 @@ export function Cheer({ accent }: { accent: string }): ReactElement {
   }, [scale]);
 
   return (
-    <Animated.View style={[styles.cheer, { backgroundColor: accent, transform: [{ scale }] }]}>
+    <Animated.View style={[styles.badge, { backgroundColor: accent, transform: [{ scale }] }]}>
       <Icon name="sparkles" size={sizes.kioskText} colour={colours.onFill} />
       <AppText variant="kioskLabel" colour={colours.onFill}>
         All done!
@@ -33,7 +33,7 @@ export function Cheer({ accent }: { accent: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cheer: {
+  badge: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -14,7 +14,7 @@ import { colours, spacing } from '../../../theme';
 
 const MAX_CHECKED_DAYS = 31;
 
-interface BusyNoteProps {
+interface ConflictNoteProps {
   /** Only its first occurrence is checked. */
   timing: EventTiming;
   memberIds: string[];
@@ -27,7 +27,7 @@ function areOverlapping(left: Occurrence<EventTiming>, right: Occurrence<EventTi
 }
 
 /** Names the chosen members' other events at that time. The device holds only events that its user may see. */
-export function BusyNote({ timing, memberIds, eventId }: BusyNoteProps): ReactElement {
+export function ConflictNote({ timing, memberIds, eventId }: ConflictNoteProps): ReactElement {
   const { timeZone } = useHousehold();
   const { uses24HourClock } = useDisplaySettings();
   const members = useMembers(memberIds);
