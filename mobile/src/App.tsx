@@ -6,7 +6,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { AppAdapters } from './api/adapters';
 import { AppContext, type AppServices, type WelcomeFooterProps } from './appContext';
@@ -45,8 +45,8 @@ export function App({ adapters, WelcomeFooter }: AppProps): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   useAppLifecycle(services, queryClient);
   useInviteLinks(services);
-  // A phone keeps the system font for text that it lays out before the fonts have loaded.
-  const canRenderText = Platform.OS === 'web' || areFontsLoaded || fontError !== null;
+  // Text that is laid out earlier keeps the system font on a phone, and is laid out twice in a browser.
+  const canRenderText = areFontsLoaded || fontError !== null;
 
   return (
     <SafeAreaProvider style={styles.root}>

@@ -53,7 +53,7 @@ export const sizes = {
 };
 
 function getFontFamily(name: string): string {
-  // A browser paints with the fallback until the bundled font has loaded.
+  // A browser would otherwise draw the scripts that the bundled font lacks in a serif face.
   return Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
 }
 
