@@ -45,6 +45,20 @@ async function waitForDownloadedRelease(page) {
   await expect.poll(() => page.evaluate(getWaitingState)).toBe('installed');
 }
 
+/** A new worker activates when the old one is idle. Under a debugger a worker has no idle timeout, so this stops it. */
+async function expectNextRelease(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('ServiceWorker.enable');
+  await expect(async () => {
+    try {
+      await expect(getNextReleaseScript(page)).toBeAttached({ timeout: 8000 });
+    } catch (error) {
+      await session.send('ServiceWorker.stopAllWorkers');
+      throw error;
+    }
+  }).toPass({ timeout: 40_000 });
+}
+
 for (const isSecure of [true, false]) {
   test(`a kiosk ${isSecure ? 'with a service worker' : 'on plain http'} takes a new release and keeps its queued writes`, async ({
     site,
@@ -62,7 +76,7 @@ for (const isSecure of [true, false]) {
     site.deployNextRelease();
     await kioskPage.clock.fastForward(IDLE_DURATION);
 
-    await expect(getNextReleaseScript(kioskPage)).toBeAttached();
+    await expectNextRelease(kioskPage);
     await expect(getCheckbox(kioskPage, 'Milk')).toBeVisible();
     expect(await listServerRecords(family, 'groceries')).toEqual([]);
     await kioskPage.context().unrouteAll();
@@ -84,7 +98,7 @@ test('a new release waits until the text being typed is gone', async ({ site, op
   await expect(getCheckbox(kioskPage, 'Oat milk')).toBeVisible();
   await expect(getNextReleaseScript(kioskPage)).not.toBeAttached();
   await kioskPage.clock.fastForward(IDLE_DURATION);
-  await expect(getNextReleaseScript(kioskPage)).toBeAttached();
+  await expectNextRelease(kioskPage);
 });
 
 test('a reload takes a new release', async ({ site, family, openDevice }) => {
@@ -92,7 +106,7 @@ test('a reload takes a new release', async ({ site, family, openDevice }) => {
   await waitForServiceWorker(page);
   site.deployNextRelease();
   await page.reload();
-  await expect(getNextReleaseScript(page)).toBeAttached();
+  await expectNextRelease(page);
 });
 
 test('a page whose lazy chunk went with the old release reloads into the new one', async ({
@@ -111,5 +125,5 @@ test('a page whose lazy chunk went with the old release reloads into the new one
   await route.continue();
 
   await expect(page.getByRole('button', { name: 'Start Kiosk' })).toBeVisible();
-  await expect(getNextReleaseScript(page)).toBeAttached();
+  await expectNextRelease(page);
 });
