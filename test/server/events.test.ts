@@ -112,6 +112,18 @@ test('the following part keeps later occurrences skipped', async () => {
   assert.deepEqual(await listSkippedDates((await splitSeries('following')).body.id), ['2027-03-23']);
 });
 
+test('an older edit of an occurrence does not undo its deletion', async () => {
+  await partner.http.put(`/events/${series.id}/exceptions/2027-03-16`).set(buildStamp(2)).expect(200);
+  await splitSeries('one', { title: 'Gala' }).set(buildStamp(1)).expect(404);
+  assert.equal((await getSnapshot(owner)).events.length, 1);
+});
+
+test('a newer edit of an occurrence outlasts its deletion', async () => {
+  await partner.http.put(`/events/${series.id}/exceptions/2027-03-16`).set(buildStamp(1)).expect(200);
+  const { body: part } = await splitSeries('one', { title: 'Gala' }).set(buildStamp(2)).expect(200);
+  assert.equal((await findRecord(partner, 'events', part.id)).title, 'Gala');
+});
+
 test('a part keeps the creator of the series', async () => {
   assert.equal((await splitSeries('one', {}, partner)).body.createdBy, owner.user.id);
 });

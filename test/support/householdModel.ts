@@ -156,6 +156,8 @@ export class HouseholdModel {
   #splitEvent({ id, date, scope, part: { id: partId, ...changes } }, edit) {
     const series = this.#getRow('events', id, edit);
     const fields = this.#authorizeChanges(series, changes, edit);
+    const skip = this.rows.exceptions.get(`${id}:${date}`);
+    if (scope === 'one' && skip?.exists && !isLatest(skip, 'existence', edit.stamp)) throw new Refusal(404);
     mergeExistence(series, true, edit.stamp);
     requireExistence(series);
     const visibility = fields.visibility === 'private' ? 'private' : series.record.visibility;

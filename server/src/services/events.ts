@@ -173,6 +173,18 @@ async function savePart(
   return insertRecord(write, 'events', part, partChanges);
 }
 
+/** A skip without the part is a delete of the occurrence, which an older edit must not undo. */
+async function rejectIfSkippedLater(
+  write: UserWrite,
+  seriesId: string,
+  date: IsoDate,
+  partId: string,
+): Promise<void> {
+  const skipRow = await findRow(write, 'exceptions', seriesId, date);
+  if (!skipRow || mergeExistence(skipRow, false, write.stamp).isDeleted) return;
+  if (!(await findRow(write, 'events', partId))) throw createNotFoundError();
+}
+
 /** A timing that only repeats the occurrence's own is no edit, so it must not undo another person's move. */
 function omitUnchangedTiming(changes: EventChanges, timing: EventTiming): EventChanges {
   if (EVENT_TIMING_FIELDS.some((field) => changes[field] !== timing[field])) return changes;
@@ -193,7 +205,8 @@ export async function splitEvent(write: UserWrite, id: string, split: EventSplit
   const part = { ...content, ...getInheritedFields(series, changes.visibility), id: partId };
   parseInput(newEventSchema, part);
   requireValidTiming(part);
-  if (split.scope === 'following') {
+  if (split.scope === 'one') await rejectIfSkippedLater(write, id, split.date, partId);
+  else {
     // The series ends even if its timing has a newer stamp; otherwise it would overlap the part.
     const timing = endSeriesBefore(series, split.date);
     seriesRow = overwriteFields(mergeChanges('events', seriesRow, timing, write.stamp), timing);
