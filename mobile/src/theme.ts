@@ -5,7 +5,7 @@ export const colours = {
   surface: '#1E1E1E',
   border: '#2C2C2E',
   text: '#ECEDEE',
-  quietText: '#9BA1A6',
+  secondaryText: '#9BA1A6',
   primary: '#4F9DF5',
   chores: '#F57C00',
   food: '#26A69A',
@@ -20,7 +20,7 @@ export const colours = {
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
-/** A faint background in `colour`, which must be #RRGGBB. Quiet text keeps its contrast on it. */
+/** A faint background in `colour`, which must be #RRGGBB. Secondary text keeps its contrast on it. */
 export function getTint(colour: string): string {
   return `${colour}24`;
 }

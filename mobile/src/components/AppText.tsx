@@ -5,20 +5,20 @@ import { colours, typography } from '../theme';
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   colour?: string;
-  isQuiet?: boolean;
+  isSecondary?: boolean;
   headingLevel?: 1 | 2 | 3;
 }
 
 export function AppText({
   variant = 'body',
   colour,
-  isQuiet,
+  isSecondary,
   headingLevel,
   style,
   ...props
 }: AppTextProps): ReactElement {
   const headingProps = headingLevel && { role: 'heading' as const, 'aria-level': headingLevel };
-  const colourStyle = colour === undefined ? styles[isQuiet ? 'quiet' : 'normal'] : { color: colour };
+  const colourStyle = colour === undefined ? styles[isSecondary ? 'secondary' : 'normal'] : { color: colour };
   return <Text {...headingProps} {...props} style={[styles.text, styles[variant], colourStyle, style]} />;
 }
 
@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     textAlign: 'left',
   },
   normal: { color: colours.text },
-  quiet: { color: colours.quietText },
+  secondary: { color: colours.secondaryText },
 });

@@ -76,18 +76,18 @@ export const OccurrenceRow = memo(function OccurrenceRow({
             <AppText variant="row" numberOfLines={3} style={styles.title}>
               {event.title}
             </AppText>
-            {isPrivate && <Icon name="lock-closed" size={14} colour={colours.quietText} />}
+            {isPrivate && <Icon name="lock-closed" size={14} colour={colours.secondaryText} />}
           </View>
-          <AppText variant="detail" isQuiet>
+          <AppText variant="detail" isSecondary>
             {dateText ? `${dateText} · ${timeText}` : timeText}
           </AppText>
           {location !== '' && (
-            <AppText variant="detail" isQuiet numberOfLines={1} style={styles.location}>
+            <AppText variant="detail" isSecondary numberOfLines={1} style={styles.location}>
               {location}
             </AppText>
           )}
           {showsNames && (
-            <AppText variant="detail" isQuiet numberOfLines={2}>
+            <AppText variant="detail" isSecondary numberOfLines={2}>
               {memberNames}
             </AppText>
           )}
@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.segment,
   },
-  edge: { width: 4, borderRadius: radii.round, overflow: 'hidden', backgroundColor: colours.quietText },
+  edge: { width: 4, borderRadius: radii.round, overflow: 'hidden', backgroundColor: colours.secondaryText },
   edgeSegment: { flex: 1 },
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },

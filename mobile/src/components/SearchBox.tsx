@@ -34,11 +34,16 @@ export function SearchBox({ placeholder = 'Search', ...props }: SearchBoxProps):
         style={[styles.input, props.value !== '' && styles.filledInput]}
       />
       <View style={[styles.accessory, styles.leading]}>
-        <Icon name="search" size={18} colour={colours.quietText} />
+        <Icon name="search" size={18} colour={colours.secondaryText} />
       </View>
       {props.value !== '' && (
         <View style={[styles.accessory, styles.trailing]}>
-          <IconButton icon="close-circle" label="Clear text" colour={colours.quietText} onPress={clearText} />
+          <IconButton
+            icon="close-circle"
+            label="Clear text"
+            colour={colours.secondaryText}
+            onPress={clearText}
+          />
         </View>
       )}
     </View>

@@ -64,7 +64,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
             <AppText variant="header" headingLevel={2} style={styles.title}>
               {title}
             </AppText>
-            <IconButton icon="close" label="Close" colour={colours.quietText} onPress={onClose} />
+            <IconButton icon="close" label="Close" colour={colours.secondaryText} onPress={onClose} />
           </View>
           {children}
         </Animated.View>

@@ -22,7 +22,7 @@ export function TextBox({
     <TextInput
       aria-label={label}
       keyboardAppearance="dark"
-      placeholderTextColor={colours.quietText}
+      placeholderTextColor={colours.secondaryText}
       cursorColor={colours.primary}
       // react-native-web reads only blurOnSubmit.
       {...(keepsFocusOnSubmit && { submitBehavior: 'submit', blurOnSubmit: false })}

@@ -25,7 +25,7 @@ export function WeekPager({ weekOffset, dateRange, onChange }: WeekPagerProps): 
         <AppText variant="month" headingLevel={2}>
           {describeWeek(weekOffset)}
         </AppText>
-        <AppText isQuiet>{dateRange}</AppText>
+        <AppText isSecondary>{dateRange}</AppText>
       </View>
       <IconButton icon="chevron-back" label="Previous week" onPress={() => onChange(weekOffset - 1)} />
       <IconButton icon="chevron-forward" label="Next week" onPress={() => onChange(weekOffset + 1)} />

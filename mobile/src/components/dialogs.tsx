@@ -68,7 +68,7 @@ export function DialogHost(): ReactElement | null {
     <Sheet title={dialog.title} onClose={dismissDialog}>
       <ScrollView contentContainerStyle={styles.content}>
         {dialog.message !== undefined && (
-          <AppText isQuiet style={styles.message}>
+          <AppText isSecondary style={styles.message}>
             {dialog.message}
           </AppText>
         )}

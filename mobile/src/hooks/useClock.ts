@@ -51,7 +51,7 @@ export function useToday(): IsoDate {
 }
 
 /** True while the device's wall clock differs from the household's. */
-export function useIsAwayFromHome(): boolean {
+export function useIsInOtherZone(): boolean {
   const { timeZone } = useHousehold();
   return useSyncExternalStore(
     subscribeToClock,

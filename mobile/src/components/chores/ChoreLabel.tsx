@@ -30,11 +30,11 @@ export function ChoreLabel({ occurrence, today, detail = '' }: ChoreLabelProps):
         </AppText>
       )}
       <View style={styles.texts}>
-        <AppText variant="field" isQuiet={isDone} style={isDone && styles.doneTitle}>
+        <AppText variant="field" isSecondary={isDone} style={isDone && styles.doneTitle}>
           {chore.title}
         </AppText>
         {(lateness !== null || detail !== '') && (
-          <AppText variant="detail" isQuiet>
+          <AppText variant="detail" isSecondary>
             {lateness !== null && (
               <AppText variant="detail" colour={colours.warning}>
                 {lateness}

@@ -31,12 +31,12 @@ export const MemberProgress = memo(function MemberProgress({
       </View>
       {dueCount > 0 && (
         <View style={styles.progress}>
-          <AppText variant="detail" isQuiet>
+          <AppText variant="detail" isSecondary>
             {doneCount === dueCount ? 'All done' : `${doneCount} of ${dueCount} done`}
           </AppText>
           <ProgressBar
             fraction={doneCount / dueCount}
-            colour={member?.colour ?? colours.quietText}
+            colour={member?.colour ?? colours.secondaryText}
             style={styles.bar}
           />
         </View>

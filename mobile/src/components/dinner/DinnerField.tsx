@@ -56,7 +56,7 @@ function CharacterCounter({ text }: { text: string }): ReactElement | null {
   return (
     <AppText
       variant="detail"
-      colour={isAtLimit ? colours.warning : colours.quietText}
+      colour={isAtLimit ? colours.warning : colours.secondaryText}
       aria-live={isAtLimit ? 'polite' : 'off'}
       style={styles.counter}
     >
@@ -114,7 +114,7 @@ export function DinnerField({ date, label, emptyText, leading }: DinnerFieldProp
           {/* Text instead of a placeholder, which would not wrap at large sizes. */}
           {showsEmptyText && (
             <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
-              <AppText variant="field" isQuiet style={styles.emptyText}>
+              <AppText variant="field" isSecondary style={styles.emptyText}>
                 {emptyText}
               </AppText>
             </Pressable>

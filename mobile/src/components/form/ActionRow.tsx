@@ -31,7 +31,7 @@ export function ActionRow({
   icon,
   leading,
   colour,
-  iconColour = colour ?? colours.quietText,
+  iconColour = colour ?? colours.secondaryText,
   trailingIcon = 'chevron-forward',
   isBusy = false,
   onPress,
@@ -47,19 +47,19 @@ export function ActionRow({
             {label}
           </AppText>
           {Boolean(detail) && (
-            <AppText variant="detail" isQuiet>
+            <AppText variant="detail" isSecondary>
               {detail}
             </AppText>
           )}
         </View>
         {Boolean(value) && (
-          <AppText variant="field" isQuiet style={styles.shrinking}>
+          <AppText variant="field" isSecondary style={styles.shrinking}>
             {value}
           </AppText>
         )}
       </View>
       {isBusy && <ActivityIndicator color={colours.text} aria-label="In progress" />}
-      {onPress && trailingIcon && <Icon name={trailingIcon} size={18} colour={colours.quietText} />}
+      {onPress && trailingIcon && <Icon name={trailingIcon} size={18} colour={colours.secondaryText} />}
     </>
   );
   if (!onPress) return <View style={rowStyles.row}>{content}</View>;

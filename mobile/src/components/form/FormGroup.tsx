@@ -15,7 +15,7 @@ export function FormGroup({ title, footer, children }: PropsWithChildren<FormGro
   return (
     <View style={styles.section}>
       {title !== undefined && (
-        <AppText variant="groupLabel" isQuiet headingLevel={2} style={[styles.caption, styles.title]}>
+        <AppText variant="groupLabel" isSecondary headingLevel={2} style={[styles.caption, styles.title]}>
           {title}
         </AppText>
       )}
@@ -28,7 +28,7 @@ export function FormGroup({ title, footer, children }: PropsWithChildren<FormGro
         ))}
       </View>
       {Boolean(footer) && (
-        <AppText variant="detail" isQuiet style={styles.caption}>
+        <AppText variant="detail" isSecondary style={styles.caption}>
           {footer}
         </AppText>
       )}

@@ -78,7 +78,7 @@ export function OptionSheet<Value>({
             <View style={styles.texts}>
               <AppText variant="field">{label}</AppText>
               {Boolean(detail) && (
-                <AppText variant="detail" isQuiet numberOfLines={2}>
+                <AppText variant="detail" isSecondary numberOfLines={2}>
                   {detail}
                 </AppText>
               )}

@@ -42,7 +42,11 @@ export function TextRow<Values extends FieldValues, Output>({
   return (
     <View>
       <Pressable accessible={false} tabIndex={-1} onPress={focusInput} style={styles.row}>
-        <AppText variant="detail" colour={isFocused ? focusColour : colours.quietText} style={styles.label}>
+        <AppText
+          variant="detail"
+          colour={isFocused ? focusColour : colours.secondaryText}
+          style={styles.label}
+        >
           {props.label}
         </AppText>
         <TextBox

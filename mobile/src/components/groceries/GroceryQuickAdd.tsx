@@ -1,8 +1,9 @@
 import { suggestGroceries } from '@fridgeside/shared/suggestions';
 import { splitLines } from '@fridgeside/shared/text';
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type TextInput } from 'react-native';
 import { useDraftText } from '../../hooks/useDraftText';
+import { useExpiringState } from '../../hooks/useExpiringState';
 import { useHouseholdData, useReplica } from '../../hooks/useHousehold';
 import { addGroceries, type AddGroceriesResult } from '../../store/actions/groceryActions';
 import { colours, radii, sizes, spacing } from '../../theme';
@@ -48,13 +49,7 @@ export function GroceryQuickAdd({ isLarge = false, autoFocus, onAdd }: GroceryQu
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useDraftText('groceryQuickAdd');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const [notice, setNotice] = useState<string | null>(null);
-
-  useEffect(() => {
-    if (notice === null) return undefined;
-    const timer = setTimeout(() => setNotice(null), NOTICE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [notice]);
+  const [notice, setNotice] = useExpiringState<string | null>(null, NOTICE_DURATION_MS);
 
   function submitInput(input: string): void {
     const result = addGroceries(replica, input);

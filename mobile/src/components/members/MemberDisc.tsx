@@ -18,7 +18,7 @@ export function MemberDisc({ member, size = 28 }: MemberDiscProps): ReactElement
       aria-hidden
       style={[
         styles.disc,
-        { width: size, height: size, backgroundColor: member?.colour ?? colours.quietText },
+        { width: size, height: size, backgroundColor: member?.colour ?? colours.secondaryText },
       ]}
     >
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: Math.round(size * 0.52) }]}>

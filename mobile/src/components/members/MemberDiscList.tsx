@@ -16,7 +16,7 @@ export function MemberDiscList({ members, size }: { members: Member[]; size: num
       {shownMembers.length < members.length && (
         <AppText
           variant="caption"
-          isQuiet
+          isSecondary
           allowFontScaling={false}
           style={{ fontSize: Math.round(size * 0.55) }}
         >

@@ -18,7 +18,7 @@ export function DayTitles({ titles }: { titles: DayTitle[] }): ReactElement {
         <AppText
           key={index}
           variant="caption"
-          isQuiet={colour === null}
+          isSecondary={colour === null}
           numberOfLines={1}
           allowFontScaling={false}
           style={[styles.title, colour !== null && { color: colour, backgroundColor: getTint(colour) }]}

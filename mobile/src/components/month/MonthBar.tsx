@@ -17,7 +17,7 @@ interface MonthBarProps {
   isChooserOpen: boolean;
   onToggleChooser: () => void;
   onToday: () => void;
-  onTurn: (monthCount: number) => void;
+  onShift: (monthCount: number) => void;
 }
 
 export function MonthBar({
@@ -25,7 +25,7 @@ export function MonthBar({
   isChooserOpen,
   onToggleChooser,
   onToday,
-  onTurn,
+  onShift,
 }: MonthBarProps): ReactElement {
   const title = formatDate(month, 'monthAndYear');
   return (
@@ -44,15 +44,15 @@ export function MonthBar({
         >
           {title}
         </AppText>
-        <Icon name={isChooserOpen ? 'chevron-up' : 'chevron-down'} size={16} colour={colours.quietText} />
+        <Icon name={isChooserOpen ? 'chevron-up' : 'chevron-down'} size={16} colour={colours.secondaryText} />
       </Touchable>
       <Touchable aria-label="Go to today" onPress={onToday} style={styles.button}>
         <AppText variant="row" maxFontSizeMultiplier={MAX_FONT_SCALE} colour={colours.primary}>
           Today
         </AppText>
       </Touchable>
-      <IconButton icon="chevron-back" label="Previous month" onPress={() => onTurn(-1)} />
-      <IconButton icon="chevron-forward" label="Next month" onPress={() => onTurn(1)} />
+      <IconButton icon="chevron-back" label="Previous month" onPress={() => onShift(-1)} />
+      <IconButton icon="chevron-forward" label="Next month" onPress={() => onShift(1)} />
     </View>
   );
 }

@@ -12,27 +12,27 @@ import { Pill } from '../Pill';
 interface MonthChooserProps {
   /** Any date in the month. */
   month: IsoDate;
-  onTurn: (monthCount: number) => void;
+  onShift: (monthCount: number) => void;
   onClose: () => void;
 }
 
 /** Reaches a distant month, such as a year of birth, in a few taps. */
-export function MonthChooser({ month, onTurn, onClose }: MonthChooserProps): ReactElement {
+export function MonthChooser({ month, onShift, onClose }: MonthChooserProps): ReactElement {
   const monthOffsets = Array.from({ length: 12 }, (_, index) => index + 1 - Number(month.slice(5, 7)));
 
   function chooseMonth(monthOffset: number): void {
-    if (monthOffset !== 0) onTurn(monthOffset);
+    if (monthOffset !== 0) onShift(monthOffset);
     onClose();
   }
 
   return (
     <View style={styles.chooser}>
       <View style={styles.years}>
-        <Pill label="−10" accessibilityLabel="10 years earlier" onPress={() => onTurn(-120)} />
-        <IconButton icon="chevron-back" label="Previous year" onPress={() => onTurn(-12)} />
+        <Pill label="−10" accessibilityLabel="10 years earlier" onPress={() => onShift(-120)} />
+        <IconButton icon="chevron-back" label="Previous year" onPress={() => onShift(-12)} />
         <AppText variant="month">{month.slice(0, 4)}</AppText>
-        <IconButton icon="chevron-forward" label="Next year" onPress={() => onTurn(12)} />
-        <Pill label="+10" accessibilityLabel="10 years later" onPress={() => onTurn(120)} />
+        <IconButton icon="chevron-forward" label="Next year" onPress={() => onShift(12)} />
+        <Pill label="+10" accessibilityLabel="10 years later" onPress={() => onShift(120)} />
       </View>
       <View role="radiogroup" aria-label="Month" {...getArrowKeyProps(3)} style={styles.months}>
         {monthOffsets.map((monthOffset) => {

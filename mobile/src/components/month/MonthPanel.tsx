@@ -8,7 +8,7 @@ import { MonthBar } from './MonthBar';
 import { MonthChooser } from './MonthChooser';
 import { MonthTable } from './MonthTable';
 
-interface MonthPanelProps extends Omit<ComponentProps<typeof MonthTable>, 'onTurn'> {
+interface MonthPanelProps extends Omit<ComponentProps<typeof MonthTable>, 'onShift'> {
   /** Receives the first day of the new month. */
   onMonthChange: (month: IsoDate) => void;
 }
@@ -18,7 +18,7 @@ export function MonthPanel({ onMonthChange, ...tableProps }: MonthPanelProps): R
   const { month, onSelect } = tableProps;
   const today = useToday();
   const [isChooserOpen, setIsChooserOpen] = useState(false);
-  const turnMonth = useCallback(
+  const shiftVisibleMonth = useCallback(
     (monthCount: number) => {
       const nextMonth = getFirstOfMonth(month, monthCount);
       if (isSupportedDate(nextMonth)) onMonthChange(nextMonth);
@@ -38,12 +38,12 @@ export function MonthPanel({ onMonthChange, ...tableProps }: MonthPanelProps): R
         isChooserOpen={isChooserOpen}
         onToggleChooser={() => setIsChooserOpen(!isChooserOpen)}
         onToday={selectToday}
-        onTurn={turnMonth}
+        onShift={shiftVisibleMonth}
       />
       {isChooserOpen ? (
-        <MonthChooser month={month} onTurn={turnMonth} onClose={() => setIsChooserOpen(false)} />
+        <MonthChooser month={month} onShift={shiftVisibleMonth} onClose={() => setIsChooserOpen(false)} />
       ) : (
-        <MonthTable {...tableProps} onTurn={turnMonth} />
+        <MonthTable {...tableProps} onShift={shiftVisibleMonth} />
       )}
     </View>
   );

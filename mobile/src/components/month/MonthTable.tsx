@@ -17,7 +17,7 @@ const MAX_WEEK_COUNT = 6;
 // Seven columns leave no room for larger text.
 const MAX_FONT_SCALE = 1.4;
 const SWIPE_START_DISTANCE = 16;
-const SWIPE_TURN_DISTANCE = 48;
+const SWIPE_COMMIT_DISTANCE = 48;
 // Without it, a browser takes a sideways touch for its own scrolling or history gesture.
 const WEB_SWIPE_STYLE = Platform.OS === 'web' && ({ touchAction: 'pan-y', userSelect: 'none' } as ViewStyle);
 
@@ -53,7 +53,7 @@ const DateButton = memo(function DateButton(props: DateButtonProps): ReactElemen
       <View style={[styles.disc, isToday && styles.todayDisc, isSelected && styles.selectedDisc]}>
         <AppText
           variant={isInMonth ? 'row' : 'field'}
-          isQuiet={!isInMonth}
+          isSecondary={!isInMonth}
           colour={isToday ? colours.onFill : undefined}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
@@ -84,11 +84,11 @@ interface MonthTableProps {
   showsTitles?: boolean;
   onSelect: (date: IsoDate) => void;
   /** Called by a sideways swipe, with 1 or -1. */
-  onTurn: (monthCount: number) => void;
+  onShift: (monthCount: number) => void;
 }
 
 export function MonthTable(props: MonthTableProps): ReactElement {
-  const { month, selectedDate, marksByDate, hasFixedHeight, showsTitles = false, onSelect, onTurn } = props;
+  const { month, selectedDate, marksByDate, hasFixedHeight, showsTitles = false, onSelect, onShift } = props;
   const { firstWeekday } = useDisplaySettings();
   const today = useToday();
   const { from, to } = getMonthWeeksRange(month, firstWeekday);
@@ -102,10 +102,10 @@ export function MonthTable(props: MonthTableProps): ReactElement {
           Math.abs(dx) > Math.max(SWIPE_START_DISTANCE, 2 * Math.abs(dy)),
         onPanResponderTerminationRequest: () => false,
         onPanResponderRelease: (_, { dx }) => {
-          if (Math.abs(dx) > SWIPE_TURN_DISTANCE) onTurn(dx < 0 ? 1 : -1);
+          if (Math.abs(dx) > SWIPE_COMMIT_DISTANCE) onShift(dx < 0 ? 1 : -1);
         },
       }),
-    [onTurn],
+    [onShift],
   );
 
   // Keys are positions, so that turning the month updates the cells instead of replacing them.
@@ -116,7 +116,7 @@ export function MonthTable(props: MonthTableProps): ReactElement {
           <AppText
             key={weekday}
             variant="detail"
-            isQuiet
+            isSecondary
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.weekday}
           >

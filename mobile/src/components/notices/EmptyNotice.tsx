@@ -28,7 +28,7 @@ export function EmptyNotice({
         {title}
       </AppText>
       {detail !== undefined && (
-        <AppText isQuiet style={styles.text}>
+        <AppText isSecondary style={styles.text}>
           {detail}
         </AppText>
       )}

@@ -54,13 +54,13 @@ export const ContactRow = memo(function ContactRow({ contact }: { contact: Conta
           <Icon
             name={kind === 'place' ? 'location' : 'person'}
             size={20}
-            colour={mapsUrl === null ? colours.quietText : colours.primary}
+            colour={mapsUrl === null ? colours.secondaryText : colours.primary}
           />
         </View>
         <View style={styles.texts}>
           <AppText variant="row">{name}</AppText>
           {detailLines.map((line, index) => (
-            <AppText key={index} variant="detail" isQuiet numberOfLines={2}>
+            <AppText key={index} variant="detail" isSecondary numberOfLines={2}>
               {line}
             </AppText>
           ))}
@@ -76,7 +76,7 @@ export const ContactRow = memo(function ContactRow({ contact }: { contact: Conta
           label={`Edit ${name}`}
           onPress={openEditor}
           icon="create-outline"
-          colour={colours.quietText}
+          colour={colours.secondaryText}
         />
       )}
       {phoneNumber &&

@@ -9,7 +9,7 @@ import { EmptyNotice } from '../../components/notices/EmptyNotice';
 import { ObservanceRow } from '../../components/ObservanceRow';
 import { OccurrenceRow } from '../../components/OccurrenceRow';
 import { usePageContentStyle } from '../../components/Page';
-import { useIsAwayFromHome, useToday } from '../../hooks/useClock';
+import { useIsInOtherZone, useToday } from '../../hooks/useClock';
 import { formatDate } from '../../lib/dateFormats';
 import { getOccurrenceKey } from '../../lib/occurrenceText';
 import { sizes, spacing } from '../../theme';
@@ -34,8 +34,8 @@ export function DayPlanList(props: DayPlanListProps): ReactElement {
   const plan = useDeferredValue(props.plan);
   const contentStyle = usePageContentStyle(sizes.columnsWidth);
   const today = useToday();
-  const isAway = useIsAwayFromHome();
-  const notes = [plan.date === today && 'Today', isAway && 'home time'].filter(Boolean);
+  const isInOtherZone = useIsInOtherZone();
+  const notes = [plan.date === today && 'Today', isInOtherZone && 'home time'].filter(Boolean);
   return (
     <FlatList
       data={plan.occurrences}
@@ -53,7 +53,7 @@ export function DayPlanList(props: DayPlanListProps): ReactElement {
             <AppText variant="header" headingLevel={2}>
               {formatDate(plan.date, 'long')}
             </AppText>
-            <AppText isQuiet>{notes.join(' · ')}</AppText>
+            <AppText isSecondary>{notes.join(' · ')}</AppText>
           </View>
           {quickLine}
           {plan.observances.map((observance, index) => (

@@ -34,7 +34,7 @@ function getDayMarks(plan: DayPlan, members: Member[]): DayMarks {
   const hasUnassigned = occurrences.some(
     ({ event }) => !busyMembers.some(({ id }) => event.memberIds.includes(id)),
   );
-  if (hasUnassigned || observances.length > 0) dotColours.push(colours.quietText);
+  if (hasUnassigned || observances.length > 0) dotColours.push(colours.secondaryText);
   const summaryParts = observances.map(formatObservance);
   if (occurrences.length > 0) summaryParts.push(formatCount(occurrences.length, 'event'));
   return {

@@ -17,7 +17,7 @@ import { describeSubscription } from './subscriptionText';
 function SubscriptionIcon({ subscription }: { subscription: Subscription }): ReactElement {
   if (subscription.refreshError) return <Icon name="alert-circle-outline" colour={colours.warning} />;
   const name = subscription.visibility === 'private' ? 'lock-closed-outline' : 'calendar-outline';
-  return <Icon name={name} colour={colours.quietText} />;
+  return <Icon name={name} colour={colours.secondaryText} />;
 }
 
 export function CalendarExchangeScreen({ navigation }: ScreenProps<'CalendarExchange'>): ReactElement {

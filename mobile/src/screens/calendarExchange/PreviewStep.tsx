@@ -85,7 +85,7 @@ export function PreviewStep({ file, onImported, onRestart }: PreviewStepProps): 
         <AppText variant="title" headingLevel={2}>
           {preview.eventCount > 0 ? `${formatCount(preview.eventCount, 'event')} found` : 'No events found'}
         </AppText>
-        <AppText isQuiet>{preview.name ?? file.name}</AppText>
+        <AppText isSecondary>{preview.name ?? file.name}</AppText>
       </View>
       {preview.eventCount > 0 && <SampleEvents preview={preview} />}
       <ImportProblems skipped={preview.skipped} warnings={preview.warnings} />

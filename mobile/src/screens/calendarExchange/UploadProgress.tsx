@@ -17,7 +17,7 @@ export function UploadProgress({ fraction, waitingLabel }: UploadProgressProps):
   return (
     <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent}>
       <ProgressBar fraction={fraction} colour={colours.primary} />
-      <AppText variant="detail" isQuiet style={styles.label}>
+      <AppText variant="detail" isSecondary style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -7,7 +7,7 @@ export function UrlRow({ label, url }: { label: string; url: string }): ReactEle
   return (
     <View style={rowStyles.stackedRow}>
       <AppText variant="field">{label}</AppText>
-      <AppText variant="detail" isQuiet selectable>
+      <AppText variant="detail" isSecondary selectable>
         {url}
       </AppText>
     </View>

@@ -69,7 +69,7 @@ export function AssigneeFields({
           <Pill
             label="Unassigned"
             role="radio"
-            accent={colours.quietText}
+            accent={colours.secondaryText}
             isSelected={!isForEachChild && !members.some(({ id }) => id === assigneeId)}
             onPress={() => onChange({ assigneeId: null, isForEachChild: false })}
           />

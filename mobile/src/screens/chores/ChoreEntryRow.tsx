@@ -55,7 +55,7 @@ export const ChoreEntryRow = memo(function ChoreEntryRow({
                 <Icon
                   name={entry.status === 'paused' ? 'pause' : 'repeat'}
                   size={24}
-                  colour={colours.quietText}
+                  colour={colours.secondaryText}
                 />
               </View>
             )}
@@ -68,7 +68,7 @@ export const ChoreEntryRow = memo(function ChoreEntryRow({
               style={styles.editButton}
             >
               <ChoreLabel occurrence={entry} today={today} detail={detail} />
-              <Icon name="chevron-forward" size={18} colour={colours.quietText} />
+              <Icon name="chevron-forward" size={18} colour={colours.secondaryText} />
             </Touchable>
           </View>
         )}

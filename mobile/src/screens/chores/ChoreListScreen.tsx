@@ -67,7 +67,7 @@ export function ChoreListScreen({ navigation }: ScreenProps<'Chores'>): ReactEle
           <Button
             label={`${expandedKeys.includes(key) ? 'Hide' : 'Show'} ${finishedCount} finished`}
             variant="text"
-            accent={colours.quietText}
+            accent={colours.secondaryText}
             onPress={() => setExpandedKeys(toggleItem(expandedKeys, key))}
           />
         )}

@@ -65,7 +65,7 @@ export function EmojiRow({ emoji, onChange }: EmojiRowProps): ReactElement {
       {isOpen && (
         <Sheet title="Picture" onClose={() => setIsOpen(false)}>
           <ScrollView contentContainerStyle={styles.content}>
-            <AppText isQuiet>For children who cannot read yet.</AppText>
+            <AppText isSecondary>For children who cannot read yet.</AppText>
             <View role="radiogroup" aria-label="Picture" {...getArrowKeyProps(6)} style={styles.grid}>
               {Object.entries(EMOJI_BY_NAME).map(([name, value]) => (
                 <Touchable

@@ -36,7 +36,7 @@ const DayMark = memo(function DayMark({
     <View accessible role="img" aria-label={`${formatDate(date, 'weekday')}: ${summary}`} style={styles.day}>
       <AppText
         variant="detail"
-        isQuiet={date !== today}
+        isSecondary={date !== today}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={date === today && styles.today}
       >
@@ -52,7 +52,7 @@ const DayMark = memo(function DayMark({
         {isComplete ? (
           <Icon name="checkmark-sharp" size={16} colour={colours.onFill} />
         ) : (
-          <AppText variant="detail" isQuiet={totalCount === 0 || date > today} allowFontScaling={false}>
+          <AppText variant="detail" isSecondary={totalCount === 0 || date > today} allowFontScaling={false}>
             {formatProgress(doneCount, totalCount)}
           </AppText>
         )}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colours, radii, spacing } from '../../theme';
 
-const slice = {
+const baseStyle = {
   borderLeftWidth: StyleSheet.hairlineWidth,
   borderRightWidth: StyleSheet.hairlineWidth,
   borderColor: colours.border,
@@ -11,16 +11,16 @@ const slice = {
 /** A member's card, in slices, because a virtualized list renders its header, rows and footer separately. */
 export const sectionStyles = StyleSheet.create({
   header: {
-    ...slice,
+    ...baseStyle,
     gap: spacing.row,
     padding: spacing.md,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  row: { ...slice, borderTopWidth: StyleSheet.hairlineWidth },
+  row: { ...baseStyle, borderTopWidth: StyleSheet.hairlineWidth },
   footer: {
-    ...slice,
+    ...baseStyle,
     minHeight: radii.card,
     marginBottom: spacing.sm,
     borderBottomWidth: StyleSheet.hairlineWidth,

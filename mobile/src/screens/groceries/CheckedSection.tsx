@@ -46,10 +46,10 @@ export const CheckedSection = memo(function CheckedSection(): ReactElement | nul
           onPress={() => setVisibleCount(isExpanded ? 0 : PAGE_SIZE)}
           style={styles.toggle}
         >
-          <AppText variant="groupLabel" isQuiet>
+          <AppText variant="groupLabel" isSecondary>
             Checked ({ids.length})
           </AppText>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} colour={colours.quietText} />
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} colour={colours.secondaryText} />
         </Touchable>
         <Button label="Clear checked" variant="text" accent={colours.food} onPress={handleClear} />
       </View>

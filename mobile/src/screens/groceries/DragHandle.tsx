@@ -13,7 +13,7 @@ interface DragHandleProps {
 
 /** Not focusable: keyboards and screen readers reorder with the edit sheet's buttons. */
 export function DragHandle({ label, onDragStart }: DragHandleProps): ReactElement {
-  const icon = <Icon name="reorder-three" size={24} colour={colours.quietText} />;
+  const icon = <Icon name="reorder-three" size={24} colour={colours.secondaryText} />;
   return Platform.OS === 'web' ? (
     <View role="img" aria-label={label} onPointerDown={onDragStart} style={styles.handle}>
       {icon}

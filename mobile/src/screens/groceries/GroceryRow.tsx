@@ -53,12 +53,12 @@ export const GroceryRow = memo(function GroceryRow({
         onToggle={handleToggle}
         style={styles.tick}
       >
-        <AppText variant="row" isQuiet={checked} style={[styles.text, checked && styles.checkedText]}>
+        <AppText variant="row" isSecondary={checked} style={[styles.text, checked && styles.checkedText]}>
           {text}
         </AppText>
       </TickRow>
       <Touchable aria-label={`Edit ${text}`} onPress={() => openEditSheet(id)} style={styles.editButton}>
-        <Icon name="ellipsis-horizontal" size={18} colour={colours.quietText} />
+        <Icon name="ellipsis-horizontal" size={18} colour={colours.secondaryText} />
       </Touchable>
       {onDragStart && <DragHandle label={`Drag ${text}`} onDragStart={onDragStart} />}
     </View>

@@ -37,7 +37,7 @@ export function MoveButtons({ id }: { id: string }): ReactElement | null {
 
   return (
     <View style={styles.section}>
-      <AppText variant="groupLabel" isQuiet aria-live="polite">
+      <AppText variant="groupLabel" isSecondary aria-live="polite">
         Position {index + 1} of {ids.length}
       </AppText>
       <View style={styles.buttons}>
@@ -49,7 +49,7 @@ export function MoveButtons({ id }: { id: string }): ReactElement | null {
             onPress={() => moveItem(toIndex)}
             style={styles.button}
           >
-            <Icon name={icon} size={20} colour={toIndex === index ? colours.quietText : colours.food} />
+            <Icon name={icon} size={20} colour={toIndex === index ? colours.secondaryText : colours.food} />
             <AppText variant="detail">{caption}</AppText>
           </Touchable>
         ))}

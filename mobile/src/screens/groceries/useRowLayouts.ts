@@ -19,9 +19,11 @@ export function useRowLayouts(ids: string[]): RowLayouts {
   }, []);
 
   const offsets = useMemo(() => {
-    const sums = [0];
-    ids.forEach((id, index) => sums.push((sums[index] ?? 0) + (heights.get(id) ?? MIN_ROW_HEIGHT)));
-    return sums;
+    const rowOffsets = [0];
+    ids.forEach((id, index) =>
+      rowOffsets.push((rowOffsets[index] ?? 0) + (heights.get(id) ?? MIN_ROW_HEIGHT)),
+    );
+    return rowOffsets;
   }, [ids, heights]);
 
   const getItemLayout = useCallback(

@@ -16,7 +16,7 @@ export function InviteCard({ invite }: { invite: Invite }): ReactElement {
   const expiry = getZonedDateTime(Date.parse(invite.expiresAt), useHousehold().timeZone);
   return (
     <View style={styles.card}>
-      <AppText isQuiet style={styles.text}>
+      <AppText isSecondary style={styles.text}>
         Ask them to scan this with their phone’s camera, or with Scan Invite in Fridgeside.
       </AppText>
       <View accessible role="img" aria-label="Invite QR code" style={styles.quietZone}>
@@ -31,7 +31,7 @@ export function InviteCard({ invite }: { invite: Invite }): ReactElement {
         <AppText variant="title" selectable style={[styles.text, styles.code]}>
           {invite.code}
         </AppText>
-        <AppText variant="detail" isQuiet style={styles.text}>
+        <AppText variant="detail" isSecondary style={styles.text}>
           Works once, until {formatDate(expiry.date, 'short')} at{' '}
           {formatClockTime(expiry.time, uses24HourClock)}
         </AppText>

@@ -24,7 +24,7 @@ function DateBadge({ date, isToday }: { date: IsoDate; isToday: boolean }): Reac
       aria-hidden
       style={[styles.badge, { minWidth: DATE_BADGE_SIZE * fontScale }, isToday && styles.todayBadge]}
     >
-      <AppText variant="groupLabel" isQuiet colour={colour}>
+      <AppText variant="groupLabel" isSecondary colour={colour}>
         {formatDate(date, 'shortWeekday')}
       </AppText>
       <AppText variant="month" colour={colour}>

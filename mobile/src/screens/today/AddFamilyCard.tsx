@@ -21,7 +21,7 @@ export function AddFamilyCard(): ReactElement | null {
       <AppText variant="header" headingLevel={3}>
         Who else lives here?
       </AppText>
-      <AppText isQuiet>Children need only a name. Adults join from their own phone.</AppText>
+      <AppText isSecondary>Children need only a name. Adults join from their own phone.</AppText>
       <View style={styles.buttons}>
         <Button label="Add your family" icon="people" onPress={() => navigation.navigate('Household')} />
         <Button

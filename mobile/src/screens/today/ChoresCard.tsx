@@ -29,7 +29,7 @@ export function ChoresCard({ today }: { today: IsoDate }): ReactElement {
       addAction={{ label: 'Add chore', onPress: () => navigation.navigate('ChoreEditor') }}
     >
       {groups.length === 0 && (
-        <AppText isQuiet style={styles.emptyText}>
+        <AppText isSecondary style={styles.emptyText}>
           No chores today
         </AppText>
       )}

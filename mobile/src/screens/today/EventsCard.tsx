@@ -35,7 +35,7 @@ export function EventsCard({ today }: { today: IsoDate }): ReactElement {
         <ObservanceRow key={index} observance={observance} />
       ))}
       {occurrences.length === 0 && (
-        <AppText isQuiet style={styles.emptyText}>
+        <AppText isSecondary style={styles.emptyText}>
           Nothing scheduled
         </AppText>
       )}

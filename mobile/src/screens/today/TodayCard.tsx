@@ -35,12 +35,12 @@ export function TodayCard({
         <Touchable aria-label={title} {...summaryProps} onPress={onOpen} style={styles.heading}>
           <Icon name={icon} size={20} colour={accent} />
           <AppText variant="header">{title}</AppText>
-          <Icon name="chevron-forward" size={16} colour={colours.quietText} />
+          <Icon name="chevron-forward" size={16} colour={colours.secondaryText} />
         </Touchable>
         {/* Outside the button, whose visible text must match its accessible name. */}
         {summary !== undefined && (
           <Pressable accessible={false} tabIndex={-1} onPress={onOpen} style={styles.summary}>
-            <AppText id={summaryId} isQuiet>
+            <AppText id={summaryId} isSecondary>
               {summary}
             </AppText>
           </Pressable>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
-import { useCurrentMinuteMs, useIsAwayFromHome, useToday } from '../../hooks/useClock';
+import { useCurrentMinuteMs, useIsInOtherZone, useToday } from '../../hooks/useClock';
 import { useDisplaySettings } from '../../hooks/useDisplaySettings';
 import { useHasColumns } from '../../hooks/useHasColumns';
 import { useHeaderActions } from '../../hooks/useHeaderActions';
@@ -23,9 +23,9 @@ function HouseholdLine(): ReactElement {
   const { name, timeZone } = useHousehold();
   const { uses24HourClock } = useDisplaySettings();
   const nowMs = useCurrentMinuteMs();
-  const isAway = useIsAwayFromHome();
+  const isInOtherZone = useIsInOtherZone();
   const householdTime = formatClockTime(getZonedDateTime(nowMs, timeZone).time, uses24HourClock);
-  return <AppText isQuiet>{isAway ? `${name} · ${householdTime} home time` : name}</AppText>;
+  return <AppText isSecondary>{isInOtherZone ? `${name} · ${householdTime} home time` : name}</AppText>;
 }
 
 export function TodayScreen({ navigation }: ScreenProps<'Today'>): ReactElement {

@@ -23,7 +23,7 @@ export function EntryPage({ subtitle, children }: PropsWithChildren<{ subtitle: 
       <Page maxWidth={sizes.narrowContentWidth} contentStyle={styles.content}>
         <View style={styles.heading}>
           <Wordmark />
-          <AppText isQuiet style={styles.subtitle}>
+          <AppText isSecondary style={styles.subtitle}>
             {subtitle}
           </AppText>
         </View>

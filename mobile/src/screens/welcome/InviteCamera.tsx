@@ -44,7 +44,7 @@ export function InviteCamera({ isActive, onScan }: InviteCameraProps): ReactElem
   return (
     <View style={styles.section}>
       <View accessible role="img" aria-label="Camera viewfinder" style={styles.viewfinder}>
-        <Icon name="camera-outline" size={40} colour={colours.quietText} />
+        <Icon name="camera-outline" size={40} colour={colours.secondaryText} />
         {permission && isActive && (
           <CameraView
             barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
@@ -56,7 +56,7 @@ export function InviteCamera({ isActive, onScan }: InviteCameraProps): ReactElem
         )}
         <View style={styles.guide} />
       </View>
-      <AppText isQuiet style={styles.hint}>
+      <AppText isSecondary style={styles.hint}>
         Point the camera at the QR code. The owner finds it under Household, Invite Adult.
       </AppText>
     </View>

@@ -82,7 +82,7 @@ function InviteDetails({ code }: { code: string }): ReactElement {
     <>
       <View style={styles.heading}>
         <Icon name="home" size={40} colour={colours.primary} />
-        <AppText isQuiet>You are invited to</AppText>
+        <AppText isSecondary>You are invited to</AppText>
         <AppText variant="title" headingLevel={2} style={styles.name}>
           {householdName}
         </AppText>

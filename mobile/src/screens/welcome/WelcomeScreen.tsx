@@ -60,7 +60,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           label={`Server: ${getServerHost(session.serverUrl)}`}
           icon="server-outline"
           variant="text"
-          accent={colours.quietText}
+          accent={colours.secondaryText}
           onPress={() => navigation.navigate('ServerAddress')}
         />
       )}

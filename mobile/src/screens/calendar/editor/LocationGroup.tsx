@@ -71,7 +71,7 @@ export function LocationGroup({ form }: { form: UseFormReturn<EditorValues> }): 
             <IconButton
               icon="close-circle"
               label="Remove location"
-              colour={colours.quietText}
+              colour={colours.secondaryText}
               onPress={() => setPlace(undefined)}
             />
           </View>

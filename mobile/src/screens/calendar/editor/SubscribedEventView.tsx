@@ -40,7 +40,7 @@ export function SubscribedEventView({ eventId, date }: { eventId: string; date: 
           {formatOccurrenceSpan(getOccurrence(event, timeZone, date), today, { timeZone, uses24HourClock })}
         </AppText>
         {event.rrule !== null && (
-          <AppText isQuiet>{describeSeries(getSeries(event, timeZone), today)}</AppText>
+          <AppText isSecondary>{describeSeries(getSeries(event, timeZone), today)}</AppText>
         )}
       </View>
       {mapsUrl !== null && (

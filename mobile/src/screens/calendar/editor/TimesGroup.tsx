@@ -8,13 +8,13 @@ import { TimeInput } from '../../../components/form/TimeInput';
 import { ToggleRow } from '../../../components/form/ToggleRow';
 import { findRangeError } from '../../../events/editorSchema';
 import type { EditorValues } from '../../../events/editorValues';
-import { useIsAwayFromHome } from '../../../hooks/useClock';
+import { useIsInOtherZone } from '../../../hooks/useClock';
 import { useHousehold } from '../../../hooks/useHousehold';
 
 function useZoneNote(timeZone: string): string | undefined {
   const isHouseholdZone = useHousehold().timeZone === timeZone;
-  const isAway = useIsAwayFromHome();
-  if (isHouseholdZone) return isAway ? 'Times are in home time.' : undefined;
+  const isInOtherZone = useIsInOtherZone();
+  if (isHouseholdZone) return isInOtherZone ? 'Times are in home time.' : undefined;
   return `Times are in ${timeZone.replace(/^(?!Etc).*\//, '').replace(/_/g, ' ')} time.`;
 }
 

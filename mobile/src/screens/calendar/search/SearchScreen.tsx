@@ -57,7 +57,7 @@ export function SearchScreen(): ReactElement {
         renderSectionHeader={({ section }) => (
           <AppText
             variant="groupLabel"
-            isQuiet
+            isSecondary
             headingLevel={2}
             style={[styles.heading, section !== sections[0] && styles.laterHeading]}
           >

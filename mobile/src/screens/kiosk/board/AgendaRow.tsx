@@ -44,10 +44,10 @@ export const AgendaRow = memo(function AgendaRow({
   if (phase === 'past') {
     return (
       <View role="group" aria-label={`${event.title}, finished`} style={[styles.row, styles.pastRow]}>
-        <AppText variant="kioskLabel" isQuiet style={styles.pastText}>
+        <AppText variant="kioskLabel" isSecondary style={styles.pastText}>
           {event.title}
         </AppText>
-        <AppText variant="kioskBody" isQuiet style={styles.pastText}>
+        <AppText variant="kioskBody" isSecondary style={styles.pastText}>
           {joinDetails(timeText, memberNames)}
         </AppText>
       </View>

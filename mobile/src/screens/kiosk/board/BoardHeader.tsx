@@ -24,7 +24,7 @@ function Clock(): ReactElement {
     <AppText variant="kioskClock" maxFontSizeMultiplier={1} style={styles.clock}>
       {digits}
       {dayPeriod !== undefined && (
-        <AppText variant="kioskLabel" isQuiet>
+        <AppText variant="kioskLabel" isSecondary>
           {` ${dayPeriod}`}
         </AppText>
       )}
@@ -42,7 +42,7 @@ function Dinner({ dinner, isLong }: { dinner: string; isLong: boolean }): ReactE
         <AppText variant="kioskLabel" colour={colours.food} headingLevel={2}>
           Dinner
         </AppText>
-        <AppText variant={isLong ? 'kioskLabel' : 'kioskTitle'} isQuiet={dinner === ''}>
+        <AppText variant={isLong ? 'kioskLabel' : 'kioskTitle'} isSecondary={dinner === ''}>
           {dinner || 'Not planned yet'}
         </AppText>
       </View>
@@ -75,7 +75,7 @@ export function BoardHeader({
           </AppText>
           <AppText
             variant="kioskBody"
-            colour={isHoliday ? colours.warning : colours.quietText}
+            colour={isHoliday ? colours.warning : colours.secondaryText}
             numberOfLines={isHoliday ? 2 : 1}
           >
             {isHoliday ? holidayNames.join(' · ') : householdName}

@@ -38,7 +38,7 @@ const KioskChoreRow = memo(function KioskChoreRow({
 
 export function ChoreColumn({ member, occurrences, today }: MemberChores & { today: IsoDate }): ReactElement {
   const name = member?.name ?? 'Unassigned';
-  const accent = member?.colour ?? colours.quietText;
+  const accent = member?.colour ?? colours.secondaryText;
   const dueCount = occurrences.length;
   const doneCount = countCompleted(occurrences);
   const isAllDone = dueCount > 0 && doneCount === dueCount;
@@ -58,7 +58,7 @@ export function ChoreColumn({ member, occurrences, today }: MemberChores & { tod
           {name}
         </AppText>
         {dueCount > 0 && (
-          <AppText variant="kioskBody" isQuiet>
+          <AppText variant="kioskBody" isSecondary>
             {doneCount}/{dueCount}
           </AppText>
         )}
@@ -69,7 +69,7 @@ export function ChoreColumn({ member, occurrences, today }: MemberChores & { tod
           <KioskChoreRow key={occurrence.chore.id} {...occurrence} today={today} accent={accent} />
         ))}
         {dueCount === 0 && (
-          <AppText variant="kioskBody" isQuiet style={styles.emptyText}>
+          <AppText variant="kioskBody" isSecondary style={styles.emptyText}>
             Nothing today
           </AppText>
         )}

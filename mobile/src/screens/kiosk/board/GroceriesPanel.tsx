@@ -1,10 +1,11 @@
 import { sortGroceries } from '@fridgeside/shared/groceries/ordering';
 import type { GroceryItem } from '@fridgeside/shared/records';
-import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { GroceryQuickAdd } from '../../../components/groceries/GroceryQuickAdd';
 import { Touchable } from '../../../components/Touchable';
+import { useExpiringState } from '../../../hooks/useExpiringState';
 import { useHouseholdData, useReplica } from '../../../hooks/useHousehold';
 import { toggleGrocery } from '../../../store/actions/groceryActions';
 import { colours, sizes, spacing } from '../../../theme';
@@ -40,7 +41,7 @@ const KioskGroceryRow = memo(function KioskGroceryRow({ item, onToggle }: ItemRo
 export const GroceriesPanel = memo(function GroceriesPanel(): ReactElement {
   const replica = useReplica();
   const groceries = useHouseholdData((data) => data.groceries);
-  const [undoableIds, setUndoableIds] = useState<ReadonlySet<string>>(new Set());
+  const [undoableIds, setUndoableIds] = useExpiringState<ReadonlySet<string>>(new Set(), UNDO_DURATION_MS);
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const items = useMemo(
     () => sortGroceries([...groceries.values()].filter(({ id, checked }) => !checked || undoableIds.has(id))),
@@ -48,18 +49,12 @@ export const GroceriesPanel = memo(function GroceriesPanel(): ReactElement {
   );
   const openCount = items.filter(({ checked }) => !checked).length;
 
-  useEffect(() => {
-    if (undoableIds.size === 0) return undefined;
-    const timer = setTimeout(() => setUndoableIds(new Set()), UNDO_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [undoableIds]);
-
   const handleToggle = useCallback(
     (id: string) => {
       setUndoableIds((ids) => new Set(ids).add(id));
       toggleGrocery(replica, id);
     },
-    [replica],
+    [replica, setUndoableIds],
   );
 
   return (

@@ -25,9 +25,9 @@ export function KioskTickRow({
   const { isChecked } = tickProps;
   return (
     <TickRow {...tickProps} label={label} tickSize={sizes.kioskDisc} style={styles.row}>
-      <AppText variant="kioskBody" isQuiet={isChecked} style={styles.text}>
+      <AppText variant="kioskBody" isSecondary={isChecked} style={styles.text}>
         {emoji ? `${emoji} ` : ''}
-        <AppText variant="kioskBody" isQuiet={isChecked} style={isChecked && styles.checkedTitle}>
+        <AppText variant="kioskBody" isSecondary={isChecked} style={isChecked && styles.checkedTitle}>
           {title}
         </AppText>
         {isLate && (

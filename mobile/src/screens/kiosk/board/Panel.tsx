@@ -32,7 +32,7 @@ export function Panel({
           <AppText variant="kioskLabel" colour={accent} headingLevel={2} style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="kioskBody" isQuiet>
+          <AppText variant="kioskBody" isSecondary>
             {summary}
           </AppText>
         </View>
@@ -47,7 +47,7 @@ export function PanelEmptyNotice({ title, icon, accent }: Omit<PanelProps, 'summ
   return (
     <View style={styles.emptyNotice}>
       <Icon name={icon} size={hasPanelTitles ? 48 : 32} colour={accent} />
-      <AppText variant="kioskRow" isQuiet style={styles.emptyText}>
+      <AppText variant="kioskRow" isSecondary style={styles.emptyText}>
         {title}
       </AppText>
     </View>

@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
+import { useExpiringState } from '../../../hooks/useExpiringState';
 import { colours, radii, sizes, spacing } from '../../../theme';
 
 export const EXIT_CORNER_SIZE = sizes.kioskTarget + spacing.md;
@@ -14,13 +15,7 @@ function isPointerPress({ nativeEvent }: GestureResponderEvent): boolean {
 
 /** Calls onOpen on a long press, or on a plain activation by keyboard or screen reader. */
 export function ExitCorner({ onOpen }: { onOpen: () => void }): ReactElement {
-  const [showsHint, setShowsHint] = useState(false);
-
-  useEffect(() => {
-    if (!showsHint) return undefined;
-    const timer = setTimeout(() => setShowsHint(false), HINT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [showsHint]);
+  const [showsHint, setShowsHint] = useExpiringState(false, HINT_DURATION_MS);
 
   function handlePress(event: GestureResponderEvent): void {
     if (isPointerPress(event)) setShowsHint(true);
@@ -39,7 +34,7 @@ export function ExitCorner({ onOpen }: { onOpen: () => void }): ReactElement {
       style={({ pressed }) => [styles.corner, (pressed || showsHint) && styles.pressed]}
     >
       {showsHint && <AppText variant="kioskBody">Hold to leave</AppText>}
-      <Icon name="lock-closed-outline" size={sizes.kioskText} colour={colours.quietText} />
+      <Icon name="lock-closed-outline" size={sizes.kioskText} colour={colours.secondaryText} />
     </Pressable>
   );
 }

@@ -87,7 +87,7 @@ export function PinPad({ onClose }: { onClose: () => void }): ReactElement {
               onSubmit={() => void submitPin()}
             />
             {isLocked && (
-              <AppText variant="kioskBody" isQuiet style={styles.centred}>
+              <AppText variant="kioskBody" isSecondary style={styles.centred}>
                 Forgotten? {ownerName} can reset it from a phone.
               </AppText>
             )}

@@ -56,7 +56,7 @@ export function LockdownSteps(): ReactElement {
         </View>
       ))}
       {Platform.OS === 'web' && (
-        <AppText variant="detail" isQuiet>
+        <AppText variant="detail" isSecondary>
           In a browser the kiosk also goes full screen. Open Fridgeside from the home screen to hide the
           address bar for good.
         </AppText>
