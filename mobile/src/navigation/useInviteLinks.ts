@@ -38,7 +38,10 @@ export function usePendingInviteRedirect(): void {
   const hasInvite = useStore(useAppServices().pendingInvite.store, ({ invite }) => invite !== null);
 
   useEffect(() => {
-    if (!hasInvite || !isFocused || isJoinScreen) return;
-    if (navigation.getState()?.routeNames.includes('JoinHousehold')) navigation.navigate('JoinHousehold');
+    const hasJoinScreen = navigation.getState()?.routeNames.includes('JoinHousehold');
+    if (!hasInvite || !isFocused || isJoinScreen || !hasJoinScreen) return undefined;
+    // While the navigator mounts, a navigation replaces the browser's history entry, so Back would leave the app.
+    const timer = setTimeout(() => navigation.navigate('JoinHousehold'));
+    return () => clearTimeout(timer);
   }, [navigation, hasInvite, isFocused, isJoinScreen]);
 }

@@ -55,11 +55,19 @@ export class PendingInviteStore {
     this.update({ invite: null });
   }
 
+  /** The invite stays pending until the app restarts. */
+  removeFromStorage(): Promise<void> {
+    return this.saveState({ ...this.store.getState(), invite: null });
+  }
+
   private update(changes: Partial<InviteState>): void {
     this.store.setState(changes);
-    const json = JSON.stringify(this.store.getState());
-    this.operations
-      .run(() => this.manager.adapters.secretStorage.setItem(INVITE_KEY, json))
+    void this.saveState(this.store.getState());
+  }
+
+  private async saveState(state: InviteState): Promise<void> {
+    await this.operations
+      .run(() => this.manager.adapters.secretStorage.setItem(INVITE_KEY, JSON.stringify(state)))
       // If storage fails, the invite still works from memory until the app restarts.
       .catch(() => undefined);
   }

@@ -27,7 +27,8 @@ export function OtherServerNotice({ invite }: { invite: InviteReference }): Reac
   }
 
   async function openOtherWebApp(): Promise<void> {
-    pendingInvite.clear();
+    // clear() would close this screen, and that step back in history would cancel the page change.
+    await pendingInvite.removeFromStorage();
     await openURL(buildWebInviteLink(invite));
   }
 
