@@ -40,7 +40,7 @@ export function Board({ onOpenPinPad }: { onOpenPinPad: () => void }): ReactElem
   );
   const chores = (
     <View key="chores" style={!isStacked && { width: '100%', height: `${choresHeightPercent}%` }}>
-      <ChoresPanel key={today} today={today} />
+      <ChoresPanel today={today} />
     </View>
   );
 

@@ -36,7 +36,7 @@ export const ChoresPanel = memo(function ChoresPanel({ today }: { today: IsoDate
   };
   const columns = groups.map((group) => (
     <View key={group.member?.id ?? 'unassigned'} style={[styles.cell, cellSize]}>
-      <ChoreColumn {...group} today={today} />
+      <ChoreColumn key={today} {...group} today={today} />
     </View>
   ));
 
