@@ -1,6 +1,6 @@
 import type { IsoDate } from '@fridgeside/shared/records';
 import { runQuery } from './connection';
-import { selectRows, type Row } from './records';
+import { rewriteRows, selectRows, type Row, type RowRewriter } from './records';
 import type { HouseholdTransaction } from './revisions';
 
 // The events of household $1 that were split from the series in the array $2, directly or through other parts.
@@ -28,9 +28,18 @@ export async function makePartsPrivate(
   );
 }
 
-/** Lists the timed events that follow the household's zone. */
-export function listHouseholdZoneEventRows(transaction: HouseholdTransaction): Promise<Row<'events'>[]> {
-  return selectRows(transaction, 'events', 'NOT record.all_day AND record.time_zone IS NULL');
+/** Rewrites the timed events that follow the household's zone. */
+export function rewriteHouseholdZoneEventRows(
+  transaction: HouseholdTransaction,
+  rewriteRow: RowRewriter<'events'>,
+): Promise<void> {
+  return rewriteRows(
+    transaction,
+    'events',
+    'NOT record.all_day AND record.time_zone IS NULL',
+    [],
+    rewriteRow,
+  );
 }
 
 export function listExceptionRows(
@@ -41,9 +50,13 @@ export function listExceptionRows(
   return selectRows(transaction, 'exceptions', 'record.event_id = $2 AND record.date >= $3', [eventId, from]);
 }
 
-export function listPlaceEventRows(
+/** Rewrites a place's events whose location is empty or equals placeText. */
+export function rewritePlaceEventRows(
   transaction: HouseholdTransaction,
   placeId: string,
-): Promise<Row<'events'>[]> {
-  return selectRows(transaction, 'events', 'record.place_id = $2', [placeId]);
+  placeText: string,
+  rewriteRow: RowRewriter<'events'>,
+): Promise<void> {
+  const conditionSql = 'record.place_id = $2 AND coalesce(record.location_text, $3) = $3';
+  return rewriteRows(transaction, 'events', conditionSql, [placeId, placeText], rewriteRow);
 }

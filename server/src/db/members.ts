@@ -1,5 +1,5 @@
 import type { IsoDate } from '@fridgeside/shared/records';
-import { selectRows, type Row } from './records';
+import { rewriteRows, selectRows, type Row, type RowRewriter } from './records';
 import type { HouseholdTransaction } from './revisions';
 
 export function listActiveMemberRows(transaction: HouseholdTransaction): Promise<Row<'members'>[]> {
@@ -15,11 +15,12 @@ export async function findUserMemberRow(
   return row;
 }
 
-export function listMemberEventRows(
+export function rewriteMemberEventRows(
   transaction: HouseholdTransaction,
   memberId: string,
-): Promise<Row<'events'>[]> {
-  return selectRows(transaction, 'events', '$2 = ANY(record.member_ids)', [memberId]);
+  rewriteRow: RowRewriter<'events'>,
+): Promise<void> {
+  return rewriteRows(transaction, 'events', '$2 = ANY(record.member_ids)', [memberId], rewriteRow);
 }
 
 /** Lists a member's chores, except the one-off chores that are done. */

@@ -4,6 +4,10 @@ import { queryRow, runQuery } from './connection';
 import { RECORD_SQL } from './recordSql';
 import type { HouseholdTransaction } from './revisions';
 
+const REWRITE_BATCH_SIZE = 2000;
+
+export type RowRewriter<Kind extends RecordKind> = (row: Row<Kind>) => Row<Kind>;
+
 /** A record with its merge state. */
 export interface Row<Kind extends RecordKind> {
   record: RecordByKind[Kind];
@@ -66,6 +70,26 @@ export async function saveRows<Kind extends RecordKind>(
     isDeleted,
   }));
   await runBatchedStatement(client, RECORD_SQL[kind].upsertStatement, inputs);
+}
+
+/** Replaces each row that selectRows would return. It holds one batch at a time, because a household can be large. */
+export async function rewriteRows<Kind extends RecordKind>(
+  transaction: HouseholdTransaction,
+  kind: Kind,
+  conditionSql: string,
+  values: unknown[],
+  rewriteRow: RowRewriter<Kind>,
+): Promise<void> {
+  const { ids } = await queryRow<{ ids: string[] }>(
+    transaction.client,
+    `SELECT coalesce(json_agg(record.id), '[]') AS ids
+     FROM ${kind} record WHERE record.household_id = $1 AND (${conditionSql})`,
+    [transaction.householdId, ...values],
+  );
+  while (ids.length > 0) {
+    const rows = await findRowsById(transaction, kind, ids.splice(0, REWRITE_BATCH_SIZE));
+    await saveRows(transaction, kind, rows.map(rewriteRow));
+  }
 }
 
 function buildCountSql(kind: RecordKind): string {

@@ -1,7 +1,6 @@
 import { getPlaceText } from '@fridgeside/shared/contacts/placeText';
 import type { Contact } from '@fridgeside/shared/records';
-import { listPlaceEventRows } from '../db/events';
-import { saveRows } from '../db/records';
+import { rewritePlaceEventRows } from '../db/events';
 import type { HouseholdTransaction } from '../db/revisions';
 import { mergeChanges, overwriteFields, type Changes } from './merge';
 import { getRow, saveMergedRow } from './records';
@@ -14,10 +13,9 @@ async function updatePlaceTextCopies(
 ): Promise<void> {
   const locationText = getPlaceText(place);
   if (locationText === previousText) return;
-  const changedRows = (await listPlaceEventRows(transaction, place.id))
-    .filter(({ record }) => record.locationText === null || record.locationText === previousText)
-    .map((eventRow) => overwriteFields(eventRow, { locationText }));
-  await saveRows(transaction, 'events', changedRows);
+  await rewritePlaceEventRows(transaction, place.id, previousText, (eventRow) =>
+    overwriteFields(eventRow, { locationText }),
+  );
 }
 
 export async function editContact(

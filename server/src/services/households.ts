@@ -1,7 +1,7 @@
 import { moveTimingToZone } from '@fridgeside/shared/calendar/timing';
 import type { Household } from '@fridgeside/shared/records';
 import type { HouseholdChanges } from '@fridgeside/shared/schemas/households';
-import { listHouseholdZoneEventRows } from '../db/events';
+import { rewriteHouseholdZoneEventRows } from '../db/events';
 import { deleteHousehold, getHousehold, updateHousehold } from '../db/households';
 import { listActiveMemberRows } from '../db/members';
 import { saveRows } from '../db/records';
@@ -26,11 +26,8 @@ async function moveEventsToZone(
   fromZone: string,
   toZone: string,
 ): Promise<void> {
-  const rows = await listHouseholdZoneEventRows(transaction);
-  await saveRows(
-    transaction,
-    'events',
-    rows.map((row) => overwriteFields(row, moveTimingToZone(row.record, fromZone, toZone))),
+  await rewriteHouseholdZoneEventRows(transaction, (row) =>
+    overwriteFields(row, moveTimingToZone(row.record, fromZone, toZone)),
   );
 }
 

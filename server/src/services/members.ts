@@ -6,7 +6,7 @@ import type { MemberContent } from '@fridgeside/shared/schemas/households';
 import { removeMemberFromCalendars } from '../db/calendarAccess';
 import { getHousehold } from '../db/households';
 import { deleteInvitesByCreator } from '../db/invites';
-import { findLastDoneDate, listMemberEventRows, listOpenChoreRows } from '../db/members';
+import { findLastDoneDate, rewriteMemberEventRows, listOpenChoreRows } from '../db/members';
 import { saveRows, type Row } from '../db/records';
 import type { HouseholdTransaction } from '../db/revisions';
 import { ApiError, createForbiddenError, createNotFoundError } from '../errors';
@@ -52,12 +52,7 @@ export async function deactivateMember(
   const { id, userId } = row.record;
   await saveRows(transaction, 'members', [overwriteFields(row, { active: false })]);
   await unassignChores(transaction, id);
-  const eventRows = await listMemberEventRows(transaction, id);
-  await saveRows(
-    transaction,
-    'events',
-    eventRows.map((eventRow) => removeFromEvent(eventRow, id)),
-  );
+  await rewriteMemberEventRows(transaction, id, (eventRow) => removeFromEvent(eventRow, id));
   await removeMemberFromCalendars(transaction, row.record);
   // A former owner could otherwise rejoin with a code that they kept.
   if (userId !== null) await deleteInvitesByCreator(transaction, userId);
